@@ -1,0 +1,28 @@
+import js from "@eslint/js";
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const APP_FILES = ["mobileapp/**", "dev/app/**"];
+
+export default defineConfig([
+  globalIgnores(["**/dist/", "**/.expo/"]),
+  js.configs.recommended,
+  expoConfig,
+  {
+    languageOptions: { ecmaVersion: "latest" },
+    settings: { "import/ignore": ["node_modules"] },
+    rules: {
+      eqeqeq: ["error", "smart"],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "max-lines": ["error", { max: 300 }],
+      "no-nested-ternary": "error",
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "prefer-const": "error",
+    },
+  },
+  { ignores: APP_FILES, languageOptions: { globals: globals.node } },
+  { files: ["**/*.config.js"], languageOptions: { globals: globals.node } },
+  { files: ["mobileapp/test/**"], languageOptions: { globals: globals.jest } },
+  { files: ["backend/src/**", "mobileapp/src/**", "rules/*.js"], rules: { "no-console": "error" } },
+]);
