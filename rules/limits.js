@@ -1,0 +1,14 @@
+export const MAX_RESUME_BYTES = 5 * 1024 * 1024;
+export const FILE_TOO_LARGE_MESSAGE = "File too large (max 5 MB)";
+
+export const MAX_POSTING_LENGTH = 50_000;
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_SKILL_NAME_LENGTH = 60;
+export const MAX_RESUME_SKILL_COUNT = 1000;
+
+/** A posting with fewer requirements than this is reported as thin. */
+export const MIN_REQUIREMENT_COUNT = 5;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_SIGN_IN_ATTEMPTS = 5;
