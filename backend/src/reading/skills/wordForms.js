@@ -1,10 +1,11 @@
+import { createWordSet } from "./wordSet.js";
+
 // A Porter-style stemmer would merge "accounting" with "accounts" and "marketing" with "market",
 // so only number and regional spelling are normalised.
 
-const INVARIANT_WORDS = new Set(
-  `sales windows securities news series species pandas rails futures goods premises diabetes
-  kubernetes lens canvas atlas bias does always`.split(/\s+/),
-);
+const INVARIANT_WORDS = createWordSet(`
+  sales windows securities news series species pandas rails futures goods premises diabetes
+  kubernetes lens canvas atlas bias does always`);
 
 const IRREGULAR_PLURALS = new Map(
   Object.entries({

@@ -1,0 +1,89 @@
+export const US_STATE_NAMES = {
+  AL: "Alabama",
+  AK: "Alaska",
+  AZ: "Arizona",
+  AR: "Arkansas",
+  CA: "California",
+  CO: "Colorado",
+  CT: "Connecticut",
+  DE: "Delaware",
+  DC: "District of Columbia",
+  FL: "Florida",
+  GA: "Georgia",
+  HI: "Hawaii",
+  ID: "Idaho",
+  IL: "Illinois",
+  IN: "Indiana",
+  IA: "Iowa",
+  KS: "Kansas",
+  KY: "Kentucky",
+  LA: "Louisiana",
+  ME: "Maine",
+  MD: "Maryland",
+  MA: "Massachusetts",
+  MI: "Michigan",
+  MN: "Minnesota",
+  MS: "Mississippi",
+  MO: "Missouri",
+  MT: "Montana",
+  NE: "Nebraska",
+  NV: "Nevada",
+  NH: "New Hampshire",
+  NJ: "New Jersey",
+  NM: "New Mexico",
+  NY: "New York",
+  NC: "North Carolina",
+  ND: "North Dakota",
+  OH: "Ohio",
+  OK: "Oklahoma",
+  OR: "Oregon",
+  PA: "Pennsylvania",
+  RI: "Rhode Island",
+  SC: "South Carolina",
+  SD: "South Dakota",
+  TN: "Tennessee",
+  TX: "Texas",
+  UT: "Utah",
+  VT: "Vermont",
+  VA: "Virginia",
+  WA: "Washington",
+  WV: "West Virginia",
+  WI: "Wisconsin",
+  WY: "Wyoming",
+};
+
+// Also a word, a degree, a credential or another common abbreviation.
+const AMBIGUOUS_CODES = new Set("AR CO CT DC DE HI ID IN LA MA MD ME MS MT OK OR PA VA".split(" "));
+
+const CODES_BY_NAME = new Map(
+  Object.entries(US_STATE_NAMES).map(([code, name]) => [name.toLowerCase(), code]),
+);
+const STATE_NAME = new RegExp(`\\b(?:${[...CODES_BY_NAME.keys()].join("|")})\\b`, "i");
+const WASHINGTON_DC = /\bWashington,? D\.?C\b/i;
+const CONTEXT_LENGTH = 24;
+const STATE_CUE_BEFORE = /(?:\b(?:in|[Ss]tate of) |[Ll]icen[cs]e,? \(?|[a-z], |[A-Z] \(| [-–—|] )$/;
+const STATE_CUE_AFTER = /^ (?:state|board|(?:RN|LPN|CPA|nursing|teaching|driver['’]?s) licen)/i;
+
+function isStateCode(text, { 0: code, index }) {
+  if (!AMBIGUOUS_CODES.has(code)) return code in US_STATE_NAMES;
+  const textBefore = text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+  const textAfter = text.slice(index + code.length, index + CONTEXT_LENGTH);
+  const isUpperCaseContext = textAfter === textAfter.toUpperCase();
+  return (
+    STATE_CUE_BEFORE.test(textBefore) || (!isUpperCaseContext && STATE_CUE_AFTER.test(textAfter))
+  );
+}
+
+/** Returns the ISO 3166-2 code ("US-CA") of the US state that `text` names, or null. */
+export function findRegion(text) {
+  if (WASHINGTON_DC.test(text)) return "US-DC";
+  const code =
+    CODES_BY_NAME.get(STATE_NAME.exec(text)?.[0].toLowerCase()) ??
+    [...text.matchAll(/\b[A-Z]{2}\b/g)].find((match) => isStateCode(text, match))?.[0];
+  return code ? `US-${code}` : null;
+}
+
+/** Returns "California" for "US-CA", or null for an unknown `region`. */
+export function getRegionName(region) {
+  return US_STATE_NAMES[region.replace(/^US-/, "")] ?? null;
+}

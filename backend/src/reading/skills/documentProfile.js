@@ -1,0 +1,38 @@
+// What a document's certain matches say about its line of work.
+
+const SOFTWARE_DOMAIN = "software";
+const MIN_DOMAIN_SKILL_COUNT = 2;
+const MIN_DOMAIN_RATIO = 0.1;
+
+/** Returns the field of `skill`, with all software fields counted as one. */
+export function getDomain(skill, taxonomy) {
+  return taxonomy.fields.get(skill.field)?.software ? SOFTWARE_DOMAIN : skill.field;
+}
+
+/** @param {Set<object>} skills the skill records that the document mentions unambiguously */
+export function buildDocumentProfile(skills, taxonomy) {
+  const skillIds = new Set();
+  const domainCounts = new Map();
+  for (const skill of skills) {
+    if (skill.type === "quality") continue;
+    const domain = getDomain(skill, taxonomy);
+    domainCounts.set(domain, (domainCounts.get(domain) ?? 0) + 1);
+    skillIds.add(skill.id);
+  }
+  return { skillIds, domainCounts, taxonomy };
+}
+
+export function countDomainSkills(profile, skill) {
+  return profile.domainCounts.get(getDomain(skill, profile.taxonomy)) ?? 0;
+}
+
+export function countLinkedSkills(profile, skill) {
+  const linkedIds = [skill.id, ...skill.implies, ...skill.related, ...skill.prerequisites];
+  return linkedIds.filter((id) => profile.skillIds.has(id)).length;
+}
+
+/** Tests whether `skill` belongs to the document's line of work. */
+export function isSupportedByProfile(profile, skill) {
+  const minCount = Math.max(MIN_DOMAIN_SKILL_COUNT, profile.skillIds.size * MIN_DOMAIN_RATIO);
+  return countDomainSkills(profile, skill) >= minCount || countLinkedSkills(profile, skill) > 0;
+}

@@ -1,0 +1,4 @@
+/** Builds a Set from the whitespace-separated words of `text`. */
+export function createWordSet(text) {
+  return new Set(text.trim().split(/\s+/));
+}
