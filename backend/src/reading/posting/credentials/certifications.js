@@ -1,0 +1,74 @@
+import { findRegion, getRegionName } from "../../regions.js";
+import { findCertificationMentions } from "../../skills/certifications.js";
+import { normalizeSkillName } from "../../skills/names.js";
+import { isFunctionWord } from "../../skills/vocabulary.js";
+import { createWordSet } from "../../skills/wordSet.js";
+import { compilePhrases } from "../phrases.js";
+import { getTextAfter, getTextBefore, overlapsAny, sortRanges } from "../ranges.js";
+import { isQualification } from "../statements.js";
+
+const REGION_DISTANCE = 60;
+const CREDENTIAL_WORD = compilePhrases(`certif*, licen*, credential*, designation*, registered,
+  registration, card, current, valid, active`);
+const NAME_WORD = "\\p{Lu}[\\p{L}\\d+&'’-]{0,25}";
+const NAMED_CREDENTIAL = new RegExp(
+  `\\b(?:(?:Board )?(?:Certified|Licensed|Chartered)(?:[ -](?:(?:and|in|of) )?${NAME_WORD}){2,6}` +
+    `|(?:${NAME_WORD} ){1,5}(?:[Cc]ertificat(?:ion|e)|[Ll]icen[cs](?:e|ure))\\b)(?: \\(([A-Z-]{2,8})\\))?`,
+  "gu",
+);
+const QUALIFYING_WORDS = createWordSet(`
+  active additional applicable appropriate current desired have hold holds industry maintain national
+  obtain other possess preferred professional related relevant required requires state technical
+  unrestricted valid`);
+
+/** The licences and certifications that a statement asks for. */
+export function findCertificationTerms(statement, skillTerms, taxonomy) {
+  const { text, kind, label = "" } = statement;
+  if (!isQualification(statement) && kind !== "title") return [];
+  const isCredentialContext = CREDENTIAL_WORD.test(`${label} ${text}`);
+  const knownTerms = findCertificationMentions(text, taxonomy)
+    // "Experience with Six Sigma" asks for the skill, "Six Sigma certification" for the credential.
+    .filter(
+      (mention) => isCredentialContext || statement.isList || !overlapsAny(mention, skillTerms),
+    )
+    .map((mention) => buildKnownTerm(text, mention, taxonomy));
+  // A title such as "Registered Nurse" names a licence that the job cannot be done without.
+  if (kind === "title") return knownTerms.filter((term) => term.kind === "licence");
+
+  const otherTerms = findNamedCredentials(text).filter((term) => !overlapsAny(term, knownTerms));
+  return sortRanges([...knownTerms, ...otherTerms]);
+}
+
+function buildKnownTerm(text, { certificationId, start, end }, taxonomy) {
+  const { name, kind, regional } = taxonomy.certifications.get(certificationId);
+  const words = text.slice(start, end);
+  const context =
+    getTextBefore(text, { start }, REGION_DISTANCE) +
+    words +
+    getTextAfter(text, { end }, REGION_DISTANCE);
+  const region = regional ? findRegion(context) : null;
+  const option = { name, matched: [words], certificationId };
+  if (region) Object.assign(option, { name: `${name}, ${getRegionName(region)}`, region });
+  return { kind, key: certificationId, start, end, option };
+}
+
+function findNamedCredentials(text) {
+  return [...text.matchAll(NAMED_CREDENTIAL)].flatMap(({ 0: phrase, 1: abbreviation, index }) => {
+    const words = phrase.split(" ");
+    const firstIndex = words.findIndex((word) => !isQualifyingWord(word.toLowerCase()));
+    if (words.length - firstIndex < 2) return [];
+    const name = words.slice(firstIndex).join(" ");
+    const end = index + phrase.length;
+    return {
+      kind: /licen[cs]/i.test(name) ? "licence" : "certification",
+      key: `name:${normalizeSkillName(name)}`,
+      start: end - name.length,
+      end,
+      option: { name, matched: abbreviation ? [name, abbreviation] : [name] },
+    };
+  });
+}
+
+function isQualifyingWord(word) {
+  return QUALIFYING_WORDS.has(word) || isFunctionWord(word);
+}

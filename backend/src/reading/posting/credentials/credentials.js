@@ -1,0 +1,111 @@
+import { buildEvidence } from "../../evidence.js";
+import { groupAlternatives } from "../alternatives.js";
+import { getImportance } from "../importance.js";
+import { compilePhrases, compileSuffixes } from "../phrases.js";
+import { getTextBefore } from "../ranges.js";
+import { getOptionsKey, groupByKey, mergeEvidence, mergeOptions } from "../requirements/merging.js";
+import { findExperienceTerms } from "./experience.js";
+
+const MAX_CREDENTIAL_COUNT = 15;
+const OBTAINABLE =
+  compilePhrases(`to obtain, obtain within, obtained within, must obtain, to acquire,
+  of hire, of hiring, of employment, after hire, of start*, eligible for, eligibility, eligible to,
+  in progress, working toward*, pursuing, or eligible, required within, or candidate`);
+const EQUIVALENT =
+  compilePhrases(`equivalent, equivalency, comparable, in lieu, or relevant experience,
+  or related experience, or relevant work, or similar experience, or commensurate`);
+const GENERAL_EQUIVALENCE = compilePhrases(`equivalent combination, combination of education,
+  in lieu of a degree, in lieu of degree`);
+const WAIVER = compileSuffixes(
+  "no, without a, don't need a, do not need a, not require a, don't require a",
+);
+
+/** Degrees, licences, certifications, years of experience and industry backgrounds. */
+export function buildCredentials(statements) {
+  const acceptsAnyEquivalent = statements.some(({ text }) => GENERAL_EQUIVALENCE.test(text));
+  const candidates = statements.flatMap((statement) =>
+    groupTerms(statement).map((terms) => buildCandidate(statement, terms)),
+  );
+  return nameExperience(mergeCandidates(candidates))
+    .slice(0, MAX_CREDENTIAL_COUNT)
+    .map(({ kind, options, importance, obtainableAfterHire, equivalentAccepted, evidence }) => ({
+      kind,
+      anyOf: options.map(({ key, ...option }) => option),
+      importance,
+      obtainableAfterHire,
+      equivalentAccepted: equivalentAccepted || (kind === "degree" && acceptsAnyEquivalent),
+      evidence,
+    }));
+}
+
+function groupTerms(statement) {
+  const terms = statement.credentialTerms.filter(
+    (term) => !WAIVER.test(getTextBefore(statement.text, term)),
+  );
+  const formalTerms = terms.filter(({ kind }) => kind !== "industry");
+  const industryTerms = terms.filter(({ kind }) => kind === "industry");
+  // "BLS/ACLS" asks for both, whereas "BS/MS" and "LPN/RN" are choices.
+  const areInterchangeable = (left, right) =>
+    left.kind === right.kind && left.kind !== "certification";
+  return [
+    ...groupAlternatives(statement, formalTerms, areInterchangeable).map((group) => group.terms),
+    ...findExperienceTerms(statement).map((term) => [term]),
+    ...groupByKey(industryTerms, (term) => getImportance(statement, term)).values(),
+  ];
+}
+
+function buildCandidate(statement, terms) {
+  const { text } = statement;
+  const [{ kind, subject, start }] = terms;
+  const isAward = kind === "licence" || kind === "certification";
+  return {
+    kind,
+    subject,
+    isFromTitle: statement.kind === "title",
+    options: mergeOptions(
+      terms.map((term) => ({
+        key: term.key,
+        ...term.option,
+        ...(term.kind !== kind && { kind: term.kind }),
+      })),
+    ),
+    importance: Math.max(...terms.map((term) => getImportance(statement, term))),
+    obtainableAfterHire: isAward && OBTAINABLE.test(text),
+    equivalentAccepted: (isAward || kind === "degree") && EQUIVALENT.test(text.slice(start)),
+    evidence: [buildEvidence(text, { start, end: terms.at(-1).end })],
+  };
+}
+
+function mergeCandidates(candidates) {
+  const statedKeys = new Set(
+    candidates
+      .filter(({ isFromTitle }) => !isFromTitle)
+      .flatMap(({ options }) => options.map(({ key }) => key)),
+  );
+  const ranked = candidates
+    .filter(
+      ({ isFromTitle, options }) => !isFromTitle || !options.some(({ key }) => statedKeys.has(key)),
+    )
+    .sort((left, right) => right.importance - left.importance);
+  return [...groupByKey(ranked, getOptionsKey).values()].map((duplicates) => {
+    // Of equally important statements, the one that gives a state or a subject says the most.
+    const [fullest] = duplicates
+      .filter(({ importance }) => importance === duplicates[0].importance)
+      .sort((left, right) => right.options[0].name.length - left.options[0].name.length);
+    return { ...fullest, evidence: mergeEvidence([fullest, ...duplicates]) };
+  });
+}
+
+/** After the first length of experience at each importance, keeps only those in a named skill. */
+function nameExperience(credentials) {
+  const seenImportances = new Set();
+  return credentials.flatMap((credential) => {
+    const { kind, importance, subject, options } = credential;
+    if (kind !== "experience") return credential;
+    const isFirst = !seenImportances.has(importance);
+    const isOverall = seenImportances.size === 0;
+    seenImportances.add(importance);
+    if (isOverall || !subject) return isFirst ? credential : [];
+    return { ...credential, options: [{ ...options[0], name: `${options[0].name}: ${subject}` }] };
+  });
+}

@@ -1,0 +1,40 @@
+import { createWordSet } from "../skills/wordSet.js";
+import { splitWords } from "./phrases.js";
+import { hasRoleNoun } from "./vocabulary/titles.js";
+
+const NAME_WORD = "\\d?\\p{Ll}{0,3}\\p{Lu}[\\p{L}\\d&'’-]{0,30}(?:\\.\\p{L}{2,3}\\b)?";
+const NAME = `(${NAME_WORD}(?: (?:(?:of|and|&) )?${NAME_WORD}){0,5})`;
+const LEGAL_FORM = "(?:,? (?:Inc|LLC|Ltd|LLP)\\.?)?(?: \\([^()]{1,20}\\))?";
+
+/** From the surest to the least sure. */
+const EMPLOYER_PATTERNS = [
+  `^(?:Company|Company Name|Employer|Organi[sz]ation): ${NAME}`,
+  `^(?:About|More [Aa]bout) ${NAME}:?$`,
+  `(?:^|\\. )${NAME}${LEGAL_FORM} (?:is (?:currently )?(?:seeking|hiring|looking for)|seeks)\\b`,
+  `(?:^|\\. )${NAME}${LEGAL_FORM} is (?:proud to be )?an [Ee]qual`,
+  `(?:^|\\. )(?:Here a|A)t ${NAME}, (?:we|our|you)`,
+  `^(?:Why [Jj]oin|Why [Ww]ork (?:at|for)|Life at|Working at) ${NAME} ?[?:]?$`,
+  `^${NAME}${LEGAL_FORM} is (?:an?|the|building|on a mission) `,
+  `^ABOUT ${NAME}:?$`,
+].map((source) => new RegExp(source, "gmu"));
+
+const GENERIC_WORDS = createWordSet(`
+  a an the this that it there us you your me our we what who role job position team company client
+  opportunity department internship interview organization program work experience`);
+
+/** The employer's name as the posting states it, or null. */
+export function findEmployer(lines) {
+  const text = lines.map((line) => line.text).join("\n");
+  for (const pattern of EMPLOYER_PATTERNS) {
+    const names = Array.from(text.matchAll(pattern), ([, name]) => name);
+    const employer = names.find(isEmployerName);
+    if (employer) return employer;
+  }
+  return null;
+}
+
+function isEmployerName(name) {
+  const words = splitWords(name);
+  if (/^(?:our|this|your)\b/i.test(name) || hasRoleNoun(words.at(-1))) return false;
+  return words.at(-1) !== "team" && !words.every((word) => GENERIC_WORDS.has(word));
+}

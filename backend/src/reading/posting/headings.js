@@ -1,0 +1,68 @@
+import { countWords, splitWords } from "./phrases.js";
+import { HEADING_KEYWORDS, HEADING_MODIFIERS, SECTION_PATTERNS } from "./vocabulary/headings.js";
+
+const MAX_HEADING_LENGTH = 100;
+const MAX_KEYWORD_HEADING_WORDS = 7;
+const MAX_UNMARKED_IDIOM_WORDS = 8;
+const MAX_LABEL_LENGTH = 60;
+const LEADING_DECORATION = /^[^\p{L}\p{N}]+/u;
+const SECOND_PERSON_START = /^(?:you|ideally|the (?:ideal|right|successful)|our ideal|we)\b/i;
+const CONDITIONAL_END = /\b(?:if|if you|if you have|if you are|will have|will|who)\W{0,3}$/i;
+const OBJECT_PREPOSITION = /\b(?:experience|knowledge|skills?|background) (?:with|in|of|using)\b/i;
+const REQUIRED_AND_PREFERRED = /\b(?:required|minimum) ?(?:and|&|\/|or) ?(?:preferred|desired)\b/i;
+
+/**
+ * The section that a line opens.
+ *
+ * @param {string} text one line, without its bullet
+ * @param {boolean} [isMarked] whether markup, such as a Markdown heading, marks it as a heading
+ * @returns {{ kind: string, isSubordinate?: boolean } | null} null if the line is no known heading
+ */
+export function classifyHeading(text, isMarked = false) {
+  if (text.length > MAX_HEADING_LENGTH) return null;
+  const heading = text.replace(LEADING_DECORATION, "").replace(REQUIRED_AND_PREFERRED, "Required");
+  const isFormatted = isMarked || hasHeadingFormat(heading);
+  if (!isFormatted && /[^.]\.$/.test(heading)) return null;
+
+  const allowsKeywords = hasOnlyHeadingWords(heading) || (isFormatted && isShortLabel(heading));
+  const section = SECTION_PATTERNS.find(
+    ({ idiom, keyword }) =>
+      (idiom && isIdiomHeading(heading, idiom, isFormatted)) ||
+      (allowsKeywords && keyword?.test(heading)),
+  );
+  return section ?? null;
+}
+
+/** Splits "Label: content" into its parts, or returns null for a line without a label. */
+export function splitLabel(text) {
+  const colonIndex = text.indexOf(":");
+  if (colonIndex < 2 || colonIndex > MAX_LABEL_LENGTH) return null;
+  const content = text.slice(colonIndex + 1).trim();
+  return content ? { label: text.slice(0, colonIndex).trim(), content } : null;
+}
+
+export function hasHeadingFormat(text) {
+  return /(?:[:?…]|\.\.\.)$/.test(text) || (/\p{Lu}{4}/u.test(text) && !/\p{Ll}/u.test(text));
+}
+
+function hasOnlyHeadingWords(heading) {
+  const otherWords = splitWords(heading.replace(HEADING_KEYWORDS, " "));
+  return otherWords.every((word) => HEADING_MODIFIERS.has(word));
+}
+
+// "Experience with these tools:" and "3 YEARS OF EXPERIENCE" are requirements, not headings.
+function isShortLabel(heading) {
+  if (countWords(heading) > MAX_KEYWORD_HEADING_WORDS) return false;
+  if (OBJECT_PREPOSITION.test(heading) || /^\d|^must (?!have\W*$)/i.test(heading)) return false;
+  return !/ (?:required|preferred|a plus)\W?$/i.test(heading) || heading.endsWith(":");
+}
+
+// "You have" is a heading, and "You have strong SQL skills" is not.
+function isIdiomHeading(heading, idiom, isFormatted) {
+  const match = idiom.exec(heading);
+  if (!match) return false;
+  const remainder = heading.slice(match[0].length);
+  if (hasOnlyHeadingWords(remainder) || CONDITIONAL_END.test(heading)) return true;
+  if (SECOND_PERSON_START.test(heading)) return isFormatted && !OBJECT_PREPOSITION.test(heading);
+  return isFormatted || countWords(heading) <= MAX_UNMARKED_IDIOM_WORDS;
+}

@@ -1,0 +1,148 @@
+import { IMPORTANCE } from "@stepwell/rules/levels.js";
+import { compilePhrases, compileSuffixes } from "./phrases.js";
+import { findParentheses, maskRanges } from "./ranges.js";
+import { isQualification } from "./statements.js";
+
+const IMPORTANCE_BY_KIND = {
+  required: IMPORTANCE.mustHave,
+  title: IMPORTANCE.mustHave,
+  preferred: IMPORTANCE.niceToHave,
+};
+
+/** A `forward` cue weighs the rest of its clause; any other weighs the clause up to it. */
+const CUES = [
+  {
+    importance: IMPORTANCE.niceToHave,
+    isForward: true,
+    pattern: compilePhrases(
+      `ideally, preferably, preference for, preference to, preference will be given, prefer,
+      preference given, preference is given, bonus if, bonus for, bonus point*, extra points,
+      plus if, even better, great if, willing* to learn, eager* to learn, desire to learn,
+      open* to learning, interest in, interested in, passion for, passionate about, curiosity about`,
+      "g",
+    ),
+  },
+  {
+    importance: IMPORTANCE.niceToHave,
+    pattern: compilePhrases(
+      `preferred, preferable, desired, desirable, a plus, big plus, huge plus, strong plus, major plus,
+      definite plus, significant plus, great plus, is plus, pluses, plusses, a bonus, big bonus,
+      added bonus, an asset, strong asset, an advantage, added advantage, strong advantage,
+      distinct advantage, advantageous, beneficial, is helpful, be helpful, are helpful, helpful but,
+      experience helpful, is useful, is ideal, be ideal, be great, nice to have*, good to have,
+      highly valued, is valued, is welcome, appreciated, optional, not required, not necessary,
+      not essential, not mandatory, not a must, not a requirement, isn't required`,
+      "g",
+    ),
+  },
+  {
+    importance: IMPORTANCE.mustHave,
+    pattern: compilePhrases("required, mandatory, a must, is essential, are essential", "g"),
+  },
+  {
+    importance: IMPORTANCE.mustHave,
+    isForward: true,
+    pattern: compilePhrases("must, requires", "g"),
+  },
+];
+
+const NOT_A_CUE_BEFORE = compileSuffixes("as, if, when, where, the, all, any, your, their, our");
+const CLAUSE_BOUNDARY =
+  /;| [-–—] |—|,? (?:but|though|although|while|however)\b(?! (?:is |are )?not)|, (?:with|and an?) /gi;
+/** "Strong SQL, Python a plus": one comma and no conjunction is two clauses, not a list. */
+const LAST_ITEM = /^[^,]+, (?=(?:(?!\b(?:and|or|etc)\b)[^,])+$)/i;
+const MAX_BARE_CUE_REMAINDER = 12;
+
+/**
+ * How much the job needs what `statement` names at `range`: the importance of its section, unless
+ * wording such as "is a plus" covers the range.
+ */
+export function getImportance(statement, range) {
+  const scopes = findScopes(statement);
+  const scope = scopes.findLast(({ start, end }) => start <= range.start && range.start < end);
+  if (scope) return scope.importance;
+  const leadInScope = statement.leadIn && findScopes(statement.leadIn).at(-1);
+  return leadInScope?.importance ?? IMPORTANCE_BY_KIND[statement.kind] ?? IMPORTANCE.expected;
+}
+
+const scopesByStatement = new WeakMap();
+
+/** The ranges that cues cover. A later range overrides an earlier one. */
+function findScopes(statement) {
+  if (!scopesByStatement.has(statement)) {
+    const { text } = statement;
+    const parentheses = findParentheses(text);
+    const scopes = [
+      ...findClauseScopes(maskRanges(text, parentheses), 0),
+      ...parentheses.flatMap((range) => findParenthesisScopes(text, range)),
+    ];
+    // Duties use the same words in other senses: "submit required reports", "the desired result".
+    const isUsable = (scope) => isQualification(statement) || scope.endsClause;
+    scopesByStatement.set(statement, scopes.filter(isUsable));
+  }
+  return scopesByStatement.get(statement);
+}
+
+// "(preferred)" weighs what stands before it; "(Tableau preferred)" weighs only its own content.
+function findParenthesisScopes(text, { start, end }) {
+  const content = text.slice(start + 1, end - 1);
+  const cues = findCues(content);
+  const remainder = maskRanges(content, cues).replace(/\b(?:highly|strongly|but|is)\b|\W/gi, "");
+  if (cues.length === 0 || remainder) return findClauseScopes(content, start + 1);
+
+  const preceding = text.slice(0, start);
+  const endsStatement = text.length - end < 2 && !preceding.includes(")");
+  const itemStart = Math.max(
+    ...[",", ";", ")", " and "].map((mark) =>
+      preceding.lastIndexOf(mark, start - MAX_BARE_CUE_REMAINDER / 3),
+    ),
+  );
+  const scopeStart = endsStatement ? preceding.lastIndexOf(";") : itemStart;
+  return [{ start: scopeStart, end: start, importance: cues[0].importance, endsClause: true }];
+}
+
+function findClauseScopes(text, offset) {
+  const boundaries = [...text.matchAll(CLAUSE_BOUNDARY)].map((match) => match.index);
+  const cues = findCues(text);
+  return cues.map((cue, index) => {
+    // A boundary right before the cue, as in "ACLS - preferred", does not start a clause.
+    const clauseStart = boundaries.findLast((boundary) => boundary < cue.start - 4) ?? 0;
+    const clauseEnd = boundaries.find((boundary) => boundary > cue.end) ?? text.length;
+    const start = Math.max(clauseStart, cues[index - 1]?.end ?? 0);
+    const subject = text.slice(start, cue.start);
+    const isForward =
+      cue.isForward || text[cue.end] === ":" || (start === 0 && isIntroduction(subject));
+    const range = isForward
+      ? { start: cue.start, end: clauseEnd }
+      : { start: start + getSubjectOffset(subject, cue), end: cue.end };
+    return {
+      start: offset + range.start,
+      end: offset + range.end,
+      importance: cue.importance,
+      endsClause: !isForward && !/^ \w/.test(text.slice(cue.end)),
+    };
+  });
+}
+
+function isIntroduction(subject) {
+  return /^(?:\W|highly|strongly|it|is|s|would|d|be|a)*$/i.test(subject.slice(0, 30));
+}
+
+function getSubjectOffset(subject, cue) {
+  return cue.importance === IMPORTANCE.niceToHave ? (LAST_ITEM.exec(subject)?.[0].length ?? 0) : 0;
+}
+
+function findCues(text) {
+  const cues = CUES.flatMap(({ pattern, ...cue }) =>
+    [...text.matchAll(pattern)].map(({ 0: phrase, index }) => ({
+      ...cue,
+      start: index,
+      end: index + phrase.length,
+    })),
+  ).sort((left, right) => left.start - right.start);
+  return cues.filter(
+    (cue, index) =>
+      !(cues[index - 1]?.end > cue.start) &&
+      !NOT_A_CUE_BEFORE.test(text.slice(Math.max(0, cue.start - 10), cue.start)),
+  );
+}

@@ -1,0 +1,88 @@
+import { MAX_POSTING_LENGTH } from "@stepwell/rules/limits.js";
+import { formatCount } from "@stepwell/rules/text.js";
+import { assertEnglish } from "../language.js";
+import { ReadingError } from "../readingError.js";
+import { compilePhrases, compilePrefixes } from "./phrases.js";
+import { hasRoleNoun } from "./vocabulary/titles.js";
+
+const MAX_NOTE_LENGTH = 400;
+const MIN_JOB_TERM_COUNT = 2;
+const MIN_RESUME_SIGNAL_COUNT = 3;
+const RESUME_SIGNALS_PER_POSTING_TERM = 3;
+const LANGUAGE_SAMPLE_LENGTH = 3000;
+
+const JOB_TERM = compilePhrases(
+  `job, role, position, vacancy, hiring, candidate*, applicant*, apply, salary, benefits, employer,
+  employment, full time, part time, responsibilities, responsible for, duties, qualifications,
+  requirements, required, preferred, experience, skills, proficien*, knowledge of, must know,
+  must have, must be, looking for, seeking, degree in, our team, resume, nice to have, a plus`,
+  "g",
+);
+
+/** Wording that employers use and job seekers do not. */
+const POSTING_TERM = compilePhrases(
+  `we are, we're, we offer, our team, our company, join our, join us, you will, you'll, you have,
+  you are, is seeking, is looking for, is hiring, ideal candidate, successful candidate, must have,
+  must be, must know, is required, preferred, a plus, nice to have, will be responsible, this role,
+  this position, to apply, equal opportunity, about us`,
+  "g",
+);
+const RESUME_HEADING = compilePrefixes(`work experience, professional experience, work history,
+  employment history, professional summary, career summary, objective, career objective, references,
+  curriculum vitae, accomplishments, core competencies`);
+const DATE_RANGE =
+  /(?:19|20)\d\d ?(?:[-–—]|to) ?(?:(?:[a-z]{3,9}\.? |\d\d?\/)?(?:19|20)\d\d|present|current|now)\b/gi;
+const PAST_TENSE_OPENER =
+  compilePrefixes(`achieved, assisted, built, conducted, coordinated, created,
+  designed, developed, implemented, improved, increased, led, maintained, managed, performed,
+  prepared, provided, reduced, supervised, trained, worked`);
+
+export function assertReadableText(text) {
+  if (text.length > MAX_POSTING_LENGTH) {
+    const limit = formatCount(MAX_POSTING_LENGTH, "character");
+    throw new ReadingError("posting_too_long", `That's over ${limit}. Paste just one job posting.`);
+  }
+  try {
+    assertEnglish(text.slice(0, LANGUAGE_SAMPLE_LENGTH));
+  } catch {
+    // A bilingual posting may have its English half last.
+    assertEnglish(text.slice(-LANGUAGE_SAMPLE_LENGTH));
+  }
+}
+
+export function assertPosting(lines, title) {
+  const text = lines.map((line) => line.text).join("\n");
+  if (isResume(lines, text)) {
+    throw new ReadingError(
+      "resume_as_posting",
+      "This looks like a resume, not a job posting. Paste the posting for the job you want.",
+    );
+  }
+  const termCount = countJobTerms(text) + (title && hasRoleNoun(title) ? 1 : 0);
+  if (termCount < (text.length <= MAX_NOTE_LENGTH ? 1 : MIN_JOB_TERM_COUNT)) {
+    throw new ReadingError(
+      "not_a_posting",
+      "This doesn't look like a job posting. Paste the job's title and what it asks for.",
+    );
+  }
+}
+
+/** The number of distinct words in `text` that are typical of job postings. */
+export function countJobTerms(text) {
+  return countDistinctMatches(text, JOB_TERM);
+}
+
+function countDistinctMatches(text, pattern) {
+  return new Set(text.toLowerCase().match(pattern)).size;
+}
+
+function isResume(lines, text) {
+  const signalCount =
+    (text.match(DATE_RANGE)?.length ?? 0) +
+    lines.filter((line) => RESUME_HEADING.test(line.text) || PAST_TENSE_OPENER.test(line.text))
+      .length;
+  return (
+    signalCount >= MIN_RESUME_SIGNAL_COUNT &&
+    signalCount > countDistinctMatches(text, POSTING_TERM) * RESUME_SIGNALS_PER_POSTING_TERM
+  );
+}

@@ -1,0 +1,55 @@
+import { buildDocumentProfile, countDomainSkills } from "../../skills/documentProfile.js";
+import { getImpliedSkillIds } from "../../skills/taxonomy.js";
+
+/** Skills from duties fill the chart up to this many rows. Stated qualifications always count. */
+const TARGET_ROW_COUNT = 18;
+const MAX_ROW_COUNT = 50;
+const MIN_RELEVANCE = 2;
+const MIN_DOMAIN_SKILL_COUNT = 3;
+const SMALL_POSTING_SKILL_COUNT = 8;
+
+/** Keeps the stated qualifications, and those skills of the duties that are central to the job. */
+export function selectRequirements(rows, role, taxonomy) {
+  const skills = new Set(rows.flatMap(listSkills));
+  const context = {
+    role,
+    profile: buildDocumentProfile(skills, taxonomy),
+    impliedIds: new Set([...skills].flatMap(({ id }) => getImpliedSkillIds(id, taxonomy))),
+  };
+  const isCertain = (row) => row.isStated || row.kinds.has("title");
+  const certainRows = rows
+    .filter(isCertain)
+    .sort((left, right) => right.importance - left.importance)
+    .slice(0, MAX_ROW_COUNT);
+  const dutyRows = rows
+    .filter((row) => !isCertain(row))
+    .map((row) => ({ row, relevance: rateRelevance(row, context) }))
+    .filter(({ relevance }) => relevance >= MIN_RELEVANCE)
+    .sort((left, right) => right.relevance - left.relevance)
+    .slice(0, Math.max(0, TARGET_ROW_COUNT - certainRows.length))
+    .map(({ row }) => row);
+  return [...certainRows, ...dutyRows];
+}
+
+function listSkills(row) {
+  return row.options.map(({ skill }) => skill).filter(Boolean);
+}
+
+function rateRelevance(row, { role, profile, impliedIds }) {
+  const [skill] = listSkills(row);
+  const isInField =
+    skill.field === role?.field || countDomainSkills(profile, skill) >= MIN_DOMAIN_SKILL_COUNT;
+  const signals = [
+    [row.kinds.has("duties") || row.kinds.has("tools"), 1],
+    [row.mentionCount > 1, 1],
+    [row.mentionCount > 2, 1],
+    [isInField, 1],
+    [skill.type === "tool" || skill.type === "language", 1],
+    [row.options[0].matched.some((words) => words.includes(" ")), 1],
+    [role && [...role.coreSkills, ...role.typicalSkills].includes(skill.id), 2],
+    [profile.skillIds.size <= SMALL_POSTING_SKILL_COUNT, 1],
+    // A more specific row covers it.
+    [impliedIds.has(skill.id), -1],
+  ];
+  return signals.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
+}

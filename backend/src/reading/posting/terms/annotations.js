@@ -1,0 +1,75 @@
+import { findSkillMentions } from "../../skills/mentions.js";
+import { normalizeSkillName } from "../../skills/names.js";
+import { findUnknownTerms } from "../../skills/unknownTerms.js";
+import { findCertificationTerms } from "../credentials/certifications.js";
+import { findDegreeTerms } from "../credentials/degrees.js";
+import { findIndustryTerms } from "../credentials/industries.js";
+import { overlapsAny, sortRanges } from "../ranges.js";
+import { isQualification } from "../statements.js";
+import { isIncidentalMention } from "./incidentalMentions.js";
+import { findNamedSubjects } from "./namedSubjects.js";
+
+/**
+ * Adds to each statement what it names, each with its `start` and `end`:
+ * - `skillTerms`: `{ key, name, skill }`, where `skill` is null for a term the taxonomy lacks
+ * - `credentialTerms`: `{ kind, key, option }` for degrees, licences, certifications and industries
+ * - `qualities`: skill records
+ */
+export function annotateStatements(statements, employer, taxonomy) {
+  const mentionLists = findSkillMentions(statements, taxonomy);
+  return statements.map((statement, index) => ({
+    ...statement,
+    ...findTerms(statement, mentionLists[index], employer, taxonomy),
+  }));
+}
+
+export function listQualities(statements) {
+  const qualities = new Set(statements.flatMap((statement) => statement.qualities));
+  return [...qualities].map(({ id, name }) => ({ skillId: id, name }));
+}
+
+function findTerms(statement, mentions, employer, taxonomy) {
+  const mentionTerms = mentions.map((mention) => {
+    const skill = taxonomy.skills.get(mention.skillId);
+    return { ...mention, key: skill.id, name: skill.name, skill };
+  });
+  const credentialTerms = findCredentialTerms(statement, mentionTerms, taxonomy);
+  const terms = [...mentionTerms, ...findOtherTerms(statement, mentions, taxonomy)].filter(
+    (term) =>
+      !term.isNegated &&
+      !overlapsAny(term, credentialTerms) &&
+      !isIncidentalMention(term, statement, employer),
+  );
+  const isQuality = (term) => term.skill?.type === "quality";
+  return {
+    skillTerms: sortRanges(terms.filter((term) => !isQuality(term))),
+    credentialTerms,
+    qualities: terms.filter(isQuality).map((term) => term.skill),
+  };
+}
+
+function findCredentialTerms(statement, mentionTerms, taxonomy) {
+  const certifications = findCertificationTerms(statement, mentionTerms, taxonomy);
+  if (!isQualification(statement)) return certifications;
+  const formalTerms = [...certifications, ...findDegreeTerms(statement.text, certifications)];
+  const industries = findIndustryTerms(statement, mentionTerms);
+  return sortRanges([
+    ...formalTerms,
+    ...industries.filter((term) => !overlapsAny(term, formalTerms)),
+  ]);
+}
+
+function findOtherTerms(statement, mentions, taxonomy) {
+  if (!isQualification(statement)) return [];
+  // Any short line counts as a list, which is too little evidence for a name that nobody knows.
+  const segment = { text: statement.text, isList: statement.isList && mentions.length > 0 };
+  const listedTerms = findUnknownTerms(segment, mentions, taxonomy);
+  const subjects = findNamedSubjects(statement).filter(
+    (subject) => !overlapsAny(subject, [...mentions, ...listedTerms]),
+  );
+  return [...listedTerms, ...subjects].map((term) => ({
+    ...term,
+    key: `name:${normalizeSkillName(term.name)}`,
+    skill: null,
+  }));
+}
