@@ -40,10 +40,10 @@ function classifySeparator(gap) {
   if (gap === " ") return Separator.SPACE;
   if (gap === ", ") return Separator.COMMA;
   if (/^[-‐‑._*:\u00ad]?$/.test(gap)) return Separator.JOINED;
-  if (/^-?[ \u00a0®™'’"“”]*$/.test(gap)) return Separator.SPACE;
+  if (/^-?[ \u00a0®™'’]*$/.test(gap)) return Separator.SPACE;
   if (/[.!?:\n]/.test(gap)) return Separator.BREAK;
   if (gap.trim() === "/") return Separator.SLASH;
-  return /^[\s()[\]]+$/.test(gap) && gap.trim() ? Separator.BRACKET : Separator.COMMA;
+  return /^[\s()[\]"“”]+$/.test(gap) && gap.trim() ? Separator.BRACKET : Separator.COMMA;
 }
 
 function maskAddresses(text) {
