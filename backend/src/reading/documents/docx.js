@@ -9,6 +9,7 @@ const WHITESPACE_BY_NODE_TYPE = { tab: "\t", break: "\n" };
 /**
  * Returns the body as blocks. A paragraph is `{ runs: [{ text, isBold, isItalic, fontSize }],
  * styleName, isListItem }`; a table is `{ rows }`, where each cell of a row is an array of blocks.
+ * In a run's `text`, "\n" is a line break and "\v" a column break.
  */
 export async function extractDocxBlocks(buffer) {
   assertUnpackedSize(buffer);
@@ -66,5 +67,6 @@ function convertParagraph(paragraph) {
 
 function getNodeText(node) {
   if (node.type === "text") return node.value;
+  if (node.breakType === "column") return "\v";
   return WHITESPACE_BY_NODE_TYPE[node.type] ?? (node.children ?? []).map(getNodeText).join("");
 }

@@ -1,0 +1,26 @@
+// Entry of the worker thread: answers each request with `{ resume }`, `{ refusal }` or `{ failure }`.
+import { parentPort } from "node:worker_threads";
+import { extractDocument } from "../documents/extractDocument.js";
+import { ReadingError } from "../readingError.js";
+import { readResume } from "../resume/readResume.js";
+import { loadTaxonomy } from "../skills/taxonomy.js";
+
+const taxonomy = loadTaxonomy();
+
+async function handleRequest({ buffer, now }) {
+  try {
+    const document = await extractDocument(Buffer.from(buffer));
+    return { resume: readResume(document, taxonomy, { now }) };
+  } catch (error) {
+    if (!(error instanceof ReadingError)) return { failure: describeError(error) };
+    return { refusal: { code: error.code, message: error.message } };
+  }
+}
+
+// The description is logged, so it omits the error's message, which can quote the document.
+function describeError(error) {
+  return error.stack.replace(error.message, "");
+}
+
+parentPort.on("message", async (request) => parentPort.postMessage(await handleRequest(request)));
+parentPort.postMessage({ isReady: true });

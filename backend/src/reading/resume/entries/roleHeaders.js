@@ -1,0 +1,108 @@
+import { getFields } from "./fields.js";
+
+const MAX_UNDATED_HEADER_LENGTH = 150;
+const MAX_DATE_OFFSET = 170;
+const MAX_LINES_BEFORE_DATE = 3;
+const MAX_LINES_AFTER_DATE = 3;
+const MAX_UNDATED_LINE_COUNT = 2;
+const DETAIL_LABEL =
+  /^(?:key |relevant )?(?:achievements?|accomplishments|duties|environment|highlights|projects?|responsibilit(?:y|ies)|reporting|reports|skills|stack|supervisor|tasks|tech|technologies|tools)\b(?:[^:]{0,20}:|(?:\/tasks)?$)/i;
+
+/**
+ * Finds the runs of `lines` that name a role, as `{ lines, period }`. `period` is the role's date
+ * range (see `findPeriods`), or undefined.
+ */
+export function findRoleHeaders(lines) {
+  const runs = [[]];
+  for (const line of lines) {
+    const isHeader = isHeaderLine(line, runs.at(-1));
+    if (isHeader && !line.isBullet) runs.at(-1).push(line);
+    else runs.push(isHeader ? [line] : []);
+  }
+  return runs.filter((run) => run.length > 0).flatMap(splitRun);
+}
+
+function isHeaderLine(line, run) {
+  const { text, periods, isBullet } = line;
+  const range = periods.find((period) => period.isRange && period.start <= MAX_DATE_OFFSET);
+  if (DETAIL_LABEL.test(text)) return false;
+  if (!range && (text.length > MAX_UNDATED_HEADER_LENGTH || / [a-z]+\.$/.test(text.slice(-24))))
+    return false;
+
+  const fields = getFields(line);
+  const hasKind = (kind) => fields.some((field) => field.kind === kind);
+  if (range) {
+    const isInSentence = fields[0]?.kind === "prose" && fields[0].start < range.start;
+    return isInSentence ? text.includes("\t") : !isBullet || hasKind("title") || !hasKind("prose");
+  }
+  if (isBullet) return hasKind("title") && !hasKind("prose") && !/ [a-z]{4}/.test(text);
+  if (hasKind("prose")) return fields[0].kind === "organisation";
+  return hasKind("title") || periods.length > 0 || !isIndentedUnderDates(line, run);
+}
+
+// PDFs often draw bullets as shapes, which leaves a short duty with only its indent to mark it.
+function isIndentedUnderDates(line, run) {
+  const hasTitle = run.some((other) => getFields(other).some((field) => field.kind === "title"));
+  return (
+    hasTitle &&
+    run.some(hasPeriod) &&
+    line.style === "" &&
+    line.indent > run[0].indent + 1 &&
+    run[0].periods[0]?.start !== 0
+  );
+}
+
+function hasPeriod(line) {
+  return line.periods.length > 0;
+}
+
+function hasRange(line) {
+  return line.periods.some((period) => period.isRange);
+}
+
+function hasTitleField(line) {
+  return getFields(line).some((field) => field.kind === "title");
+}
+
+// Roles without descriptions follow each other in one run. Each has one anchor: its dates or title.
+function splitRun(run) {
+  const isAnchor = [hasRange, hasPeriod, hasTitleField].find((predicate) => run.some(predicate));
+  if (!isAnchor) return [{ lines: run.slice(-MAX_UNDATED_LINE_COUNT) }];
+
+  const anchorIndexes = run.flatMap((line, index) =>
+    isAnchor(line) || (hasPeriod(line) && hasTitleField(line)) ? index : [],
+  );
+  const lineCountBefore = Math.min(anchorIndexes[0], MAX_LINES_BEFORE_DATE);
+  const startIndexes = anchorIndexes.map((anchorIndex, position) => {
+    const earliestIndex = Math.max(
+      (anchorIndexes[position - 1] ?? -1) + 1,
+      anchorIndex - MAX_LINES_BEFORE_DATE,
+    );
+    return Math.max(earliestIndex, anchorIndex - lineCountBefore);
+  });
+
+  return anchorIndexes.map((anchorIndex, position) => {
+    const endIndex = Math.min(
+      startIndexes[position + 1] ?? run.length,
+      anchorIndex + MAX_LINES_AFTER_DATE + 1,
+    );
+    return {
+      lines: run.slice(startIndexes[position], endIndex),
+      anchor: run[anchorIndex],
+      period: mergePeriods(run[anchorIndex].periods),
+    };
+  });
+}
+
+// Several spells on one line ("2010-2016, 2018-2022") make one role.
+function mergePeriods(periods) {
+  const ranges = periods.filter((period) => period.isRange);
+  const spells = ranges.length > 0 ? ranges : periods;
+  if (spells.length === 0) return undefined;
+  const dates = spells
+    .flatMap(({ from, to }) => [from, to])
+    .filter(Boolean)
+    .sort();
+  const from = spells.some((spell) => spell.from) ? dates[0] : null;
+  return { from, to: dates.at(-1) ?? null, isRange: ranges.length > 0 };
+}

@@ -1,0 +1,131 @@
+import { findPeriods } from "../dates.js";
+import { classifyHeading } from "../sections/headings.js";
+import { isUpperCase } from "../words.js";
+import { cleanText } from "./cleanText.js";
+import { getBulletLength } from "./line.js";
+
+// Distances are multiples of the font size.
+const BASELINE_TOLERANCE = 0.45;
+const MIN_WORD_GAP = 0.12;
+const MAX_WORD_GAP = 0.9;
+const MAX_BULLET_GAP = 3.5;
+const MAX_LINE_PITCH = 1.9;
+const MAX_STACKED_LENGTH = 24;
+const STACK_SEARCH_COUNT = 12;
+
+/**
+ * Merges a page's fragments into spans, the runs of text that no wide gap interrupts. A span has
+ * the fields of a fragment and `{ style, leadingRun, drawIndex }`. They are sorted top to bottom.
+ */
+export function buildSpans(fragments) {
+  const spans = [];
+  for (const fragment of fragments) {
+    const span = spans.at(-1);
+    if (span && isAdjacent(span, fragment)) appendFragment(span, fragment);
+    else spans.push(createSpan(fragment, spans.length));
+  }
+  const sortedSpans = spans
+    .map((span) => Object.assign(span, { text: cleanText(span.text) }))
+    .filter((span) => span.text)
+    .sort((first, second) => first.baseline - second.baseline);
+  return mergeStackedSpans(sortedSpans);
+}
+
+export function isOnSameBaseline(first, second) {
+  const tolerance = BASELINE_TOLERANCE * Math.min(first.fontSize, second.fontSize);
+  return Math.abs(first.baseline - second.baseline) <= tolerance;
+}
+
+/** Returns "", " " or a tab, by the horizontal gap from `previous` to `next`. */
+export function getSeparator(previous, next) {
+  const gap = (next.left - previous.right) / Math.max(previous.fontSize, next.fontSize);
+  if (Math.abs(gap) < MIN_WORD_GAP) return "";
+  const maxGap = isBulletOnly(previous) ? MAX_BULLET_GAP : MAX_WORD_GAP;
+  return Math.abs(gap) <= maxGap ? " " : "\t";
+}
+
+/** Whether `span` has a heading's wording and, if that is weak, a heading's emphasis. */
+export function isHeadingSpan({ text, style }, bodyStyle) {
+  if (getBulletLength(text) > 0 && style === bodyStyle) return false;
+  const strength = classifyHeading(text)?.strength;
+  if (strength === "strong") return style !== bodyStyle || /^\p{Lu}/u.test(text);
+  return strength === "weak" && (style !== bodyStyle || isUpperCase(text));
+}
+
+function isBulletOnly({ text }) {
+  return text.length <= 2 && getBulletLength(`${cleanText(text)} `) > 0;
+}
+
+function getStyle({ fontName, fontSize }) {
+  return `${fontName} ${Math.round(fontSize)}`;
+}
+
+function createSpan(fragment, drawIndex) {
+  const { text, left, right, baseline, fontSize } = fragment;
+  return {
+    text,
+    left,
+    right,
+    baseline,
+    fontSize,
+    style: getStyle(fragment),
+    leadingRun: "",
+    drawIndex,
+  };
+}
+
+function isAdjacent(span, fragment) {
+  return isOnSameBaseline(span, fragment) && getSeparator(span, fragment) !== "\t";
+}
+
+function appendFragment(span, fragment) {
+  const separator = getSeparator(span, fragment);
+  const style = getStyle(fragment);
+  if (isBulletOnly(span)) {
+    Object.assign(span, { style, fontSize: fragment.fontSize, baseline: fragment.baseline });
+  } else if (separator && style !== span.style) {
+    span.leadingRun ||= cleanText(span.text);
+  }
+  // Two spaces keep the word break when `cleanText` collapses letter spacing.
+  const isWordBreak = separator && fragment.text.length > 1;
+  span.text += (isWordBreak ? "  " : separator) + fragment.text;
+  span.right = fragment.right;
+}
+
+// A narrow rail wraps its headings ("Work" / "Experience") and its dates ("May 2019 -" / "Present").
+function mergeStackedSpans(spans) {
+  const merged = new Set();
+  spans.forEach((upper, index) => {
+    if (upper.text.length > MAX_STACKED_LENGTH || merged.has(upper)) return;
+    const lower = spans
+      .slice(index + 1, index + STACK_SEARCH_COUNT)
+      .find((span) => isDirectlyBelow(span, upper));
+    if (!lower || merged.has(lower) || !isWrappedLabel(upper.text, lower.text)) return;
+    upper.text = `${upper.text} ${lower.text}`;
+    merged.add(lower);
+  });
+  return spans.filter((span) => !merged.has(span));
+}
+
+function isDirectlyBelow(lower, upper) {
+  return (
+    lower.style === upper.style &&
+    lower.text.length <= MAX_STACKED_LENGTH &&
+    lower.baseline - upper.baseline <= MAX_LINE_PITCH * upper.fontSize &&
+    lower.left < upper.right &&
+    lower.right > upper.left
+  );
+}
+
+function isWrappedLabel(upperText, lowerText) {
+  const text = `${upperText} ${lowerText}`;
+  const [period] = findPeriods(text);
+  if (period)
+    return (
+      period.end > upperText.length && period.start < upperText.length && /[-–—]| to /.test(text)
+    );
+
+  const isUpperIncomplete =
+    classifyHeading(upperText)?.strength !== "strong" || /(?:&|and)$/i.test(upperText);
+  return isUpperIncomplete && classifyHeading(text)?.strength === "strong";
+}

@@ -1,0 +1,87 @@
+import { createWordSet } from "../../skills/wordSet.js";
+import { classifyHeading } from "../sections/headings.js";
+import { buildAlternation } from "../words.js";
+import { replaceLineText } from "./line.js";
+
+const CONNECTIVES = createWordSet(
+  "a an and as at by for from in including of on or the to using with",
+);
+const OPEN_ENDING = new RegExp(`(?:[,&/(]|\\p{L}-| ${buildAlternation(CONNECTIVES)})$`, "u");
+const LABEL = /^[^:,]{2,32}:/;
+const ENDING_LENGTH = 12;
+// Character widths are estimates, and a ragged margin hides the true one.
+const WIDTH_TOLERANCE = 4;
+const MIN_WRAPPED_LENGTH = 24;
+const MIN_PROSE_LENGTH = 60;
+
+/** Joins each line that continues a sentence or a list to the line that started it. */
+export function joinWrappedLines(lines) {
+  const groups = [];
+  for (const line of lines) {
+    const group = groups.at(-1);
+    if (group && isContinuation(line, group)) group.push(line);
+    else groups.push([line]);
+  }
+  return groups.map((group) =>
+    group.length === 1 ? group[0] : replaceLineText(group[0], group.map(getJoinedText).join("")),
+  );
+}
+
+function isContinuation(line, group) {
+  const [first, previous] = [group[0], group.at(-1)];
+  if (line.isBullet || line.isFlowStart || line.text.includes("\t")) return false;
+
+  const firstWordLength = line.text.search(/ |$/);
+  const isPreviousFull =
+    previous.text.length >= MIN_WRAPPED_LENGTH &&
+    previous.remainingWidth <= firstWordLength + WIDTH_TOLERANCE;
+  const isPreviousOpen = OPEN_ENDING.test(previous.text.slice(-ENDING_LENGTH));
+  const isHanging = first.isBullet && line.indent > first.indent + 0.5 && !line.isAfterGap;
+  const followsDates = previous.periods.some(({ end }) => end >= previous.text.length - 1);
+
+  if (/^\p{Ll}+(?:[ ,;)/-]|\.(?!\w)|$)/u.test(line.text) && !followsDates) {
+    const isPreviousProse = previous.text.length >= MIN_PROSE_LENGTH || isPreviousFull;
+    if (isPreviousOpen || isHanging) return true;
+    return isPreviousProse && !isEntryStart(line) && !(line.isAfterGap && isStrongHeading(line));
+  }
+  if (line.isAfterGap || isStrongHeading(line) || LABEL.test(line.text)) return false;
+  if (isEntryStart(line)) return false;
+  if (isPreviousOpen) return true;
+  if (!isPreviousFull || followsDates || /[.!?:]$/.test(previous.text)) return false;
+  if (first.isBullet) return isHanging;
+  return line.style === "" && line.indent >= previous.indent - 1 && isRunningText(previous);
+}
+
+function isStrongHeading(line) {
+  return !line.text.endsWith(".") && classifyHeading(line.text)?.strength === "strong";
+}
+
+function isEntryStart(line) {
+  return line.periods.some((period) => period.isRange);
+}
+
+// A full line of capitalised fields is an entry's header; a paragraph or a list is not.
+function isRunningText({ text, periods }) {
+  if (periods.some((period) => period.isRange) || text.includes("@")) return false;
+  return (text.match(/ [a-z]|,/g)?.length ?? 0) >= 4;
+}
+
+function getJoinedText({ text }, index, group) {
+  const next = group[index + 1];
+  if (!next) return text;
+  if (!/\p{L}[-/]$/u.test(text.slice(-2))) return `${text} `;
+  return isHyphenatedWord(text, next.text) ? text.slice(0, -1) : text;
+}
+
+// First parts of compounds, whose hyphen is not an artefact of wrapping.
+const COMPOUND_PREFIXES =
+  createWordSet(`back client co cost cross customer data day decision detail e
+  end evidence fast front full hands high in large long low mid month multi non on open part patient
+  post problem real self short third time user well year`);
+
+function isHyphenatedWord(text, nextText) {
+  const prefix = /(\p{L}+)-$/u.exec(text.slice(-ENDING_LENGTH))?.[1];
+  return (
+    Boolean(prefix) && !COMPOUND_PREFIXES.has(prefix.toLowerCase()) && /^\p{Ll}/u.test(nextText)
+  );
+}

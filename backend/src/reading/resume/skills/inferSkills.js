@@ -1,0 +1,78 @@
+import { LEVELS } from "@stepwell/rules/levels.js";
+import { buildEvidence } from "../../evidence.js";
+import { findSkillMentions } from "../../skills/mentions.js";
+import { getImpliedSkillIds } from "../../skills/taxonomy.js";
+import { measureTenure, MONTHS_PER_YEAR } from "./tenure.js";
+
+const CERTIFIED_LEVEL = 70;
+const LEVEL_BY_DEGREE = { certificate: 35, associate: 40, bachelor: 45, master: 55, doctorate: 70 };
+const UNFINISHED_DEGREE_LEVEL = 30;
+const CONFIDENCE = { certification: 0.85, degree: 0.8, role: 0.75 };
+const IMPLICATION_CONFIDENCE_LOSS = 0.05;
+
+// Each function returns inferences: `{ skillId, level, confidence, reason, evidence }`.
+
+export function inferFromRoles(roles, taxonomy, now) {
+  const roleIds = new Set(roles.map((role) => role.roleId).filter(Boolean));
+  return [...roleIds].flatMap((roleId) => {
+    const heldRoles = roles.filter((role) => role.roleId === roleId);
+    const tenure = measureTenure(heldRoles, now);
+    const isShort = tenure !== null && tenure.monthCount < MONTHS_PER_YEAR;
+    const { name, coreSkills } = taxonomy.roles.get(roleId);
+    return coreSkills.map((skillId) => ({
+      skillId,
+      level: (isShort ? LEVELS.basic : LEVELS.working) * (tenure?.retention ?? 1),
+      confidence: CONFIDENCE.role,
+      reason: `From your ${name} role`,
+      evidence: quoteField(heldRoles[0].origin.title),
+    }));
+  });
+}
+
+export function inferFromCertifications(certifications, taxonomy, now) {
+  return certifications.flatMap(({ certificationId, expiresOn, origin }) => {
+    const certification = taxonomy.certifications.get(certificationId);
+    const isExpired = expiresOn && expiresOn < now.toISOString().slice(0, expiresOn.length);
+    const noun = certification?.kind === "licence" ? "license" : "certification";
+    return (certification?.skills ?? []).map((skillId) => ({
+      skillId,
+      level: isExpired ? LEVELS.basic : CERTIFIED_LEVEL,
+      confidence: CONFIDENCE.certification,
+      reason: isExpired ? `From an expired ${noun}` : `From your ${noun}`,
+      evidence: quoteField(origin),
+    }));
+  });
+}
+
+export function inferFromEducation(education, taxonomy) {
+  const degrees = education.filter(({ level, subject }) => subject && level in LEVEL_BY_DEGREE);
+  const subjects = degrees.map(({ subject }) => ({ text: subject, isList: true }));
+  return findSkillMentions(subjects, taxonomy).flatMap((mentions, index) => {
+    const { level, inProgress, origin } = degrees[index];
+    return mentions.map(({ skillId }) => ({
+      skillId,
+      level: inProgress ? UNFINISHED_DEGREE_LEVEL : LEVEL_BY_DEGREE[level],
+      confidence: CONFIDENCE.degree,
+      reason: inProgress || level === "certificate" ? "From your studies" : "From your degree",
+      evidence: quoteField(origin.degree),
+    }));
+  });
+}
+
+export function inferFromSkills(skills, taxonomy) {
+  return skills
+    .filter((skill) => skill.skillId)
+    .flatMap(({ skillId, name, level, confidence, evidence }) =>
+      [...getImpliedSkillIds(skillId, taxonomy)].map((impliedId) => ({
+        skillId: impliedId,
+        level,
+        confidence: confidence - IMPLICATION_CONFIDENCE_LOSS,
+        reason: `Implied by ${name}`,
+        evidence: evidence.slice(0, 1),
+      })),
+    );
+}
+
+function quoteField({ line, start, end }) {
+  return [buildEvidence(line.text, { start, end })];
+}
