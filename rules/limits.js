@@ -8,6 +8,8 @@ export const MAX_RESUME_SKILL_COUNT = 1000;
 
 /** A posting with fewer requirements than this is reported as thin. */
 export const MIN_REQUIREMENT_COUNT = 5;
+export const NO_REQUIREMENTS_MESSAGE =
+  "This job has no skills to compare yet. Add some, or pick a role to use its typical skills.";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;

@@ -15,8 +15,10 @@ const CHECKS_BY_KIND = {
 function getVerdict(credential, facts) {
   if (credential.isConfirmed) return { status: "met", reason: "You said you have this" };
 
-  const checkOption = CHECKS_BY_KIND[credential.kind];
-  const verdict = selectBestVerdict(credential.anyOf.map((option) => checkOption(option, facts)));
+  // In "RN license or Associate degree", the second option has a kind of its own.
+  const verdict = selectBestVerdict(
+    credential.anyOf.map((option) => CHECKS_BY_KIND[option.kind ?? credential.kind](option, facts)),
+  );
   if (verdict.status !== "not_found") return verdict;
   if (credential.obtainableAfterHire) {
     return { status: "check", reason: "You can get it after you're hired" };
