@@ -1,0 +1,65 @@
+import os from "node:os";
+import { fileURLToPath } from "node:url";
+import knex from "knex";
+import pg from "pg";
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// pg takes its default user from $USER, which may be unset.
+pg.defaults.user ??= os.userInfo().username;
+// A DATE stays "YYYY-MM-DD"; as a Date object it would shift with the server's time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function toSnakeCase(identifier) {
+  return identifier.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+function toCamelCase(identifier) {
+  return identifier.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
+}
+
+function isRow(value) {
+  return value?.constructor === Object;
+}
+
+function camelizeRows(rows) {
+  const columns = Object.keys(rows[0]).map((column) => [column, toCamelCase(column)]);
+  return rows.map((row) => {
+    const record = {};
+    for (const [column, key] of columns) record[key] = row[column];
+    return record;
+  });
+}
+
+function camelizeResult(result) {
+  if (isRow(result)) return camelizeRows([result])[0];
+  return Array.isArray(result) && isRow(result[0]) ? camelizeRows(result) : result;
+}
+
+/**
+ * Creates the knex instance. Identifiers are camelCase in JavaScript and snake_case in SQL; only
+ * `raw` fragments, and the rows of a whole `raw` query, use the SQL spelling.
+ */
+export function createDatabase(url, { poolSize = 2, logger } = {}) {
+  return knex({
+    client: "pg",
+    connection: { connectionString: url, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
+    pool: { min: 0, max: poolSize },
+    acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
+    migrations: { directory: MIGRATIONS_DIRECTORY },
+    // Keeps bound values out of error messages, and so out of logs.
+    compileSqlOnError: false,
+    log: { warn: (message) => logger?.warn(message), error: (message) => logger?.error(message) },
+    wrapIdentifier: (identifier, quote) => quote(toSnakeCase(identifier)),
+    postProcessResponse: camelizeResult,
+  });
+}
+
+/** Calls `callback` with a context whose `database` is a transaction, joining one that is open. */
+export function runInTransaction(context, callback) {
+  if (context.database.isTransaction) return callback(context);
+  return context.database.transaction((database) => callback({ ...context, database }));
+}
