@@ -1,0 +1,15 @@
+import { loadSettings } from "./src/config/environment.js";
+import { createServices } from "./src/services/createServices.js";
+import { stopOnSignal } from "./src/shutdown.js";
+import { startBackend } from "./src/startBackend.js";
+
+const settings = loadSettings();
+const services = createServices(settings);
+
+try {
+  const backend = await startBackend({ settings, services });
+  stopOnSignal(backend.stop, services.logger);
+} catch (error) {
+  services.logger.fatal({ err: error }, "backend failed to start");
+  process.exit(1);
+}

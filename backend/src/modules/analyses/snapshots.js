@@ -1,0 +1,25 @@
+// An analysis is computed when it is read. What is stored is its readiness history, and the levels
+// it last showed, which it keeps showing while the user has no saved resume.
+import { isDeepStrictEqual } from "node:util";
+import * as model from "./analyses.model.js";
+
+/** Returns `{ lastLevels, history }` for `gap`, extending `history` if readiness has changed. */
+export function createSnapshot(gap, now, history = []) {
+  const { readiness } = gap;
+  const skills = gap.items.flatMap((item) => item.anyOf);
+  const hasChanged = readiness !== null && readiness !== history.at(-1)?.readiness;
+  return {
+    lastLevels: Object.fromEntries(skills.map((skill) => [skill.skillId, skill.level])),
+    history: hasChanged ? [...history, { readiness, recordedAt: now.toISOString() }] : history,
+  };
+}
+
+/** Stores the snapshot of `gap` if it differs, and returns the up-to-date analysis. */
+export async function updateSnapshot({ database, clock }, analysis, gap) {
+  const { lastLevels, history } = analysis;
+  const snapshot = createSnapshot(gap, clock.now(), history);
+  if (isDeepStrictEqual(snapshot, { lastLevels, history })) return analysis;
+
+  await model.updateAnalysis(database, analysis.userId, analysis.id, snapshot);
+  return { ...analysis, ...snapshot };
+}

@@ -1,0 +1,96 @@
+import { orderClaims, resolveClaims } from "@stepwell/rules/inventory.js";
+import * as skills from "../skills/skills.service.js";
+import * as model from "./inventory.model.js";
+
+function groupClaimsBySkill(claims) {
+  const claimsBySkillId = new Map();
+  for (const claim of claims) {
+    if (!claimsBySkillId.has(claim.skillId)) claimsBySkillId.set(claim.skillId, []);
+    claimsBySkillId.get(claim.skillId).push(claim);
+  }
+  return [...claimsBySkillId.values()];
+}
+
+function toEntry(claims) {
+  const { skillId, name, category, level, confidence, source, claimedAt } = resolveClaims(claims);
+  return { skillId, name, category, level, confidence, source, updatedAt: claimedAt };
+}
+
+/** Lists the user's skills, strongest first. */
+export async function listEntries({ database }, userId) {
+  const claims = await model.listClaims(database, userId);
+  return groupClaimsBySkill(claims)
+    .map(toEntry)
+    .sort((first, second) => second.level - first.level || first.name.localeCompare(second.name));
+}
+
+/** Returns the user's level by skill id. */
+export async function getLevels({ database }, userId) {
+  const claims = await model.listClaimLevels(database, userId);
+  const decidingClaims = groupClaimsBySkill(claims).map(resolveClaims);
+  return Object.fromEntries(decidingClaims.map((claim) => [claim.skillId, claim.level]));
+}
+
+/**
+ * Returns the entries that the user has among `skillIds`, by skill id. Each also holds `claims`,
+ * the steps by which its level was reached, with their reasons and quoted lines.
+ */
+export async function getDetailedEntries({ database, encryption }, userId, skillIds) {
+  const claims = await model.listDetailedClaims(database, userId, skillIds);
+  const entries = groupClaimsBySkill(claims).map((skillClaims) => ({
+    ...toEntry(skillClaims),
+    claims: orderClaims(skillClaims).map(({ source, level, claimedAt, detailsEncrypted }) => ({
+      source,
+      level,
+      claimedAt,
+      ...encryption.decryptJson(detailsEncrypted),
+    })),
+  }));
+  return new Map(entries.map((entry) => [entry.skillId, entry]));
+}
+
+/** Records the user's own setting for each `{ skillId, level }`; the last one for a skill wins. */
+export async function setManualLevels(context, userId, skillLevels) {
+  const levelsBySkillId = new Map(skillLevels.map(({ skillId, level }) => [skillId, level]));
+  if (levelsBySkillId.size === 0) return;
+  await skills.requireSkills(context, userId, [...levelsBySkillId.keys()]);
+
+  const claimedAt = context.clock.now();
+  const claims = [...levelsBySkillId].map(([skillId, level]) => ({
+    userId,
+    skillId,
+    level,
+    claimedAt,
+    source: "manual",
+  }));
+  await model.upsertManualClaims(context.database, claims);
+}
+
+/** Returns a saved resume's skills in the shape that `replaceResumeSkills` takes. */
+export async function listResumeSkills({ database, encryption }, resume) {
+  const claims = await model.listResumeClaims(database, resume.userId, resume.id);
+  return claims.map(({ skillId, name, category, level, confidence, detailsEncrypted }) => ({
+    skillId,
+    name,
+    category,
+    level,
+    confidence,
+    ...encryption.decryptJson(detailsEncrypted),
+  }));
+}
+
+/** Replaces a resume's claims. They are dated by its upload, so the newest resume comes last. */
+export async function replaceResumeSkills({ database, encryption }, resume, resumeSkills) {
+  const claims = resumeSkills.map(({ skillId, level, confidence, reason, inferred, evidence }) => ({
+    userId: resume.userId,
+    resumeId: resume.id,
+    source: "resume",
+    skillId,
+    level,
+    confidence,
+    detailsEncrypted: encryption.encryptJson({ reason, inferred, evidence }),
+    claimedAt: resume.createdAt,
+  }));
+  await model.deleteClaims(database, { resumeId: resume.id });
+  if (claims.length > 0) await model.insertClaims(database, claims);
+}

@@ -1,0 +1,29 @@
+import * as resumes from "./resumes.service.js";
+
+export async function listResumes({ context, user }, response) {
+  response.json({ items: await resumes.listResumes(context, user.id) });
+}
+
+export async function uploadResume({ context, user, file }, response) {
+  const upload = { fileName: file.originalname, content: file.buffer };
+  response.status(201).json(await resumes.createResume(context, user, upload));
+}
+
+export async function getResume({ context, user, params }, response) {
+  response.json(await resumes.getResume(context, user.id, params.id));
+}
+
+export async function deleteResume({ context, user, params }, response) {
+  await resumes.deleteResume(context, user.id, params.id);
+  response.status(204).end();
+}
+
+export async function retryParsing({ context, user, params }, response) {
+  await resumes.retryParsing(context, user, params.id);
+  response.json(await resumes.getResume(context, user.id, params.id));
+}
+
+export async function saveSkills({ context, user, params, body }, response) {
+  await resumes.saveSkills(context, user.id, params.id, body.skills);
+  response.json(await resumes.getResume(context, user.id, params.id));
+}

@@ -1,0 +1,24 @@
+import { analysesRouter } from "./analyses/analyses.routes.js";
+import { authRouter } from "./auth/auth.routes.js";
+import { healthRouter } from "./health/health.routes.js";
+import { inventoryRouter } from "./inventory/inventory.routes.js";
+import { resumesRouter } from "./resumes/resumes.routes.js";
+import { rolesRouter, skillsRouter } from "./skills/skills.routes.js";
+import { targetJobsRouter } from "./targetJobs/targetJobs.routes.js";
+import { usersRouter } from "./users/users.routes.js";
+
+export const PUBLIC_ROUTERS = {
+  "/auth": authRouter,
+  "/health": healthRouter,
+};
+
+/** Every route under these paths requires a session. */
+export const PROTECTED_ROUTERS = {
+  "/analysis": analysesRouter,
+  "/inventory": inventoryRouter,
+  "/me": usersRouter,
+  "/resumes": resumesRouter,
+  "/roles": rolesRouter,
+  "/skills": skillsRouter,
+  "/target-jobs": targetJobsRouter,
+};

@@ -1,0 +1,97 @@
+import { ApiError, createNotFoundError } from "../../apiError.js";
+import { findSkillByName, normalizeSkillName } from "../../reading/skills/names.js";
+import * as search from "../../reading/skills/search.js";
+import * as model from "./skills.model.js";
+
+const OWN_SKILL_CATEGORY = "Other skills";
+
+function describeSkill({ id, name, category }) {
+  return { id, name, category };
+}
+
+export function getSkillCategory(taxonomy, skillId) {
+  return taxonomy.skills.get(skillId)?.category ?? OWN_SKILL_CATEGORY;
+}
+
+/** Searches the taxonomy, then the user's own skills. Personal qualities have no level to set. */
+export async function searchSkills({ database, taxonomy }, userId, { q: query, limit }) {
+  const normalizedQuery = normalizeSkillName(query);
+  if (!normalizedQuery) return [];
+  const taxonomySkills = search
+    .searchSkills(query, taxonomy, limit)
+    .filter((skill) => skill.type !== "quality");
+  const ownSkills = await model.searchOwnSkills(database, userId, normalizedQuery, limit);
+  return [...taxonomySkills.slice(0, limit - ownSkills.length), ...ownSkills].map(describeSkill);
+}
+
+/** An empty query lists the roles by name. */
+export function searchRoles({ taxonomy }, { q: query, limit }) {
+  const roles = query
+    ? search.searchRoles(query, taxonomy, limit)
+    : [...taxonomy.roles.values()].sort((first, second) => first.name.localeCompare(second.name));
+  return roles
+    .slice(0, limit)
+    .map(({ id, name, field }) => ({ id, name, field: taxonomy.fields.get(field).name }));
+}
+
+/** Returns the user's own skills for `names`, creating those missing, by normalised name. */
+async function upsertOwnSkills(database, userId, names) {
+  const namesByKey = new Map(names.map((name) => [normalizeSkillName(name), name]));
+  if (namesByKey.size === 0) return new Map();
+
+  // Sorted, so that parallel upserts take their row locks in the same order.
+  const rows = [...namesByKey.keys()].sort().map((normalizedName) => ({
+    ownerId: userId,
+    name: namesByKey.get(normalizedName),
+    normalizedName,
+    category: OWN_SKILL_CATEGORY,
+  }));
+  const ownSkills = await model.upsertOwnSkills(database, rows);
+  return new Map(ownSkills.map((skill) => [skill.normalizedName, skill]));
+}
+
+export async function findOrCreateSkill({ database, taxonomy }, userId, name) {
+  const normalizedName = normalizeSkillName(name);
+  if (!normalizedName) throw new ApiError(400, "invalid_input", "Enter the skill's name in words");
+
+  const skill =
+    findSkillByName(name, taxonomy) ??
+    (await upsertOwnSkills(database, userId, [name])).get(normalizedName);
+  return describeSkill(skill);
+}
+
+/**
+ * Stores the terms that the reader returned with `skillId: null` as the user's own skills, so that
+ * the same term has the same id in a resume and in a posting.
+ *
+ * @returns a function that gives any of `readSkills` with its `skillId` filled in
+ */
+export async function createSkillIdResolver({ database }, userId, readSkills) {
+  const unknownNames = readSkills.filter((skill) => !skill.skillId).map((skill) => skill.name);
+  const ownSkills = await upsertOwnSkills(database, userId, unknownNames);
+  return (skill) => ({
+    ...skill,
+    skillId: skill.skillId ?? ownSkills.get(normalizeSkillName(skill.name)).id,
+  });
+}
+
+/** Returns `{ id, name, category }` for each distinct id, or throws a 404 if any is unknown. */
+export async function requireSkills({ database }, userId, skillIds) {
+  const uniqueIds = [...new Set(skillIds)];
+  const skills = await model.listVisibleSkills(database, userId, uniqueIds);
+  if (skills.length < uniqueIds.length) throw createNotFoundError("skill");
+  return skills;
+}
+
+/** Mirrors the taxonomy in the database. A dropped skill is retired, so claims on it stay whole. */
+export async function storeTaxonomySkills({ database, taxonomy }) {
+  const rows = [...taxonomy.skills.values()].map(({ id, name, category, aliases }) => ({
+    id,
+    name,
+    category,
+    aliases,
+  }));
+  const changedCount = await model.upsertTaxonomySkills(database, rows);
+  const retiredCount = await model.retireSkillsExcept(database, [...taxonomy.skills.keys()]);
+  return { totalCount: rows.length, changedCount, retiredCount };
+}

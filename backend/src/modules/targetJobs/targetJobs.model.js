@@ -1,0 +1,58 @@
+const SUMMARY_COLUMNS = ["id", "title", "employer", "requirements"];
+const DETAIL_COLUMNS = [
+  "roleId",
+  "sourceUrl",
+  "fingerprint",
+  "credentials",
+  "qualities",
+  "isThin",
+  "createdAt",
+];
+
+function listJobColumns(database) {
+  return [...SUMMARY_COLUMNS, ...DETAIL_COLUMNS, database.raw("raw_text <> '' AS has_posting")];
+}
+
+/** pg would send a JavaScript array as a PostgreSQL array. knex skips undefined values. */
+function serializeJob(job) {
+  return {
+    ...job,
+    requirements: JSON.stringify(job.requirements),
+    credentials: JSON.stringify(job.credentials),
+    qualities: JSON.stringify(job.qualities),
+  };
+}
+
+export function findJob(database, userId, id) {
+  return database("targetJobs").where({ id, userId }).first(listJobColumns(database));
+}
+
+export function lockJob(database, userId, id) {
+  return findJob(database, userId, id).forNoKeyUpdate();
+}
+
+export function listJobSummaries(database, userId, ids) {
+  return database("targetJobs")
+    .where({ userId })
+    .whereRaw("id = ANY(?)", [ids])
+    .select(SUMMARY_COLUMNS);
+}
+
+export async function insertJob(database, job) {
+  const [row] = await database("targetJobs")
+    .insert(serializeJob(job))
+    .returning(listJobColumns(database));
+  return row;
+}
+
+export async function updateJob(database, id, changes) {
+  const [row] = await database("targetJobs")
+    .where({ id })
+    .update(serializeJob(changes))
+    .returning(listJobColumns(database));
+  return row;
+}
+
+export function deleteJob(database, userId, id) {
+  return database("targetJobs").where({ id, userId }).delete();
+}

@@ -1,0 +1,88 @@
+import { createHash, randomUUID } from "node:crypto";
+import { formatAlternatives } from "@stepwell/rules/text.js";
+import { requireRecord } from "../../apiError.js";
+import { readPosting } from "../../reading/posting/readPosting.js";
+import { fetchPostingPage } from "../../reading/posting/postingPage.js";
+import * as skills from "../skills/skills.service.js";
+import { buildRequirements } from "./requirements.js";
+import * as model from "./targetJobs.model.js";
+
+const DEFAULT_TITLE = "Target job";
+
+/** Returns the reader's result and the posting's `text`, from a link, pasted text or a role. */
+async function readSource({ taxonomy, pageFetcher }, { text, url, roleId, title }) {
+  if (roleId) {
+    const role = requireRecord(taxonomy.roles.get(roleId), "role");
+    return { title: role.name, roleId, text: "", requirements: [], credentials: [], qualities: [] };
+  }
+  const source = url ? await fetchPostingPage(url, pageFetcher) : { text, title };
+  return { ...readPosting(source, taxonomy), text: source.text };
+}
+
+/** Identifies a posting across repeated imports, whatever its whitespace. */
+function computeFingerprint({ text, roleId }) {
+  return createHash("sha256")
+    .update(text.replace(/\s/g, "") || roleId)
+    .digest("base64url");
+}
+
+export async function createJob(context, userId, source) {
+  const posting = await readSource(context, source);
+  const readSkills = posting.requirements.flatMap((requirement) => requirement.anyOf);
+  const resolveSkillId = await skills.createSkillIdResolver(context, userId, readSkills);
+  const { roleId, employer, qualities } = posting;
+  const title = source.title ?? (posting.title || DEFAULT_TITLE);
+  return model.insertJob(context.database, {
+    userId,
+    title,
+    employer,
+    roleId,
+    qualities,
+    sourceUrl: source.url,
+    rawText: posting.text,
+    fingerprint: computeFingerprint(posting),
+    ...buildRequirements({ ...posting, title }, resolveSkillId, context.taxonomy),
+    credentials: posting.credentials.map((credential) => ({ id: randomUUID(), ...credential })),
+    createdAt: context.clock.now(),
+  });
+}
+
+export async function getJob({ database }, userId, jobId) {
+  return requireRecord(await model.findJob(database, userId, jobId), "job");
+}
+
+/** Returns `{ id, title, employer, requirements }` for each of `jobIds`, by id. */
+export async function getJobSummaries({ database }, userId, jobIds) {
+  const jobs = await model.listJobSummaries(database, userId, jobIds);
+  return new Map(jobs.map((job) => [job.id, job]));
+}
+
+/** Deletes the job and, by cascade, its analysis. */
+export function deleteJob({ database }, userId, jobId) {
+  return model.deleteJob(database, userId, jobId);
+}
+
+/** Returns the job as the app sees it. */
+export function describeJob(job) {
+  const { id, title, employer, roleId, sourceUrl, hasPosting, isThin, qualities, createdAt } = job;
+  return {
+    id,
+    title,
+    employer,
+    roleId,
+    sourceUrl,
+    hasPosting,
+    isThin,
+    qualities,
+    createdAt,
+    requiredSkills: job.requirements.map((requirement) => ({
+      ...requirement,
+      skillId: requirement.anyOf[0].skillId,
+      name: formatAlternatives(requirement.anyOf),
+    })),
+    credentials: job.credentials.map((credential) => ({
+      ...credential,
+      name: formatAlternatives(credential.anyOf),
+    })),
+  };
+}
