@@ -1,120 +1,78 @@
 // Decides whether an ambiguous term ("Go", "AR", "framing") names a skill where it stands.
 import {
+  hasDistinctiveCasing,
+  hasDutyCue,
+  hasProficiencyCue,
+  hasUsageCue,
+  isInLongerName,
+  isSeason,
+  isWordFragment,
+} from "./contextCues.js";
+import {
   countDomainSkills,
   countLinkedSkills,
   getDomain,
+  isContradictedByProfile,
   isSupportedByProfile,
 } from "./documentProfile.js";
-import {
-  getNextWord,
-  getPreviousWord,
-  isContentWord,
-  isEnumeratedPair,
-  isInUpperCaseRun,
-  isWholeItem,
-} from "./syntax.js";
+import { isCompoundContinued, isEnumeratedPair, isWholeItem } from "./syntax.js";
 import { isAbbreviation } from "./terms.js";
-import { Casing, Separator } from "./tokens.js";
-import { createWordSet } from "./wordSet.js";
+import { Casing } from "./tokens.js";
 
 const MIN_SCORE = 2;
-
-const PROFICIENCY_WORDS = createWordSet(`
-  experience experienced proficiency proficient knowledge skill skilled expertise expert fluent
-  fluency familiar familiarity background advanced intermediate basic native conversational strong
-  certified certification understanding competent bilingual`);
-const PRODUCT_NOUNS = createWordSet(`
-  developer programmer programming language framework library script scripting software spreadsheet
-  formula macro database user administrator code application app service suite dashboard report
-  model api backend component speaker speaking`);
-const USAGE_WORDS = createWordSet("in with using use used via including like utilizing");
-const CUE_PREPOSITIONS = createWordSet("in with of");
-const NAME_SUFFIXES = createWordSet("based speaking powered driven certified");
-const YEAR = /^(?:19|20)\d\d$/;
-const SEASONS = createWordSet("spring summer fall autumn winter");
 
 function isProperName(term) {
   const isNamedType = term.record.type === "tool" || term.record.type === "language";
   return isAbbreviation(term) || (isNamedType && term.tokens[0].casing !== Casing.LOWER);
 }
 
-/** "C-level", "go-to", "R&D" */
-function isWordFragment(tokens, { firstIndex, lastIndex }) {
-  const nextToken = tokens[lastIndex + 1];
-  if (tokens[firstIndex].separator === Separator.JOINED) return true;
-  return nextToken?.separator === Separator.JOINED && !NAME_SUFFIXES.has(nextToken.key);
-}
-
-/** "Spring 2021" */
-function isSeason(tokens, { lastIndex }) {
-  return SEASONS.has(tokens[lastIndex].key) && YEAR.test(tokens[lastIndex + 1]?.key);
-}
-
-function isNamePart(token) {
-  if (!isContentWord(token) || token.casing !== Casing.TITLE) return false;
-  return !PROFICIENCY_WORDS.has(token.key) && !PRODUCT_NOUNS.has(token.key);
-}
-
-/** "Series C", "Epic Games" */
-function isInLongerName(tokens, { firstIndex, lastIndex }) {
-  const previousWord = getPreviousWord(tokens, firstIndex);
-  if (isNamePart(previousWord) && previousWord.separator !== Separator.BREAK) return true;
-  return isNamePart(getNextWord(tokens, lastIndex));
-}
-
-/** "Go experience", "advanced Excel", "knowledge of framing" */
-function hasProficiencyCue(tokens, { firstIndex, lastIndex }) {
-  const nextToken = tokens[lastIndex + 1];
-  if (nextToken?.separator <= Separator.BRACKET && PROFICIENCY_WORDS.has(nextToken.key))
-    return true;
-  const previousWord = getPreviousWord(tokens, firstIndex);
-  const cue = CUE_PREPOSITIONS.has(previousWord?.key) ? tokens[firstIndex - 2] : previousWord;
-  return PROFICIENCY_WORDS.has(cue?.key);
-}
-
-/** "written in Go", "Swift developer" */
-function hasUsageCue(tokens, { firstIndex, lastIndex }) {
-  return (
-    USAGE_WORDS.has(getPreviousWord(tokens, firstIndex)?.key) ||
-    PRODUCT_NOUNS.has(getNextWord(tokens, lastIndex)?.key)
-  );
-}
-
-function hasDistinctiveCasing(tokens, index) {
-  const { casing, separator, text } = tokens[index];
-  if (casing === Casing.LOWER || isInUpperCaseRun(tokens, index)) return false;
-  return separator !== Separator.BREAK || (casing !== Casing.TITLE && text.length > 1);
-}
-
+/** @param {[isPresent: boolean, weight: number][]} signals */
 function sumSignals(signals) {
   return signals.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
 }
 
-function scoreProperName(term, match, { tokens, isList, neighbours, profile }) {
-  if (isWordFragment(tokens, match) || isSeason(tokens, match)) return 0;
+function isSameKind(skill, otherSkill, taxonomy) {
+  if (skill.type && skill.type === otherSkill.type) return true;
+  return getDomain(skill, taxonomy) === getDomain(otherSkill, taxonomy);
+}
+
+/** The best neighbour in an enumeration scores 1 for being certain and 1 for being of one kind. */
+function scoreNeighbours(skill, { neighbours, profile }) {
+  const scores = neighbours.map(({ terms, isAmbiguous }) =>
+    sumSignals([
+      [!isAmbiguous, 1],
+      [terms.some(({ record }) => isSameKind(skill, record, profile.taxonomy)), 1],
+    ]),
+  );
+  return Math.max(0, ...scores);
+}
+
+function scoreProperName(term, match, { tokens, isList, profile }) {
+  const { casing, text } = tokens[match.firstIndex];
   const isItem = isWholeItem(tokens, match);
+  const isListItem = isList && isItem;
+  const canBeNamePart = text.length === 1 || (!isList && !isAbbreviation(term));
   return sumSignals([
-    [isList && isItem, 3],
-    [neighbours.length > 0, 2],
+    [isListItem, 3],
     [hasProficiencyCue(tokens, match), 2],
     [hasUsageCue(tokens, match), 1],
-    [hasDistinctiveCasing(tokens, match.firstIndex), 1],
+    [!isListItem && hasDistinctiveCasing(tokens, match.firstIndex), 1],
     [isSupportedByProfile(profile, term.record), 1],
-    [tokens[match.firstIndex].casing === Casing.LOWER, isItem ? -1 : -2],
-    [!isList && !isAbbreviation(term) && isInLongerName(tokens, match), -2],
-    [term.tokens[0].text.length === 1 && isInLongerName(tokens, match), -2],
+    [isContradictedByProfile(profile, term.record), isListItem ? -3 : -1],
+    [casing === Casing.LOWER, isItem ? -1 : -2],
+    [canBeNamePart && isInLongerName(tokens, match), -2],
   ]);
 }
 
-function scoreCommonNoun({ record }, match, { tokens, isList, neighbours, profile }) {
-  if (isWordFragment(tokens, match)) return 0;
-  const domain = getDomain(record, profile.taxonomy);
+function scoreCommonNoun({ record }, match, { tokens, isList, profile }) {
+  const isModifier = isCompoundContinued(tokens, match.lastIndex);
   return sumSignals([
-    [isList && isWholeItem(tokens, match), 2],
-    [neighbours.length > 0, 1],
-    [neighbours.some((skill) => getDomain(skill, profile.taxonomy) === domain), 1],
-    [hasProficiencyCue(tokens, match), 1],
+    [isList, isWholeItem(tokens, match) ? 2 : 1],
+    [match.lastIndex > match.firstIndex, 1],
+    [hasProficiencyCue(tokens, match), isModifier ? 1 : 2],
+    [!isModifier && hasDutyCue(tokens, match), 1],
     [isSupportedByProfile(profile, record), 1],
+    [isContradictedByProfile(profile, record), -2],
   ]);
 }
 
@@ -129,32 +87,41 @@ function selectTerm(terms, profile) {
   return isTied ? null : best;
 }
 
-function listNeighbourSkills(tokens, matches, index) {
+function listNeighbours({ tokens, isList }, matches, index, { previousSegment, nextSegment }) {
   const [previous, match, next] = [matches[index - 1], matches[index], matches[index + 1]];
   return [
-    previous && isEnumeratedPair(tokens, previous, match) ? previous : null,
-    next && isEnumeratedPair(tokens, match, next) ? next : null,
-  ]
-    .filter((neighbour) => neighbour && !neighbour.isAmbiguous)
-    .map((neighbour) => neighbour.terms[0].record);
+    previous && isEnumeratedPair(tokens, previous, match) && previous,
+    next && isEnumeratedPair(tokens, match, next) && next,
+    // A list may have one item a line.
+    !previous && isList && previousSegment?.isList && previousSegment.termMatches.at(-1),
+    !next && isList && nextSegment?.isList && nextSegment.termMatches[0],
+  ].filter(Boolean);
 }
 
 function resolveMatch(match, context) {
+  if (isWordFragment(context.tokens, match) || isSeason(context.tokens, match)) return match;
   const term = selectTerm(match.terms, context.profile);
   if (!term) return match;
   const scoreTerm = isProperName(term) ? scoreProperName : scoreCommonNoun;
-  if (scoreTerm(term, match, context) < MIN_SCORE) return match;
+  const score = scoreTerm(term, match, context) + scoreNeighbours(term.record, context);
+  if (score < MIN_SCORE) return match;
   return { ...match, terms: [{ ...term, matchType: "ambiguous" }], isAmbiguous: false };
 }
 
-/** Returns the segment's `termMatches` without the ambiguous ones that lack context. */
-export function resolveAmbiguousMatches({ tokens, termMatches, isList }, profile) {
-  const matches = [...termMatches];
+/**
+ * Returns the `termMatches` of `segment` without the ambiguous ones that lack context.
+ *
+ * @param {{ profile, previousSegment, nextSegment }} documentContext
+ */
+export function resolveAmbiguousMatches(segment, documentContext) {
+  const { tokens, isList } = segment;
+  const { profile } = documentContext;
+  const matches = [...segment.termMatches];
   const indexes = [...matches.keys()].filter((index) => matches[index].isAmbiguous);
   // An accepted match is context for its neighbours, so the pass runs in both directions.
   for (const index of [...indexes, ...indexes.toReversed().slice(1)]) {
     if (!matches[index].isAmbiguous) continue;
-    const neighbours = listNeighbourSkills(tokens, matches, index);
+    const neighbours = listNeighbours(segment, matches, index, documentContext);
     matches[index] = resolveMatch(matches[index], { tokens, isList, neighbours, profile });
   }
   return matches.filter((match) => !match.isAmbiguous);

@@ -6,6 +6,7 @@ import {
   isConjunction,
   isContentWord,
   isPlural,
+  mapTokensToSpans,
 } from "./syntax.js";
 import { Separator } from "./tokens.js";
 import { findLongestPath } from "./trie.js";
@@ -40,9 +41,11 @@ function createMatch(terms, firstIndex, lastIndex) {
   return { terms, firstIndex, lastIndex, isAmbiguous: terms.every((term) => term.isAmbiguous) };
 }
 
-function findSharedHeadMatches(modifierNode, tokens, modifierIndex) {
+function findSharedHeadMatches({ root, modifierNode }, tokens, modifierIndex) {
   const conjunctIndex = listConjunctIndexes(tokens, modifierIndex).at(-1);
   if (conjunctIndex === undefined || isPlural(tokens[modifierIndex])) return [];
+  // Unless the last conjunct forms a term too, these may be verbs: "launch and optimize campaigns".
+  if (!(findLongestPath(root, tokens, conjunctIndex)?.lastIndex > conjunctIndex)) return [];
   for (let index = conjunctIndex; index < conjunctIndex + MAX_MODIFIER_LENGTH; index += 1) {
     const nextWord = getNextWord(tokens, index);
     if (!isContentWord(nextWord)) break;
@@ -53,7 +56,7 @@ function findSharedHeadMatches(modifierNode, tokens, modifierIndex) {
   return [];
 }
 
-function findSharedModifierMatches(modifierNode, tokens, modifierIndex) {
+function findSharedModifierMatches({ modifierNode }, tokens, modifierIndex) {
   const firstHead = getNextWord(tokens, modifierIndex);
   if (!firstHead || !modifierNode.children.get(firstHead.key)?.values) return [];
   return listConjunctIndexes(tokens, modifierIndex + 1)
@@ -67,21 +70,20 @@ function findSharedModifierMatches(modifierNode, tokens, modifierIndex) {
  * an ambiguous match there but never a certain one.
  */
 export function addCoordinatedMatches(root, tokens, termMatches) {
-  const matchesByTokenIndex = new Array(tokens.length);
-  const registerMatch = (match) =>
-    matchesByTokenIndex.fill(match, match.firstIndex, match.lastIndex + 1);
+  const matchesByTokenIndex = mapTokensToSpans(tokens, termMatches);
   const isReplaceable = (match) => match.isAmbiguous && match.firstIndex === match.lastIndex;
-  termMatches.forEach(registerMatch);
 
   for (let index = 0; index < tokens.length - 2; index += 1) {
-    const node = root.children?.get(tokens[index].key);
-    if (!node?.children) continue;
+    const modifierNode = root.children?.get(tokens[index].key);
+    if (!modifierNode?.children) continue;
     const findMatches = isContentWord(getNextWord(tokens, index))
       ? findSharedModifierMatches
       : findSharedHeadMatches;
-    for (const match of findMatches(node, tokens, index)) {
+    for (const match of findMatches({ root, modifierNode }, tokens, index)) {
       const overlapping = matchesByTokenIndex.slice(match.firstIndex, match.lastIndex + 1);
-      if (overlapping.every(isReplaceable)) registerMatch(match);
+      if (overlapping.every(isReplaceable)) {
+        matchesByTokenIndex.fill(match, match.firstIndex, match.lastIndex + 1);
+      }
     }
   }
   return matchesByTokenIndex.filter((match, index) => match.firstIndex === index);

@@ -2,6 +2,7 @@
 
 const SOFTWARE_DOMAIN = "software";
 const MIN_DOMAIN_SKILL_COUNT = 2;
+const MIN_PROFILE_SKILL_COUNT = 3;
 const MIN_DOMAIN_RATIO = 0.1;
 
 /** Returns the field of `skill`, with all software fields counted as one. */
@@ -35,4 +36,16 @@ export function countLinkedSkills(profile, skill) {
 export function isSupportedByProfile(profile, skill) {
   const minCount = Math.max(MIN_DOMAIN_SKILL_COUNT, profile.skillIds.size * MIN_DOMAIN_RATIO);
   return countDomainSkills(profile, skill) >= minCount || countLinkedSkills(profile, skill) > 0;
+}
+
+/**
+ * Tests whether `skill` is a software skill in a document with other skills only. Software is
+ * singled out because its products borrow other trades' words: Airflow, Transformers, Vault.
+ */
+export function isContradictedByProfile(profile, skill) {
+  return (
+    profile.skillIds.size >= MIN_PROFILE_SKILL_COUNT &&
+    getDomain(skill, profile.taxonomy) === SOFTWARE_DOMAIN &&
+    countDomainSkills(profile, skill) + countLinkedSkills(profile, skill) === 0
+  );
 }

@@ -2,22 +2,33 @@ import { resolveAmbiguousMatches } from "./ambiguity.js";
 import { addCoordinatedMatches } from "./coordination.js";
 import { buildDocumentProfile } from "./documentProfile.js";
 import { memoizeIndex } from "./indexCache.js";
-import { findNegatedSpans } from "./negation.js";
+import { findNegatedIndexes } from "./negation.js";
+import { findOrganizationListIndexes, isInOrganizationName } from "./organizations.js";
 import { buildPhraseIndex, findPhraseMatches } from "./phrases.js";
-import { hasOverlap } from "./syntax.js";
+import { getEndOffset, hasOverlap, mapTokensToSpans } from "./syntax.js";
 import { buildTermTrie, findTermMatches } from "./terms.js";
 import { tokenizeText } from "./tokens.js";
 
 const getTermTrie = memoizeIndex((taxonomy) => buildTermTrie(taxonomy.skills.values()));
 const getPhraseIndex = memoizeIndex((taxonomy) => buildPhraseIndex(taxonomy.skills.values()));
 
+function removeOrganizations(tokens, matches) {
+  if (matches.length === 0) return matches;
+  const listIndexes = findOrganizationListIndexes(tokens);
+  return matches.filter(
+    (match) => !listIndexes.has(match.firstIndex) && !isInOrganizationName(tokens, match),
+  );
+}
+
 function findCandidates({ text, isList = false }, taxonomy) {
   const tokens = tokenizeText(text);
   const termTrie = getTermTrie(taxonomy);
+  const termMatches = addCoordinatedMatches(termTrie, tokens, findTermMatches(termTrie, tokens));
   return {
+    text,
     tokens,
     isList,
-    termMatches: addCoordinatedMatches(termTrie, tokens, findTermMatches(termTrie, tokens)),
+    termMatches: removeOrganizations(tokens, termMatches),
     phraseMatches: findPhraseMatches(getPhraseIndex(taxonomy), tokens),
   };
 }
@@ -44,28 +55,34 @@ function deduplicateMatches(matches) {
     });
 }
 
-/** Drops each phrase that contains a name or alias of its own skill, which is the surer match. */
-function mergeMatches(termMatches, phraseMatches) {
-  if (phraseMatches.length === 0) return termMatches;
-  const skillsByTokenIndex = [];
-  for (const match of termMatches) skillsByTokenIndex[match.lastIndex] = match.terms[0].record;
-  const distinctPhrases = phraseMatches.filter(
-    ({ terms, firstIndex, lastIndex }) =>
-      !skillsByTokenIndex.slice(firstIndex, lastIndex + 1).includes(terms[0].record),
-  );
-  return deduplicateMatches([...termMatches, ...distinctPhrases]);
+/** Tests whether the verb or the object of `phrase` belongs to a term, or a term repeats it. */
+function conflictsWithTerm(phrase, termsByTokenIndex) {
+  const { terms, firstIndex, lastIndex } = phrase;
+  const verbTerm = termsByTokenIndex[firstIndex];
+  if (verbTerm && verbTerm.lastIndex > verbTerm.firstIndex) return true;
+  return termsByTokenIndex
+    .slice(firstIndex, lastIndex + 1)
+    .some((match) => match.lastIndex > lastIndex || match.terms[0].record === terms[0].record);
 }
 
-function resolveMentions(candidates, profile) {
-  const { tokens, phraseMatches } = candidates;
-  const matches = mergeMatches(resolveAmbiguousMatches(candidates, profile), phraseMatches);
-  const negatedSpans = matches.length > 0 ? findNegatedSpans(tokens) : [];
+function mergeMatches(tokens, termMatches, phraseMatches) {
+  if (phraseMatches.length === 0) return termMatches;
+  const termsByTokenIndex = mapTokensToSpans(tokens, termMatches);
+  const phrases = phraseMatches.filter((phrase) => !conflictsWithTerm(phrase, termsByTokenIndex));
+  return deduplicateMatches([...termMatches, ...phrases]);
+}
+
+function resolveMentions(candidates, context) {
+  const { text, tokens, termMatches, phraseMatches } = candidates;
+  if (termMatches.length + phraseMatches.length === 0) return [];
+  const matches = mergeMatches(tokens, resolveAmbiguousMatches(candidates, context), phraseMatches);
+  const negatedIndexes = findNegatedIndexes(tokens);
   return matches.map((match) => ({
     skillId: match.terms[0].record.id,
     start: tokens[match.firstIndex].start,
-    end: tokens[match.lastIndex].end,
+    end: getEndOffset(text, tokens, match),
     matchType: match.terms[0].matchType,
-    isNegated: negatedSpans.some((span) => hasOverlap(span, match)),
+    isNegated: negatedIndexes.has(match.firstIndex) || negatedIndexes.has(match.lastIndex),
   }));
 }
 
@@ -81,5 +98,11 @@ function resolveMentions(candidates, profile) {
 export function findSkillMentions(segments, taxonomy) {
   const segmentCandidates = segments.map((segment) => findCandidates(segment, taxonomy));
   const profile = buildDocumentProfile(collectCertainSkills(segmentCandidates), taxonomy);
-  return segmentCandidates.map((candidates) => resolveMentions(candidates, profile));
+  return segmentCandidates.map((candidates, index) =>
+    resolveMentions(candidates, {
+      profile,
+      previousSegment: segmentCandidates[index - 1],
+      nextSegment: segmentCandidates[index + 1],
+    }),
+  );
 }

@@ -1,3 +1,4 @@
+import { getPreviousWord, listIndexes } from "./syntax.js";
 import { Separator } from "./tokens.js";
 import { createWordSet } from "./wordSet.js";
 
@@ -18,7 +19,9 @@ const PREFERENCE_WORDS = createWordSet(`
 // After a comma these start an affirmative clause: "no experience with Go, strong in Java".
 const AFFIRMATIVE_WORDS = createWordSet(`
   i we you strong expert proficient skilled experienced fluent extensive only just must`);
+const SUBJECT_BOUNDARIES = new Set([...CONTRAST_WORDS, ...PREFERENCE_WORDS, ...REQUIREMENT_WORDS]);
 
+const MAX_SUBJECT_LENGTH = 5;
 const MAX_CUE_DISTANCE = 4;
 const MAX_SCOPE_LENGTH = 14;
 
@@ -51,24 +54,26 @@ function findForwardScope(tokens, negatorIndex) {
 }
 
 function findBackwardScope(tokens, negatorIndex) {
+  const followingTokens = tokens.slice(negatorIndex, negatorIndex + MAX_SUBJECT_LENGTH);
+  if (followingTokens.some(({ key }) => key === "but" || PREFERENCE_WORDS.has(key))) return null;
   let firstIndex = negatorIndex;
-  while (negatorIndex - firstIndex < MAX_SCOPE_LENGTH && !isScopeBoundary(tokens[firstIndex])) {
-    const { key } = tokens[firstIndex - 1];
-    if (PREFERENCE_WORDS.has(key) || REQUIREMENT_WORDS.has(key)) break;
+  while (negatorIndex - firstIndex < MAX_SUBJECT_LENGTH) {
+    const previousWord = getPreviousWord(tokens, firstIndex);
+    if (!previousWord || SUBJECT_BOUNDARIES.has(previousWord.key)) break;
     firstIndex -= 1;
   }
   return { firstIndex, lastIndex: negatorIndex };
 }
 
-/** Finds the token spans whose skills are denied ("no experience with") or waived. */
-export function findNegatedSpans(tokens) {
-  const spans = [];
+/** Returns the indexes of the tokens whose skills are denied ("no experience with") or waived. */
+export function findNegatedIndexes(tokens) {
+  const indexes = new Set();
   for (let index = 0; index < tokens.length - 1; index += 1) {
     const nextKey = tokens[index + 1].key;
     if (!NEGATORS.has(tokens[index].key) || NON_NEGATING_FOLLOWERS.has(nextKey)) continue;
     const findScope = REQUIREMENT_WORDS.has(nextKey) ? findBackwardScope : findForwardScope;
-    const span = findScope(tokens, index);
-    if (span) spans.push(span);
+    const scope = findScope(tokens, index);
+    if (scope) for (const negatedIndex of listIndexes(scope)) indexes.add(negatedIndex);
   }
-  return spans;
+  return indexes;
 }

@@ -7,7 +7,7 @@ import { CLAUSE_WORDS, DETERMINERS, PREPOSITIONS } from "./vocabulary.js";
 import { normalizeWord } from "./wordForms.js";
 import { createWordSet } from "./wordSet.js";
 
-const MAX_GAP_WORD_COUNT = 4;
+const MAX_GAP_WORD_COUNT = 3;
 const MAX_GAP_TOKEN_COUNT = 9;
 const QUANTITY_PREPOSITIONS = createWordSet("of over about");
 

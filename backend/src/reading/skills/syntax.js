@@ -36,7 +36,22 @@ export function isPlural(token) {
 export function isCompoundContinued(tokens, index) {
   const nextWord = getNextWord(tokens, index);
   if (!isContentWord(nextWord) || isPlural(tokens[index])) return false;
-  return !NON_COMPOUND_WORDS.has(nextWord.lower) && !NON_NOUN_ENDING.test(nextWord.lower);
+  if (NON_COMPOUND_WORDS.has(nextWord.lower)) return false;
+  return nextWord.casing !== Casing.LOWER || !NON_NOUN_ENDING.test(nextWord.lower);
+}
+
+export function listIndexes({ firstIndex, lastIndex }) {
+  return Array.from(
+    { length: lastIndex - firstIndex + 1 },
+    (_value, offset) => firstIndex + offset,
+  );
+}
+
+/** Returns a sparse array that holds, at each token's index, the one of `spans` that covers it. */
+export function mapTokensToSpans(tokens, spans) {
+  const spansByTokenIndex = new Array(tokens.length);
+  for (const span of spans) spansByTokenIndex.fill(span, span.firstIndex, span.lastIndex + 1);
+  return spansByTokenIndex;
 }
 
 export function hasOverlap(first, second) {

@@ -89,14 +89,38 @@ function findHyphenatedPath(root, tokens, index) {
   return values ? { values, firstIndex: index, lastIndex: index + 1 } : null;
 }
 
+/** "IT support" is not "it supports", and "ClearCase" is not "clear case". */
+function isCasingCompatible(term, tokens, { firstIndex }) {
+  if (term.tokens.length === 1) {
+    const isHyphenated = tokens[firstIndex + 1].separator === Separator.JOINED;
+    return isHyphenated || tokens[firstIndex].casing !== Casing.LOWER;
+  }
+  return term.tokens.every(
+    ({ casing, lower }, offset) =>
+      casing !== Casing.UPPER ||
+      tokens[firstIndex + offset]?.casing === Casing.UPPER ||
+      lower.length === 1 ||
+      !isFunctionWord(lower),
+  );
+}
+
+/** "edge AI" in "cutting-edge AI" */
+function startsInsideCompound(tokens, { firstIndex, lastIndex }) {
+  const { separator, casing } = tokens[firstIndex];
+  if (lastIndex === firstIndex || separator !== Separator.JOINED) return false;
+  return casing === Casing.LOWER && tokens[firstIndex + 1].separator === Separator.SPACE;
+}
+
 function findMatchAt(root, tokens, firstIndex) {
   let path = findLongestPath(root, tokens, firstIndex);
   if (!(path?.lastIndex > firstIndex)) path = findHyphenatedPath(root, tokens, firstIndex) ?? path;
-  if (!path) return null;
+  if (!path || startsInsideCompound(tokens, path)) return null;
   const isOneWord = path.lastIndex === firstIndex;
-  const terms = isOneWord
-    ? path.values.filter((term) => isSpellingCompatible(term, tokens[firstIndex]))
-    : path.values;
+  const terms = path.values.filter((term) =>
+    isOneWord
+      ? isSpellingCompatible(term, tokens[firstIndex])
+      : isCasingCompatible(term, tokens, path),
+  );
   if (terms.length === 0) return null;
   const isAmbiguous = terms.every(
     (term) => term.isAmbiguous || (isOneWord && isSpellingAmbiguous(term, tokens, firstIndex)),

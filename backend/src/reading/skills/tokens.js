@@ -36,10 +36,12 @@ function analyzeWord(word) {
   return analysis;
 }
 
-function classifySeparator(gap) {
+function classifySeparator(gap, nextWord) {
   if (gap === " ") return Separator.SPACE;
   if (gap === ", ") return Separator.COMMA;
-  if (/^[-‐‑._*:\u00ad]?$/.test(gap)) return Separator.JOINED;
+  // Pasted text often loses the white space between sentences: "sales goals.Prepare reports".
+  if (/^[.:*]$/.test(gap) && /^[A-Z][a-z]{3}/.test(nextWord)) return Separator.BREAK;
+  if (/^[-‐‑._*\u00ad]?$/.test(gap)) return Separator.JOINED;
   if (/^-?[ \u00a0®™'’]*$/.test(gap)) return Separator.SPACE;
   if (/[.!?:\n]/.test(gap)) return Separator.BREAK;
   if (gap.trim() === "/") return Separator.SLASH;
@@ -67,8 +69,8 @@ export function tokenizeText(text) {
     const { key, lower, casing } = analyzeWord(match[0]);
     const start = match.index;
     const end = TOKEN.lastIndex;
-    const separator =
-      tokens.length > 0 ? classifySeparator(maskedText.slice(previousEnd, start)) : Separator.BREAK;
+    const gap = maskedText.slice(previousEnd, start);
+    const separator = tokens.length > 0 ? classifySeparator(gap, match[0]) : Separator.BREAK;
     tokens.push({ text: match[0], lower, key, casing, start, end, separator });
     previousEnd = end;
   }

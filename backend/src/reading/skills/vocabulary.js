@@ -18,9 +18,9 @@ export const PREPOSITIONS = createWordSet(`
   towards under until upon using via with within without`);
 
 export const CLAUSE_WORDS = createWordSet(`
-  am are be because been being but can could did do does had has have he how i if is may might must
-  not shall she should so such than that then they was we were what when where whether which while
-  who whose will would you`);
+  am are be because been being but can could did do does had has have he how i if is it may might
+  must not shall she should so such than that then they was we were what when where whether which
+  while who whose will would you`);
 
 const FUNCTION_WORDS = new Set([...DETERMINERS, ...CONJUNCTIONS, ...PREPOSITIONS, ...CLAUSE_WORDS]);
 
