@@ -95,8 +95,8 @@ function groupList(text, list, areInterchangeable) {
   const isExplicitChoice = CHOICE_CUE.test(before) || SIMILAR_END.test(after.replace(/^\W+/, ""));
 
   // A comma means what the next conjunction of the list means.
-  const isOpenChoice = hasExampleCue || isCategoryList || isExplicitChoice || OPEN_END.test(after);
-  let isChoice = isOpenChoice;
+  const isSample = (hasExampleCue || isCategoryList) && !/^,? and /.test(after);
+  let isChoice = isSample || isExplicitChoice || OPEN_END.test(after);
   const groups = [[]];
   for (let index = list.length - 1; index >= 0; index -= 1) {
     const { term, link } = list[index];

@@ -15,9 +15,11 @@ const EMPLOYER_PATTERNS = [
   `(?:^|\\. )(?:Here a|A)t ${NAME}, (?:we|our|you)`,
   `^(?:Why [Jj]oin|Why [Ww]ork (?:at|for)|Life at|Working at) ${NAME} ?[?:]?$`,
   `^${NAME}${LEGAL_FORM} is (?:an?|the|building|on a mission) `,
+  `^(?:Hi, w|W)e(?:['’]re| are) ${NAME} ?[!,.]`,
   `^ABOUT ${NAME}:?$`,
 ].map((source) => new RegExp(source, "gmu"));
 
+const SECTION_NOUNS = createWordSet("team role position job");
 const GENERIC_WORDS = createWordSet(`
   a an the this that it there us you your me our we what who role job position team company client
   opportunity department internship interview organization program work experience`);
@@ -36,5 +38,5 @@ export function findEmployer(lines) {
 function isEmployerName(name) {
   const words = splitWords(name);
   if (/^(?:our|this|your)\b/i.test(name) || hasRoleNoun(words.at(-1))) return false;
-  return words.at(-1) !== "team" && !words.every((word) => GENERIC_WORDS.has(word));
+  return !SECTION_NOUNS.has(words.at(-1)) && !words.every((word) => GENERIC_WORDS.has(word));
 }

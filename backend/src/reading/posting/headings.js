@@ -1,10 +1,13 @@
 import { countWords, splitWords } from "./phrases.js";
 import { HEADING_KEYWORDS, HEADING_MODIFIERS, SECTION_PATTERNS } from "./vocabulary/headings.js";
+import { startsWithDutyVerb } from "./vocabulary/openers.js";
 
 const MAX_HEADING_LENGTH = 100;
 const MAX_KEYWORD_HEADING_WORDS = 7;
-const MAX_UNMARKED_IDIOM_WORDS = 8;
+const MAX_UNMARKED_IDIOM_WORDS = 7;
 const MAX_LABEL_LENGTH = 60;
+const SECTION_NOUN =
+  /\b(?:Responsibilities|Qualifications|Perks)\b| Duties$|^(?:Benefits|Requirements) (?:at|for|of) /;
 const LEADING_DECORATION = /^[^\p{L}\p{N}]+/u;
 const SECOND_PERSON_START = /^(?:you|ideally|the (?:ideal|right|successful)|our ideal|we)\b/i;
 const CONDITIONAL_END = /\b(?:if|if you|if you have|if you are|will have|will|who)\W{0,3}$/i;
@@ -24,7 +27,9 @@ export function classifyHeading(text, isMarked = false) {
   const isFormatted = isMarked || hasHeadingFormat(heading);
   if (!isFormatted && /[^.]\.$/.test(heading)) return null;
 
-  const allowsKeywords = hasOnlyHeadingWords(heading) || (isFormatted && isShortLabel(heading));
+  const allowsKeywords =
+    hasOnlyHeadingWords(heading) ||
+    ((isFormatted || isTitledSection(heading)) && isShortLabel(heading));
   const section = SECTION_PATTERNS.find(
     ({ idiom, keyword }) =>
       (idiom && isIdiomHeading(heading, idiom, isFormatted)) ||
@@ -43,6 +48,11 @@ export function splitLabel(text) {
 
 export function hasHeadingFormat(text) {
   return /(?:[:?…]|\.\.\.)$/.test(text) || (/\p{Lu}{4}/u.test(text) && !/\p{Ll}/u.test(text));
+}
+
+// "Dental Hygienist Responsibilities", "Benefits at Acme"
+function isTitledSection(heading) {
+  return SECTION_NOUN.test(heading) && !startsWithDutyVerb(heading);
 }
 
 function hasOnlyHeadingWords(heading) {
@@ -64,5 +74,7 @@ function isIdiomHeading(heading, idiom, isFormatted) {
   const remainder = heading.slice(match[0].length);
   if (hasOnlyHeadingWords(remainder) || CONDITIONAL_END.test(heading)) return true;
   if (SECOND_PERSON_START.test(heading)) return isFormatted && !OBJECT_PREPOSITION.test(heading);
-  return isFormatted || countWords(heading) <= MAX_UNMARKED_IDIOM_WORDS;
+  return (
+    isFormatted || /^wh(?:at|o) /i.test(heading) || countWords(heading) <= MAX_UNMARKED_IDIOM_WORDS
+  );
 }

@@ -22,7 +22,7 @@ export function buildAlternation(list) {
       phrase
         .replace(REGEXP_SYNTAX, "\\$&")
         .replaceAll("*", "[a-z]*")
-        .replaceAll("'", "['’]?")
+        .replaceAll("'", "['’‘]?")
         .replaceAll(" ", "[ -]"),
     );
   return `(?:${sources.join("|")})`;

@@ -3,10 +3,11 @@ import { formatCount } from "@stepwell/rules/text.js";
 import { assertEnglish } from "../language.js";
 import { ReadingError } from "../readingError.js";
 import { compilePhrases, compilePrefixes } from "./phrases.js";
+import { MAX_NOTE_LENGTH } from "./statements.js";
 import { hasRoleNoun } from "./vocabulary/titles.js";
 
-const MAX_NOTE_LENGTH = 400;
-const MIN_JOB_TERM_COUNT = 2;
+const MIN_SIGNAL_COUNT = 3;
+const SKILLS_PER_SIGNAL = 2;
 const MIN_RESUME_SIGNAL_COUNT = 3;
 const RESUME_SIGNALS_PER_POSTING_TERM = 3;
 const LANGUAGE_SAMPLE_LENGTH = 3000;
@@ -15,7 +16,8 @@ const JOB_TERM = compilePhrases(
   `job, role, position, vacancy, hiring, candidate*, applicant*, apply, salary, benefits, employer,
   employment, full time, part time, responsibilities, responsible for, duties, qualifications,
   requirements, required, preferred, experience, skills, proficien*, knowledge of, must know,
-  must have, must be, looking for, seeking, degree in, our team, resume, nice to have, a plus`,
+  must have, must be, looking for, seeking, degree in, our team, resume, nice to have, a plus,
+  in search of, we need, we are, we're, join, opportunity, positions, compensation, years, ability to`,
   "g",
 );
 
@@ -27,6 +29,8 @@ const POSTING_TERM = compilePhrases(
   this position, to apply, equal opportunity, about us`,
   "g",
 );
+const COVER_LETTER = compilePhrases(`i am writing to apply, i am writing to express,
+  dear hiring manager, i am applying for`);
 const RESUME_HEADING = compilePrefixes(`work experience, professional experience, work history,
   employment history, professional summary, career summary, objective, career objective, references,
   curriculum vitae, accomplishments, core competencies`);
@@ -50,7 +54,8 @@ export function assertReadableText(text) {
   }
 }
 
-export function assertPosting(lines, title) {
+/** Throws a ReadingError unless the text has the wording of a posting or asks for skills. */
+export function assertPosting({ lines, title, statements }) {
   const text = lines.map((line) => line.text).join("\n");
   if (isResume(lines, text)) {
     throw new ReadingError(
@@ -58,8 +63,15 @@ export function assertPosting(lines, title) {
       "This looks like a resume, not a job posting. Paste the posting for the job you want.",
     );
   }
-  const termCount = countJobTerms(text) + (title && hasRoleNoun(title) ? 1 : 0);
-  if (termCount < (text.length <= MAX_NOTE_LENGTH ? 1 : MIN_JOB_TERM_COUNT)) {
+  const skillCount = new Set(
+    statements.flatMap(({ skillTerms }) => skillTerms.map(({ key }) => key)),
+  ).size;
+  const signalCount =
+    countJobTerms(text) +
+    Number(hasRoleNoun(title ?? "")) +
+    Math.floor(skillCount / SKILLS_PER_SIGNAL);
+  const minSignalCount = text.length <= MAX_NOTE_LENGTH ? 1 : MIN_SIGNAL_COUNT;
+  if (signalCount < minSignalCount || COVER_LETTER.test(text)) {
     throw new ReadingError(
       "not_a_posting",
       "This doesn't look like a job posting. Paste the job's title and what it asks for.",

@@ -23,7 +23,6 @@ export function readPosting(posting, taxonomy) {
   const employer = posting.employer || findEmployer(lines);
   const title = findTitle(lines, { title: posting.title, employer }, taxonomy);
   const role = matchRole(title, taxonomy);
-  assertPosting(lines, title);
 
   const sections = splitIntoSections(lines, title);
   const statements = annotateStatements(
@@ -31,6 +30,8 @@ export function readPosting(posting, taxonomy) {
     employer,
     taxonomy,
   );
+  assertPosting({ lines, title, statements });
+
   return {
     title,
     employer,

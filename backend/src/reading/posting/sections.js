@@ -56,7 +56,8 @@ function readLabelledLine(line, section) {
   const isInsideList = JOB_SECTION_KINDS.has(section.kind) || section.kind === "excluded";
   if (heading.isSubordinate && isInsideList && section.kind !== "duties") return null;
 
-  const labelledSection = { kind: heading.kind, lines: [{ ...line, text: content, label }] };
+  const kind = heading.kind === "unknown" ? "excluded" : heading.kind;
+  const labelledSection = { kind, lines: [{ ...line, text: content, label }] };
   const opensSection = SECTION_LABEL.test(label) || (!line.isBullet && /^benefits$/i.test(label));
   return opensSection ? [labelledSection] : [labelledSection, { kind: section.kind, lines: [] }];
 }

@@ -4,6 +4,7 @@ import { splitSentences } from "./text/sentences.js";
 import {
   EXPLICIT_REQUIREMENT_OPENER,
   REQUIREMENT_OPENER,
+  startsListItem,
   startsWithDutyVerb,
 } from "./vocabulary/openers.js";
 import {
@@ -19,11 +20,13 @@ import { findYearSpans } from "./years.js";
 
 /** Later stages compare the terms of a statement pairwise, so its length is bounded. */
 const STATEMENT_CHUNK = /\S.{0,799}(?= |$)|\S{800}/g;
-const MAX_NOTE_LENGTH = 400;
+/** A text up to this long is a typed note rather than a pasted posting. */
+export const MAX_NOTE_LENGTH = 400;
 const MAX_LIST_ITEM_WORDS = 5;
 const MAX_LEAD_IN_ITEM_WORDS = 8;
 const JOB_SECTION_KINDS = new Set(["required", "preferred", "duties", "tools"]);
 const TRAILING_CUE = /\b(?:required|preferred|desired|essential|a plus)\)?\.?$/i;
+const QUALIFICATION_WORD = /\b(?:experience|knowledge|background|understanding)\b/i;
 const CANDIDATE_WORD = /\b(?:you|your|candidates?|applicants?|someone)\b/i;
 
 /**
@@ -85,8 +88,13 @@ function isAboutCompany(sentence, employer) {
 function classifySentence(sentence, sectionKind) {
   const isExplicit = EXPLICIT_REQUIREMENT_OPENER.test(sentence) || startsWithYears(sentence);
   if (sectionKind === "duties" && isExplicit) return "required";
-  if (JOB_SECTION_KINDS.has(sectionKind)) return sectionKind;
-  if (BENEFIT.test(sentence) && !isExplicit && !DUTY_CUE.test(sentence)) return null;
+  const mentionsBenefit = BENEFIT.test(sentence) && !isExplicit && !DUTY_CUE.test(sentence);
+  if (JOB_SECTION_KINDS.has(sectionKind)) {
+    const isOnTopic =
+      !mentionsBenefit || startsListItem(sentence) || QUALIFICATION_WORD.test(sentence);
+    return isOnTopic ? sectionKind : null;
+  }
+  if (mentionsBenefit) return null;
   if (isExplicit || hasTrailingCue(sentence)) return "required";
   if (sectionKind === "excluded") return null;
 

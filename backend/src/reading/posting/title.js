@@ -7,16 +7,18 @@ import { hasRoleNoun } from "./vocabulary/titles.js";
 
 const HEADER_LINE_COUNT = 8;
 const MAX_TITLE_WORDS = 14;
+const MAX_LOWER_CASE_TITLE_WORDS = 4;
 const TITLE_LABEL = /^(?:(?:job|position|role) )?title$|^(?:job|position|role|vacancy|hiring)$/i;
 const SENTENCE_WORD = compilePhrases(`is, are, will, we, we're, you, you'll, our, your, must, seeks,
-  seeking, looking, need, reports, reporting to, years, experience with, experience in`);
+  seeking, looking, need, reports, reporting to, years, experience with, experience in, duties,
+  qualifications, responsibilities`);
 const OTHER_LINE_OPENER = compilePrefixes(
   "about, join, apply, save, share, posted, back to, skip to",
 );
 const HIRING_ANNOUNCEMENT =
   /^(?:now hiring|we['’]re hiring|hiring|job opening|wanted)\W{1,3}|\W(?:needed|wanted)\W?$/i;
 const TITLE_NOISE =
-  / ?[-–,|]? ?(?:\((?:[mfwdx](?: ?\/ ?[mfwdx]){1,3}|all genders)\)|- job post$|job id\b.*)/gi;
+  / ?[-–,|]? ?(?:\((?:[mfwdx](?: ?\/ ?[mfwdx]){1,3}|all genders)\)|job (?:post|description)$|job id\b.*)/gi;
 
 const INTRODUCTION = compilePhrases(
   `seeking, seeks, looking for, searching for, hiring, to hire, as a, as an, as our, as the,
@@ -24,23 +26,39 @@ const INTRODUCTION = compilePhrases(
   "g",
 );
 const CAPITALIZED_NAME =
-  /\p{Lu}[\p{L}\d+#&/-]{0,30}(?:(?<=Sr|Jr)\.)?(?: (?:(?:of|and|&|\/) )?\p{Lu}[\p{L}\d+#&/-]{0,30}){0,6}/gu;
+  /\b\p{Ll}?\p{Lu}[\p{L}\d+#&/-]{0,30}(?:(?<=Sr|Jr)\.)?(?: (?:(?:of|and|&|\/) )?\p{Lu}[\p{L}\d+#&/-]{0,30}){0,6}/gu;
 const SUBJECT = new RegExp(`\\bThe (${CAPITALIZED_NAME.source}) (?:will|is|\\p{Ll}+s)\\b`, "gu");
 const INTRODUCTION_LENGTH = 100;
 const NOUN_PHRASE_END = /[.,;:!(\n]| (?:to|who|with|for|in|at|that|you|on) /;
 
 /** The job's title: the given one, a labelled or leading line, or the one that the prose names. */
 export function findTitle(lines, { title, employer }, taxonomy) {
-  const isTitle = (text) => hasRoleNoun(text) || matchRole(text, taxonomy) !== null;
-  const headerLines = lines.slice(0, HEADER_LINE_COUNT).filter((line) => !line.isBullet);
-  const candidates = headerLines.map(({ text }) => getTitleCandidate(text));
+  const isTitle = (text) =>
+    (text.includes(" ") && hasRoleNoun(text)) || matchRole(text, taxonomy) !== null;
+  const [firstName, ...otherNames] = lines
+    .slice(0, HEADER_LINE_COUNT)
+    .map((line) => (line.isBullet ? null : getTitleCandidate(line.text)));
   const foundTitle =
     title ||
     findLabelledTitle(lines) ||
-    candidates.find((candidate) => candidate && isTitle(candidate)) ||
+    (firstName && (hasRoleNoun(firstName) || isTitle(firstName)) && firstName) ||
+    otherNames.find((name) => name && isTitleCase(name) && matchRole(name, taxonomy)) ||
+    (firstName === lines[0]?.text && isPossibleTitle(firstName, lines, employer) && firstName) ||
     findTitleInProse(lines, isTitle) ||
-    (candidates[0] === lines[0]?.text && candidates[0]);
+    otherNames.find((name) => name && isTitleCase(name) && isTitle(name));
   return foundTitle ? cleanTitle(foundTitle, employer) : null;
+}
+
+function isTitleCase(text) {
+  return !/(?:^| )(?!and |for |the |with )\p{Ll}{3}/u.test(text.replace(/\(.*/, ""));
+}
+
+// A first line without a known role noun can also be the employer's name or a greeting.
+function isPossibleTitle(name, lines, employer) {
+  if (!isTitleCase(name) || /[!?,]$/.test(name) || name.toLowerCase() === employer?.toLowerCase()) {
+    return false;
+  }
+  return !lines.some(({ text }) => text.startsWith(`${name} is `));
 }
 
 function findLabelledTitle(lines) {
@@ -60,8 +78,17 @@ function getTitleCandidate(line) {
     countWords(text) <= MAX_TITLE_WORDS &&
     !SENTENCE_WORD.test(text) &&
     !OTHER_LINE_OPENER.test(text) &&
+    (isTitleCase(text) ||
+      countWords(text) <= MAX_LOWER_CASE_TITLE_WORDS ||
+      hasTitleCaseStart(text)) &&
     (hasRoleNoun(text) || !classifyHeading(text));
   return isName ? text : null;
+}
+
+// "Welder - nights and weekends"
+function hasTitleCaseStart(text) {
+  const [firstPart] = text.split(/ [-–—|] |,| (?:at|for|in) /);
+  return isTitleCase(firstPart) && hasRoleNoun(firstPart);
 }
 
 function findTitleInProse(lines, isTitle) {

@@ -10,6 +10,7 @@ import { isQualification } from "../statements.js";
 const REGION_DISTANCE = 60;
 const CREDENTIAL_WORD = compilePhrases(`certif*, licen*, credential*, designation*, registered,
   registration, card, current, valid, active`);
+const HOLDING_DUTY = /^(?:maintain|hold|obtain|possess)s? .{0,60}(?:licen[cs]|certifi)/i;
 const NAME_WORD = "\\p{Lu}[\\p{L}\\d+&'’-]{0,25}";
 const NAMED_CREDENTIAL = new RegExp(
   `\\b(?:(?:Board )?(?:Certified|Licensed|Chartered)(?:[ -](?:(?:and|in|of) )?${NAME_WORD}){2,6}` +
@@ -17,14 +18,14 @@ const NAMED_CREDENTIAL = new RegExp(
   "gu",
 );
 const QUALIFYING_WORDS = createWordSet(`
-  active additional applicable appropriate current desired have hold holds industry maintain national
+  active additional advanced minimum no us applicable appropriate current desired have hold holds industry maintain national
   obtain other possess preferred professional related relevant required requires state technical
   unrestricted valid`);
 
 /** The licences and certifications that a statement asks for. */
 export function findCertificationTerms(statement, skillTerms, taxonomy) {
   const { text, kind, label = "" } = statement;
-  if (!isQualification(statement) && kind !== "title") return [];
+  if (!isQualification(statement) && kind !== "title" && !HOLDING_DUTY.test(text)) return [];
   const isCredentialContext = CREDENTIAL_WORD.test(`${label} ${text}`);
   const knownTerms = findCertificationMentions(text, taxonomy)
     // "Experience with Six Sigma" asks for the skill, "Six Sigma certification" for the credential.

@@ -7,10 +7,13 @@ import { getOptionsKey, groupByKey, mergeEvidence, mergeOptions } from "../requi
 import { findExperienceTerms } from "./experience.js";
 
 const MAX_CREDENTIAL_COUNT = 15;
-const OBTAINABLE =
-  compilePhrases(`to obtain, obtain within, obtained within, must obtain, to acquire,
-  of hire, of hiring, of employment, after hire, of start*, eligible for, eligibility, eligible to,
-  in progress, working toward*, pursuing, or eligible, required within, or candidate`);
+const OBTAINABLE_BEFORE =
+  compilePhrases(`obtain, acquire, eligible for, eligible to, eligibility for,
+  working toward*, pursuing, progress toward*`);
+const OBTAINABLE_AFTER = compilePhrases(`of hire, of hiring, of employment, after hire, of start*,
+  in progress, or eligible, or eligibility, or ability to, or the ability to, or able to, or willing*,
+  or obtain*, or must obtain, obtained within, required within, or candidate, or working toward*`);
+const AT_HIRE = /\b(?:at|by|on|prior to|before) (?:the )?(?:time|date|start) of \w+/gi;
 const EQUIVALENT =
   compilePhrases(`equivalent, equivalency, comparable, in lieu, or relevant experience,
   or related experience, or relevant work, or similar experience, or commensurate`);
@@ -70,10 +73,21 @@ function buildCandidate(statement, terms) {
       })),
     ),
     importance: Math.max(...terms.map((term) => getImportance(statement, term))),
-    obtainableAfterHire: isAward && OBTAINABLE.test(text),
+    obtainableAfterHire: isAward && isObtainableAfterHire(statement, terms),
     equivalentAccepted: (isAward || kind === "degree") && EQUIVALENT.test(text.slice(start)),
     evidence: [buildEvidence(text, { start, end: terms.at(-1).end })],
   };
+}
+
+// In "RN license, and ACLS within 90 days of hire" the deadline is not the licence's.
+function isObtainableAfterHire({ text, credentialTerms }, terms) {
+  const { start, kind } = terms[0];
+  const { end } = terms.at(-1);
+  const nextStart =
+    kind === "licence" ? credentialTerms.find((term) => term.start >= end)?.start : undefined;
+  const before = text.slice(0, start).split(";").at(-1);
+  const [after] = text.slice(end, nextStart).replace(AT_HIRE, "").split(";");
+  return OBTAINABLE_BEFORE.test(before) || OBTAINABLE_AFTER.test(after);
 }
 
 function mergeCandidates(candidates) {

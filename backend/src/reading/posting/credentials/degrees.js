@@ -11,6 +11,15 @@ const NAME_BY_LEVEL = {
   master: "Master's degree",
   doctorate: "Doctorate",
 };
+const SUBJECT_BY_ABBREVIATION = {
+  CS: "Computer Science",
+  EE: "Electrical Engineering",
+  HCI: "Human-Computer Interaction",
+  HR: "Human Resources",
+  IT: "Information Technology",
+  Math: "Mathematics",
+  ML: "Machine Learning",
+};
 const MAX_SUBJECT_WORDS = 4;
 const MAX_NAMED_SUBJECT_COUNT = 3;
 
@@ -29,8 +38,10 @@ const EXAMPLE_INTRODUCTION =
   /^[^,;]{0,40}?(?:,? such as|,? including| like|:| ?\((?:e\.g\.,?)?) ?/i;
 const OTHER_SUBJECT =
   compilePhrases(`related, relevant, similar, equivalent, comparable, other, another,
-  experience, field*, discipline*, area*, technical, quantitative, accredited, appropriate, stem, etc`);
-const SUBJECT_AFFIX = /^(?:an?|the|in|either) |[ -]related\b.*| degree$|(?:^| )(?:an?|and|or)$/gi;
+  experience, field*, discipline*, area*, technical, quantitative, accredited, appropriate, stem, etc,
+  any, closely, least`);
+const SUBJECT_AFFIX =
+  /^(?:an?|the|in|either) |[ -]related\b.*| (?:degree|program)$|(?:^| )(?:an?|and|or)$/gi;
 
 /**
  * The degrees that `text` asks for. A term's range covers its subjects, which are not skills.
@@ -107,23 +118,26 @@ function splitSubjects(list) {
       (item) =>
         item.length > 1 && countWords(item) <= MAX_SUBJECT_WORDS && !OTHER_SUBJECT.test(item),
     )
-    .map((item) => item.replace(/(?<=^| )(?!and |of )\p{Ll}/gu, (letter) => letter.toUpperCase()));
+    .map((item) => item.replace(/(?<=^| )(?!and |of )\p{Ll}/gu, (letter) => letter.toUpperCase()))
+    .map((item) => SUBJECT_BY_ABBREVIATION[item] ?? item);
 }
 
 function buildTerm(degree, subjects) {
   const { level, words, start, end } = degree;
+  const name = formatName(degree);
   return {
     kind: "degree",
-    key: level,
+    key: level === "secondary" ? name : level,
     start,
     end,
-    option: { name: formatName(degree), matched: [words], level, subjects },
+    option: { name, matched: [words], level, subjects },
   };
 }
 
-function formatName({ level, subjects, acceptsRelated }) {
-  if (subjects.length === 0) return NAME_BY_LEVEL[level];
+function formatName({ level, words, subjects, hasSubjectList, acceptsRelated }) {
+  if (subjects.length === 0) return /^GED/.test(words) ? "GED" : NAME_BY_LEVEL[level];
   const names = subjects.slice(0, MAX_NAMED_SUBJECT_COUNT);
   if (acceptsRelated || names.length < subjects.length) names.push("a related field");
-  return `${NAME_BY_LEVEL[level]} in ${joinNames(names, "or")}`;
+  const abbreviation = !hasSubjectList && countWords(words) === 1 ? ` (${words})` : "";
+  return `${NAME_BY_LEVEL[level]} in ${joinNames(names, "or")}${abbreviation}`;
 }

@@ -1,5 +1,5 @@
 import { buildAlternation, compilePhrases } from "../phrases.js";
-import { findRanges, getTextAfter, isOverlapping } from "../ranges.js";
+import { findRanges, getTextAfter, isOverlapping, overlapsAny } from "../ranges.js";
 import { INDUSTRIES } from "../vocabulary/industries.js";
 
 const BACKGROUND_CUE = compilePhrases("experience*, background, years, worked, work at, exposure");
@@ -13,8 +13,8 @@ const ITEM_END = /^(?:[,.;)/]|$| (?:or|and|is|experience|background|preferred|re
 
 /** The industry backgrounds that a statement asks for. */
 export function findIndustryTerms({ text, leadIn }, skillTerms) {
-  if (!BACKGROUND_CUE.test(text) && !BACKGROUND_CUE.test(leadIn?.text ?? "")) return [];
-  return INDUSTRIES.flatMap(({ name, needsContext, pattern }) =>
+  if (!BACKGROUND_CUE.test(text) && !/industr|sector/i.test(leadIn?.text ?? "")) return [];
+  const terms = INDUSTRIES.flatMap(({ name, needsContext, pattern }) =>
     findRanges(text, pattern)
       .filter((range) => isIndustry(text, range, needsContext, skillTerms))
       .map((range) => ({
@@ -24,6 +24,7 @@ export function findIndustryTerms({ text, leadIn }, skillTerms) {
         option: { name, matched: [text.slice(range.start, range.end)] },
       })),
   );
+  return terms.filter((term, index) => !overlapsAny(term, terms.slice(0, index)));
 }
 
 function isIndustry(text, range, needsContext, skillTerms) {

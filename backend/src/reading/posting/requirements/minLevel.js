@@ -32,7 +32,7 @@ const LEVELS_BY_YEARS = [
 ];
 
 const NEW_REQUIREMENT =
-  /;|(?:,| and| with| plus) (?:an? |the )?(?:experience|knowledge|ability|understanding)\b/i;
+  /;|\b(?:who|ideally|preferably)\b|(?:,| and| with| plus) (?:an? |the )?(?:experience|knowledge|ability|understanding)\b/i;
 const TRAILING_CUE_GAP = /^(?: ?[(:–-] ?| at an? | )$/;
 const MAX_MODIFIER_GAP = 1;
 
@@ -48,7 +48,9 @@ export function findLevelCues(statement) {
     level: LEVELS_BY_YEARS.find(({ minYears }) => span.years >= minYears).level,
   }));
   // "Deep learning" and "Visual Basic" state no level, and "strong proficiency" states one.
-  const names = (statement.skillTerms ?? []).filter((term) => term.matchType === "name");
+  const names = (statement.skillTerms ?? []).filter(
+    (term) => term.matchType === "name" || term.skill?.type === "tool",
+  );
   return sortRanges([...wordCues.toReversed(), ...yearCues])
     .filter((cue) => !overlapsAny(cue, names))
     .filter((cue, index, cues) => !(cues[index - 1]?.end + MAX_MODIFIER_GAP >= cue.start));

@@ -36,6 +36,8 @@ function findCandidates(statement) {
       const importance = Math.max(...terms.map((term) => getImportance(statement, term)));
       const isCapped = isExample || (leadIn && introducesExamples(leadIn));
       const range = { start: terms[0].start, end: terms.at(-1).end };
+      // Preferring "JavaScript-based games" does not make JavaScript itself optional.
+      const isModifier = text[range.end] === "-";
       return {
         statement,
         options: mergeOptions(
@@ -47,7 +49,7 @@ function findCandidates(statement) {
           })),
         ),
         importance: isCapped ? Math.min(importance, IMPORTANCE.expected) : importance,
-        isStated: isQualification(statement) || importance === IMPORTANCE.niceToHave,
+        isStated: importance === IMPORTANCE.niceToHave ? !isModifier : isQualification(statement),
         level: findStatedLevel(text, range, levelCues) ?? leadInLevel,
         evidence: [buildEvidence(text, range)],
       };

@@ -16,19 +16,29 @@ export function selectRequirements(rows, role, taxonomy) {
     profile: buildDocumentProfile(skills, taxonomy),
     impliedIds: new Set([...skills].flatMap(({ id }) => getImpliedSkillIds(id, taxonomy))),
   };
-  const isCertain = (row) => row.isStated || row.kinds.has("title");
+
   const certainRows = rows
     .filter(isCertain)
     .sort((left, right) => right.importance - left.importance)
     .slice(0, MAX_ROW_COUNT);
   const dutyRows = rows
-    .filter((row) => !isCertain(row))
+    .filter((row) => !isCertain(row) && !row.kinds.has("title"))
     .map((row) => ({ row, relevance: rateRelevance(row, context) }))
     .filter(({ relevance }) => relevance >= MIN_RELEVANCE)
     .sort((left, right) => right.relevance - left.relevance)
     .slice(0, Math.max(0, TARGET_ROW_COUNT - certainRows.length))
     .map(({ row }) => row);
   return [...certainRows, ...dutyRows];
+}
+
+// A title also names teams and markets ("Engineer, Named Accounts"), so the body must agree.
+function isCertain(row) {
+  if (row.isStated || row.kinds.has("required") || row.kinds.has("preferred")) return true;
+  return row.kinds.has("title") && (row.mentionCount > 1 || isNamedSkill(listSkills(row)[0]));
+}
+
+function isNamedSkill({ type }) {
+  return type === "tool" || type === "language";
 }
 
 function listSkills(row) {
@@ -44,7 +54,7 @@ function rateRelevance(row, { role, profile, impliedIds }) {
     [row.mentionCount > 1, 1],
     [row.mentionCount > 2, 1],
     [isInField, 1],
-    [skill.type === "tool" || skill.type === "language", 1],
+    [isNamedSkill(skill), 1],
     [row.options[0].matched.some((words) => words.includes(" ")), 1],
     [role && [...role.coreSkills, ...role.typicalSkills].includes(skill.id), 2],
     [profile.skillIds.size <= SMALL_POSTING_SKILL_COUNT, 1],

@@ -1,5 +1,5 @@
 import { findSkillMentions } from "../../skills/mentions.js";
-import { normalizeSkillName } from "../../skills/names.js";
+import { findSkillByName, normalizeSkillName } from "../../skills/names.js";
 import { findUnknownTerms } from "../../skills/unknownTerms.js";
 import { findCertificationTerms } from "../credentials/certifications.js";
 import { findDegreeTerms } from "../credentials/degrees.js";
@@ -34,7 +34,7 @@ function findTerms(statement, mentions, employer, taxonomy) {
     return { ...mention, key: skill.id, name: skill.name, skill };
   });
   const credentialTerms = findCredentialTerms(statement, mentionTerms, taxonomy);
-  const terms = [...mentionTerms, ...findOtherTerms(statement, mentions, taxonomy)].filter(
+  const terms = [...mentionTerms, ...findOtherTerms(statement, mentionTerms, taxonomy)].filter(
     (term) =>
       !term.isNegated &&
       !overlapsAny(term, credentialTerms) &&
@@ -59,17 +59,19 @@ function findCredentialTerms(statement, mentionTerms, taxonomy) {
   ]);
 }
 
-function findOtherTerms(statement, mentions, taxonomy) {
+function findOtherTerms(statement, mentionTerms, taxonomy) {
   if (!isQualification(statement)) return [];
-  // Any short line counts as a list, which is too little evidence for a name that nobody knows.
-  const segment = { text: statement.text, isList: statement.isList && mentions.length > 0 };
-  const listedTerms = findUnknownTerms(segment, mentions, taxonomy);
-  const subjects = findNamedSubjects(statement).filter(
-    (subject) => !overlapsAny(subject, [...mentions, ...listedTerms]),
+  const { text } = statement;
+  // Any short line counts as a list, which alone is too little evidence for an unknown name.
+  const isList = statement.isList && mentionTerms.length > 0;
+  const listedTerms = findUnknownTerms({ text, isList }, mentionTerms, taxonomy);
+  const subjects = findNamedSubjects(text, mentionTerms).filter(
+    (subject) => !overlapsAny(subject, listedTerms),
   );
-  return [...listedTerms, ...subjects].map((term) => ({
-    ...term,
-    key: `name:${normalizeSkillName(term.name)}`,
-    skill: null,
-  }));
+  return [...listedTerms, ...subjects].map((term) => {
+    // The matcher may have passed over an ambiguous name that this context settles.
+    const skill = findSkillByName(term.name, taxonomy);
+    const key = skill?.id ?? `name:${normalizeSkillName(term.name)}`;
+    return { ...term, key, name: skill?.name ?? term.name, skill };
+  });
 }

@@ -1,7 +1,7 @@
-import { normalizeSkillName } from "../../skills/names.js";
 import { buildAlternation, compilePhrases, compilePrefixes, compileSuffixes } from "../phrases.js";
 import { getTextAfter, getTextBefore } from "../ranges.js";
 import { isQualification } from "../statements.js";
+import { KNOWLEDGE_CUE } from "./namedSubjects.js";
 
 const DEPARTMENT = new RegExp(
   `^${buildAlternation(`accounting, analytics, bi, business development, communications, compliance,
@@ -42,8 +42,11 @@ export function isIncidentalMention(term, statement, employer) {
   const before = getTextBefore(text, term);
   const after = getTextAfter(text, term);
 
-  if (employer && isEmployerName(words, `${before}${words}${after}`, employer)) {
-    return !isQualification(statement) || !term.skill || /^['’]s/.test(after);
+  if (employer && isInEmployerName(term, text, employer)) {
+    // A vendor can ask for "experience with" its own product.
+    return (
+      !term.skill || before.search(KNOWLEDGE_CUE) < 0 || /['’]s/.test(words + after.slice(0, 2))
+    );
   }
   if (statement.kind === "title" || term.matchType === "phrase") return false;
   if (JOB_TITLE_BEFORE.test(before)) return true;
@@ -54,13 +57,9 @@ export function isIncidentalMention(term, statement, employer) {
   return !isQualification(statement) && GROUP_NOUN.test(after.slice(1));
 }
 
-function isEmployerName(words, context, employer) {
-  if (employer.includes(words) && context.includes(employer)) {
-    return context.indexOf(employer) + employer.indexOf(words) === context.indexOf(words);
-  }
-  return (
-    words.length === employer.length && normalizeSkillName(words) === normalizeSkillName(employer)
-  );
+function isInEmployerName({ start, end }, text, employer) {
+  const nameStart = text.toLowerCase().lastIndexOf(employer.toLowerCase(), start);
+  return nameStart >= 0 && end <= nameStart + employer.length + "'s".length;
 }
 
 function followsCollaborationCue(before) {

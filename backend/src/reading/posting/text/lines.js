@@ -1,5 +1,6 @@
 import { findSkillByName } from "../../skills/names.js";
-import { CONNECTING_WORDS, splitGluedLine } from "./gluedLines.js";
+import { CONNECTING_WORDS, splitFlattenedLine } from "./flattenedLines.js";
+import { splitGluedLine } from "./gluedLines.js";
 
 const MIN_WRAPPED_LINE_LENGTH = 45;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
@@ -23,11 +24,13 @@ export function splitIntoLines(text, taxonomy) {
 
   return joinWrappedLines(physicalLines)
     .flatMap((line) =>
-      splitGluedLine(line.replace(MARKDOWN_SYNTAX, ""), isKnownName).map((part) => ({
-        text: part.trim().replace(BULLET, ""),
-        isBullet: BULLET.test(part.trim()),
-        isMarkedHeading: MARKDOWN_HEADING.test(line),
-      })),
+      splitGluedLine(line.replace(MARKDOWN_SYNTAX, ""), isKnownName)
+        .flatMap(splitFlattenedLine)
+        .map((part) => ({
+          text: part.trim().replace(BULLET, ""),
+          isBullet: BULLET.test(part.trim()),
+          isMarkedHeading: MARKDOWN_HEADING.test(line),
+        })),
     )
     .filter((line) => /[\p{L}\p{N}]/u.test(line.text));
 }

@@ -18,7 +18,7 @@ const SECTION_PHRASES = [
       this isn't for, this job is not, you're not a, you are not a, you may not, you might not,
       you may struggle, you're unlikely, why you shouldn't, why this might not, what you won't,
       what this role is not, who you are not, about the interview, about your application`,
-    keywords: `benefit*, perks, compensation, salary, pay, wage*, rewards, remuneration, package,
+    keywords: `benefit*, perks, compensation, rewards, remuneration, package,
       offer, equal opportunity, equal opportunities, equal employment, eeo, eeoc, eoe, diversity,
       inclusion, accommodation*, privacy notice, privacy policy, disclaimer*, disclosures, notice*,
       interview, interviews, hiring process, recruitment process, application process,
@@ -72,7 +72,8 @@ const SECTION_PHRASES = [
       what you'll accomplish, in this role, you will, you'll, your mission, your impact, your day,
       your first, the impact you, how you'll contribute, how you will contribute, how you'll make,
       how you will make, a day in the life, a typical day, day to day, what success looks like,
-      projects you'll, what does this role involve, what the job involves, scope of work`,
+      projects you'll, what does this role involve, what the job involves, scope of work,
+      what to expect, first 30, first 60, first 90, first month, within 30, within 90`,
     keywords:
       "responsibilit*, duties, functions, tasks, accountabilities, activities, deliverables",
   },
@@ -96,7 +97,12 @@ const SECTION_PHRASES = [
       what we're building, what we are building, what we value, what we believe, how we work, why,
       life at, working at, working with us, work with us, join, meet, our, what sets us apart,
       who you'll work with, who you will work with, reasons to join`,
-    keywords: "company, culture, values, mission, the team, location*, schedule, hours, shift*",
+    keywords: "company, culture, values, mission, the team",
+  },
+  {
+    // One-line details, after which a posting often goes on without a new heading.
+    kind: "unknown",
+    keywords: "location*, schedule, hours, shift*, salary, pay, wage*",
   },
   {
     kind: "summary",

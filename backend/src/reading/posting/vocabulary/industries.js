@@ -3,6 +3,7 @@ import { compilePhrases } from "../phrases.js";
 /** Kinds of business that are never anything else, with the other words used for each. */
 const BUSINESS_TYPES = {
   AdTech: "ad tech",
+  "B2B SaaS": "",
   B2B: "",
   B2C: "",
   "Big Four": "big 4",

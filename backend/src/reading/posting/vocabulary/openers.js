@@ -44,6 +44,11 @@ export function startsWithDutyVerb(text) {
   return isDutyVerb(verb ?? "");
 }
 
+/** Whether a text starts like a line of requirements or duties. */
+export function startsListItem(text) {
+  return REQUIREMENT_OPENER.test(text) || startsWithDutyVerb(text);
+}
+
 export function isDutyVerb(word) {
   return DUTY_VERB_FORMS.has(word.toLowerCase());
 }

@@ -15,7 +15,8 @@ export const BOILERPLATE = compilePhrases(`
   base pay, compensation range, compensation package, benefits package, benefit package,
   benefits include, we offer, we also offer, competitive salary, competitive pay,
   competitive compensation, competitive benefits, commensurate with, internet connection,
-  high speed internet, scam*`);
+  high speed internet, free from distractions, lbs, pounds, extended periods, prolonged periods,
+  diverse workforce, keywords, scam*`);
 
 /** Wording of benefits. An HR job has the same words among its duties, where they still count. */
 export const BENEFIT = compilePhrases(`
@@ -45,8 +46,8 @@ export const REQUIREMENT_CUE = compilePhrases(`
 
 export const HIRING_CUE =
   compilePhrases(`looking for, looking to hire, looking to add, seeking, seeks,
-  we seek, searching for, in search of, hiring, recruiting for, we need, we want, in need of, needed,
-  wanted`);
+  we seek, searching for, in search of, is hiring, are hiring, we're hiring, now hiring,
+  currently hiring, recruiting for, we need, in need of`);
 
 export const DUTY_CUE = compilePhrases(`you will, you'll, you would, you'd, your role, your job,
   your mission, responsible for, responsibilities, duties, this role, the role, this position,

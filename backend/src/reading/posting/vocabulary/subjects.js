@@ -17,7 +17,7 @@ export const VAGUE_WORDS = createWordSet(`
   experience extensive fast full general good great hands high industry internal key knowledge large
   latest least local major modern more multiple new no one other overall personal plus practical
   preferred previous prior professional proper proven recent related relevant required several
-  significant similar skills solid standard state strong successful technical technology methodology
+  significant similar skills solid standard state strong successful technical technology terminology methodology complete detailed federal county digital strategic additional substantial progressive progressively varied directly equivalent
   understanding various work working year years`);
 
 /** Proper names that follow "experience in" without being skills. */
@@ -25,3 +25,10 @@ export const NON_SKILL_NAMES = createWordSet(`
   africa america american americas apac asia asian australia australian canada canadian dach emea eu
   europe european faang france germany india indian japan latam london mena nyc smb smbs sme smes uk
   us usa`);
+
+/** Words that say where or for whom the experience was, or that make it the customer's. */
+export const SETTING_WORDS = createWordSet(`
+  business candidate client company customer developer domain employee enterprise environment
+  exceptional facing field firm founder growth guest house internship life management member office
+  overall paced patient positive product project seamless sector setting stage startup team user
+  volunteer world`);
