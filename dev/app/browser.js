@@ -1,0 +1,33 @@
+import { enableScreens } from "react-native-screens";
+
+const TOKEN_KEY = "stepwell.token";
+
+// Off by default in a browser, which leaves inactive tabs reachable with the Tab key.
+enableScreens();
+
+const tokenStore = {
+  read: async () => localStorage.getItem(TOKEN_KEY),
+  write: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  clear: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+const connectivity = {
+  subscribe(onChange) {
+    const reportStatus = () => onChange(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener("online", reportStatus, { signal: controller.signal });
+    window.addEventListener("offline", reportStatus, { signal: controller.signal });
+    reportStatus();
+    return () => controller.abort();
+  },
+};
+
+// A closed tab runs nothing; queued edits sync when the page is next opened.
+const backgroundSync = { register: async () => {} };
+
+/** Browser versions of the services in mobileapp/src/services/phone.js. */
+export const browserServices = {
+  tokenStore,
+  connectivity,
+  backgroundSync,
+};

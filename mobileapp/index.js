@@ -1,0 +1,8 @@
+import { registerRootComponent } from "expo";
+import { createApp } from "./src/createApp";
+import { phoneServices } from "./src/services/phone";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app is bundled.");
+
+registerRootComponent(createApp({ ...phoneServices, apiUrl }));

@@ -1,0 +1,39 @@
+const PLATFORMS = ["ios", "android"];
+
+// Prefixes of the packages that ship JSX or ES modules.
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gorhom",
+  "@shopify",
+  "lucide-react-native",
+];
+
+function createProject(platform) {
+  const babelOptions = {
+    presets: ["babel-preset-expo"],
+    caller: { name: "metro", bundler: "jest", platform },
+  };
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    rootDir: __dirname,
+    testMatch: ["<rootDir>/test/**/*.test.js"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/nativeMocks.js"],
+    transform: {
+      ...preset.transform,
+      "\\.[jt]sx?$": ["babel-jest", babelOptions],
+      "\\.mjs$": ["babel-jest", babelOptions],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+      "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
+    ],
+  };
+}
+
+module.exports = { projects: PLATFORMS.map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,9 @@
+import { onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+
+const subscribeToConnectivity = (listener) => onlineManager.subscribe(listener);
+const getIsOffline = () => !onlineManager.isOnline();
+
+export function useIsOffline() {
+  return useSyncExternalStore(subscribeToConnectivity, getIsOffline);
+}

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo } from "react";
+import { COLORS } from "../constants/theme";
+import { useSession } from "../context/SessionContext";
+import { createLinking } from "./linking";
+import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "./routes";
+import { saveNavigationState } from "./savedState";
+import { wrapInErrorBoundary } from "./ScreenErrorBoundary";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator();
+
+const TABS_ROUTE = { name: "Tabs", component: TabNavigator };
+const DOCUMENT_TITLE = { formatter: () => "Stepwell" };
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: COLORS.primary, background: COLORS.page },
+};
+
+export function RootNavigator({ initialState, onReady }) {
+  const { isSignedIn } = useSession();
+  const routes = isSignedIn ? [TABS_ROUTE, ...SIGNED_IN_ROUTES] : SIGNED_OUT_ROUTES;
+  const initialRouteName = routes[0].name;
+  const linking = useMemo(() => createLinking(initialRouteName), [initialRouteName]);
+
+  return (
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={initialState}
+      onStateChange={isSignedIn ? saveNavigationState : undefined}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={wrapInErrorBoundary}>
+        {/* The key closes a screen that is in both lists when the session starts or ends. */}
+        <Stack.Group navigationKey={isSignedIn ? "signedIn" : "signedOut"}>
+          {routes.map(({ name, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useStartAnalysis } from "../hooks/useStartAnalysis";
+import { CoachScreen } from "../screens/coach/CoachScreen";
+import { GapsScreen } from "../screens/gaps/GapsScreen";
+import { HomeScreen } from "../screens/home/HomeScreen";
+import { LearnScreen } from "../screens/learn/LearnScreen";
+import { wrapInErrorBoundary } from "./ScreenErrorBoundary";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator();
+
+export function TabNavigator() {
+  const startAnalysis = useStartAnalysis();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={wrapInErrorBoundary}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          activeTab={state.routes[state.index].name}
+          onSelectTab={(name) => navigation.navigate(name, undefined, { merge: true })}
+          onAdd={startAnalysis}
+        />
+      )}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Gaps" component={GapsScreen} />
+      <Tab.Screen name="Learn" component={LearnScreen} />
+      <Tab.Screen name="Coach" component={CoachScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,12 @@
+import { signInRoutes } from "../screens/signIn/routes";
+
+// A route is `{ name, path, component, options? }`. Each feature lists its own in
+// screens/<feature>/routes.js.
+
+/** The first route is where a signed-out user starts. */
+export const SIGNED_OUT_ROUTES = [...signInRoutes];
+
+/** These open on top of the tabs. */
+export const SIGNED_IN_ROUTES = [
+  // One line for each feature, in alphabetical order.
+];

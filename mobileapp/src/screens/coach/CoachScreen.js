@@ -1,0 +1,5 @@
+import { Screen } from "../../components";
+
+export function CoachScreen() {
+  return <Screen title="Coach" />;
+}

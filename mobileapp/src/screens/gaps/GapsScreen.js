@@ -1,0 +1,5 @@
+import { Screen } from "../../components";
+
+export function GapsScreen() {
+  return <Screen title="Gaps" />;
+}

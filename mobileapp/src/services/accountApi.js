@@ -1,0 +1,5 @@
+import { api } from "./api";
+
+export const ME_QUERY_KEY = ["me"];
+
+export const fetchMe = () => api.get("/me");

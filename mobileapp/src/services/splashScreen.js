@@ -1,0 +1,4 @@
+export {
+  hideAsync as hideSplashScreen,
+  preventAutoHideAsync as keepSplashScreenVisible,
+} from "expo-splash-screen";

@@ -1,0 +1,18 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+/** "2027-03-05" or an ISO timestamp -> "Mar 5, 2027", in the device's time zone. */
+export function formatDate(isoDate) {
+  return format(parseISO(isoDate), "MMM d, yyyy");
+}
+
+/** A Date -> "2027-03-05", in the device's time zone. */
+export function formatIsoDate(date) {
+  return format(date, "yyyy-MM-dd");
+}
+
+/** 84 -> "1:24" */
+export function formatCountdown(totalSeconds) {
+  const seconds = String(totalSeconds % 60).padStart(2, "0");
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}

@@ -1,0 +1,28 @@
+export const TEST_USER = {
+  id: "user-1",
+  email: "sam@example.com",
+  displayName: null,
+  plan: "free",
+  region: "US",
+  tourDone: true,
+  xp: 0,
+};
+
+/** In-memory versions of the services in src/services/phone.js. */
+export function createFakeServices({ token = null } = {}) {
+  let storedToken = token;
+  return {
+    apiUrl: "http://api.test",
+    tokenStore: {
+      read: async () => storedToken,
+      async write(nextToken) {
+        storedToken = nextToken;
+      },
+      async clear() {
+        storedToken = null;
+      },
+    },
+    connectivity: { subscribe: () => () => {} },
+    backgroundSync: { register: jest.fn() },
+  };
+}

@@ -1,0 +1,43 @@
+import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
+
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  __esModule: true,
+  useReducedMotion: jest.fn(() => false),
+}));
+
+jest.mock("@gorhom/bottom-sheet", () => {
+  const publishedMock = require("@gorhom/bottom-sheet/mock");
+  class ClosableSheet extends publishedMock.default {
+    close() {
+      this.props.onClose();
+    }
+  }
+  return { ...publishedMock, __esModule: true, default: ClosableSheet };
+});
+
+// FlashList's published jestSetup.js refers to an export that this version no longer has.
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `stepwell://${path.replace(/^\//, "")}`,
+}));
