@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useMemo } from "react";
 import { COLORS } from "../constants/theme";
 import { useSession } from "../context/SessionContext";
 import { createLinking } from "./linking";
@@ -21,13 +20,11 @@ const NAVIGATION_THEME = {
 export function RootNavigator({ initialState, onReady }) {
   const { isSignedIn } = useSession();
   const routes = isSignedIn ? [TABS_ROUTE, ...SIGNED_IN_ROUTES] : SIGNED_OUT_ROUTES;
-  const initialRouteName = routes[0].name;
-  const linking = useMemo(() => createLinking(initialRouteName), [initialRouteName]);
 
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}
-      linking={linking}
+      linking={createLinking(routes[0].name)}
       documentTitle={DOCUMENT_TITLE}
       initialState={initialState}
       onStateChange={isSignedIn ? saveNavigationState : undefined}
