@@ -5,7 +5,6 @@ import { COLORS, LAYOUT, RADIUS, SHADOWS, SPACING, TONES } from "../constants/th
 import { useIsOffline } from "../hooks/useIsOffline";
 import { playPressHaptic } from "../services/haptics";
 import { Gradient } from "./Gradient";
-import { Pill } from "./Pill";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
@@ -90,8 +89,8 @@ export function Button({
             {label}
           </Text>
           {showsIcons && TrailingIcon && <TrailingIcon size={18} color={color} />}
-          {isOffline && <Pill tone="neutral" icon={WifiOff} label="Offline" />}
         </Row>
+        {isOffline && <Row gap={SPACING.xxs} style={styles.content}><WifiOff size={12} color={color} /><Text variant="small" color={color}>Offline</Text></Row>}
       </Animated.View>
     </Pressable>
   );
@@ -100,8 +99,8 @@ export function Button({
 const styles = StyleSheet.create({
   rounded: { borderRadius: RADIUS.button },
   pressed: { opacity: 0.88 },
-  surface: { flexGrow: 1, minHeight: 52, justifyContent: "center" },
+  surface: { flexGrow: 1, minHeight: 52, justifyContent: "center", paddingVertical: SPACING.xxs },
   compact: { minHeight: LAYOUT.touchTarget },
-  content: { justifyContent: "center", paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  content: { justifyContent: "center", paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
 });

@@ -54,6 +54,8 @@ function OpenSheet({ title, accessory, footer, fullHeight = false, onClose, chil
           snapPoints={fullHeight ? FULL_HEIGHT : undefined}
           enableDynamicSizing={!fullHeight}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           activeOffsetY={DRAG_THRESHOLD}
           failOffsetX={DRAG_THRESHOLD}
           onClose={onClose}

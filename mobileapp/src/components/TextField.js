@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.button },
   singleLine: { height: FIELD_HEIGHT },
   multiline: { minHeight: 132, paddingTop: 14, paddingBottom: 14, textAlignVertical: "top" },
-  afterIcon: { paddingLeft: LAYOUT.touchTarget },
-  beforeTrailing: { paddingRight: LAYOUT.touchTarget + SPACING.xxs },
+  afterIcon: { marginLeft: LAYOUT.touchTarget - SPACING.md },
+  beforeTrailing: { marginRight: LAYOUT.touchTarget - SPACING.sm },
   adornment: {
     position: "absolute",
     height: FIELD_HEIGHT,

@@ -29,7 +29,7 @@ function Notice({ message, icon, action, isError, onHide }) {
   }
 
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, !action && styles.passThrough]}>
       <Row role="alert" gap={SPACING.sm} style={styles.notice}>
         <Icon size={20} color={isError ? TONES.warning.bar : COLORS.accent} />
         <Text color="onDark" style={styles.message}>
@@ -49,6 +49,8 @@ function Notice({ message, icon, action, isError, onHide }) {
 
 const styles = StyleSheet.create({
   column: { ...CENTERED_COLUMN, paddingHorizontal: SPACING.sm },
+  // A toast covers the title bar, whose buttons must keep working.
+  passThrough: { pointerEvents: "none" },
   notice: {
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.button,

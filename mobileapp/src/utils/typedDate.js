@@ -35,7 +35,10 @@ function normalizeDateText(text) {
 }
 
 function parseWithFormats(text, formats) {
+  // date-fns would read the "2" of a half-typed year as 2002.
+  const endsInTwoDigits = /\d\d$/.test(text);
   return formats
+    .filter((dateFormat) => endsInTwoDigits || !dateFormat.endsWith("yy"))
     .map((dateFormat) => parse(text, dateFormat, new Date()))
     .filter((date) => date.getFullYear() >= MIN_YEAR && date.getFullYear() <= MAX_YEAR);
 }
