@@ -90,7 +90,14 @@ export function Button({
           </Text>
           {showsIcons && TrailingIcon && <TrailingIcon size={18} color={color} />}
         </Row>
-        {isOffline && <Row gap={SPACING.xxs} style={styles.content}><WifiOff size={12} color={color} /><Text variant="small" color={color}>Offline</Text></Row>}
+        {isOffline && (
+          <Row gap={SPACING.xxs} style={styles.content}>
+            <WifiOff size={12} color={color} />
+            <Text variant="small" color={color}>
+              Offline
+            </Text>
+          </Row>
+        )}
       </Animated.View>
     </Pressable>
   );

@@ -12,7 +12,11 @@ function Notes() {
   return (
     <>
       <Text>{query.status}</Text>
-      <QueryView query={query} isEmpty={({ items }) => items.length === 0} empty={<Text>No notes</Text>}>
+      <QueryView
+        query={query}
+        isEmpty={({ items }) => items.length === 0}
+        empty={<Text>No notes</Text>}
+      >
         {({ items }) => <Text>{items[0]}</Text>}
       </QueryView>
     </>

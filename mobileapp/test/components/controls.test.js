@@ -1,6 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { Button, FilterChips, GapBar, Quote, ReadinessRing, Select, Slider, SwitchRow } from "../../src/components";
+import {
+  Button,
+  FilterChips,
+  GapBar,
+  Quote,
+  ReadinessRing,
+  Select,
+  Slider,
+  SwitchRow,
+} from "../../src/components";
 import { COLORS } from "../../src/constants/theme";
 import { renderWithApp, setOffline } from "../support/renderWithApp";
 
@@ -36,7 +45,9 @@ describe("Slider", () => {
   async function incrementFrom(value) {
     const onChange = jest.fn();
     await renderWithApp(<Slider label="Level" step={5} value={value} onChange={onChange} />);
-    fireEvent(screen.getByLabelText("Level"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+    fireEvent(screen.getByLabelText("Level"), "accessibilityAction", {
+      nativeEvent: { actionName: "increment" },
+    });
     return onChange;
   }
 
@@ -56,7 +67,9 @@ test("FilterChips marks only the chosen option", async () => {
 
 test("Select reports the value chosen in the system's picker", async () => {
   const onChange = jest.fn();
-  await renderWithApp(<Select label="Region" options={OPTIONS} value="US-OH" onChange={onChange} />);
+  await renderWithApp(
+    <Select label="Region" options={OPTIONS} value="US-OH" onChange={onChange} />,
+  );
   if (Platform.OS === "ios") fireEvent.press(screen.getByRole("button", { name: "Region: Ohio" }));
   fireEvent(screen.getByLabelText("Region"), "valueChange", "US-TX", 1);
   expect(onChange).toHaveBeenCalledWith("US-TX");

@@ -11,7 +11,10 @@ const schema = z.object({
 });
 
 function ExampleForm({ onSubmit }) {
-  const form = useZodForm(schema, { defaultValues: { name: "BLS", expiresOn: "" }, draftKey: "example" });
+  const form = useZodForm(schema, {
+    defaultValues: { name: "BLS", expiresOn: "" },
+    draftKey: "example",
+  });
   const submitForm = form.handleSubmit((values) => {
     form.clearDraft();
     onSubmit(values);
@@ -37,8 +40,10 @@ async function reopenForm() {
   await renderForm();
 }
 
-const typeText = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+const typeText = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 test("a field is checked when it is left, not while it is first typed in", async () => {
   await renderForm();

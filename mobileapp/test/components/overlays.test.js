@@ -39,7 +39,9 @@ describe("Sheet", () => {
 
 test("ConfirmDialog cancels on the system's back action", async () => {
   const onCancel = jest.fn();
-  await renderWithApp(<ConfirmDialog title="Delete it?" confirmLabel="Delete" onCancel={onCancel} />);
+  await renderWithApp(
+    <ConfirmDialog title="Delete it?" confirmLabel="Delete" onCancel={onCancel} />,
+  );
   fireEvent(screen.getByText("Delete it?"), SYSTEM_BACK_EVENT);
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
@@ -85,7 +87,9 @@ describe("SkillPicker", () => {
 test("RolePicker selects a matching role", async () => {
   const role = { id: "registered-nurse", name: "Registered Nurse", field: "Nursing" };
   const onSelect = jest.fn();
-  await renderWithApp(<RolePicker onSelect={onSelect} onClose={jest.fn()} />, { api: { "GET /roles": { items: [role] } } });
+  await renderWithApp(<RolePicker onSelect={onSelect} onClose={jest.fn()} />, {
+    api: { "GET /roles": { items: [role] } },
+  });
   fireEvent.changeText(screen.getByLabelText("Search roles"), "nurse");
   fireEvent.press(await screen.findByText("Registered Nurse"));
   expect(onSelect).toHaveBeenCalledWith(role);

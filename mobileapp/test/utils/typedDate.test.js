@@ -27,9 +27,12 @@ test("gives the first and last day of a month that has no day", () => {
   expect(parseTypedDate("Feb 2028")).toEqual(["2028-02-01", "2028-02-29"]);
 });
 
-test.each(["", "soon", "2027", "March 5", "March 5 2", "March 5 202", "2/30/2027", "13/13/2027"])("reads no date in %j", (text) => {
-  expect(parseTypedDate(text)).toEqual([]);
-});
+test.each(["", "soon", "2027", "March 5", "March 5 2", "March 5 202", "2/30/2027", "13/13/2027"])(
+  "reads no date in %j",
+  (text) => {
+    expect(parseTypedDate(text)).toEqual([]);
+  },
+);
 
 test("reads back any date in an unambiguous spelling", () => {
   const dates = date({ min: new Date(1950, 0), max: new Date(2100, 0), noInvalidDate: true });
