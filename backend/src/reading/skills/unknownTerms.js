@@ -1,60 +1,110 @@
 import { findRegion } from "../regions.js";
 import { findCertificationMentions } from "./certifications.js";
+import { listEnumerationItems } from "./enumerations.js";
 import { findSkillByName } from "./names.js";
+import { findNegatedIndexes } from "./negation.js";
+import { findOrganizationListIndexes } from "./organizations.js";
 import { matchRole } from "./roles.js";
-import { isConjunction, isContentWord, isEnumeratedPair } from "./syntax.js";
-import { Casing, Separator, tokenizeText } from "./tokens.js";
-import { isDictionaryWord } from "./vocabulary.js";
+import { isEnumeratedPair, listIndexes } from "./syntax.js";
+import { tagTokens } from "./tagger/skillSpans.js";
+import {
+  isActivityName,
+  isProductName,
+  isSkillNounPhrase,
+  isWellFormedName,
+} from "./termShapes.js";
+import { Casing, tokenizeText } from "./tokens.js";
 
-const MAX_WORD_COUNT = 3;
+// How sure the span tagger must be of a candidate, by how much other evidence there is.
+const MIN_PROBABILITY = { strongEvidence: 0, someEvidence: 0.35, weakEvidence: 0.75 };
 
-function splitIntoItems(tokens) {
-  const items = [];
-  for (const [index, token] of tokens.entries()) {
-    if (isConjunction(token)) continue;
-    const item = items.at(-1);
-    if (item?.lastIndex === index - 1 && token.separator <= Separator.SPACE) {
-      Object.assign(item, { lastIndex: index, end: token.end });
-    } else {
-      items.push({ firstIndex: index, lastIndex: index, start: token.start, end: token.end });
-    }
+/** Lists the known skills that stand directly before and after the item at `index`. */
+function listAdjacentSkills(items, index, { tokens, taxonomy }) {
+  const [previous, item, next] = [items[index - 1], items[index], items[index + 1]];
+  return [
+    previous &&
+      isEnumeratedPair(tokens, previous, item) &&
+      previous.mentions.find(({ end }) => end === previous.end),
+    next &&
+      isEnumeratedPair(tokens, item, next) &&
+      next.mentions.find(({ start }) => start === next.start),
+  ]
+    .filter((mention) => mention && mention.matchType !== "phrase")
+    .map((mention) => taxonomy.skills.get(mention.skillId))
+    .filter((skill) => skill.type !== "quality");
+}
+
+/** "(CTMS)" after its long form */
+function isBracketedAbbreviation(text, { start, end }, words) {
+  return text[start - 1] === "(" && text[end] === ")" && words[0].casing === Casing.UPPER;
+}
+
+/** Returns the tagger probability that the item at `index` needs, or null if it is no candidate. */
+function getMinProbability(items, index, context) {
+  const { text, isList, tokens, taxonomy } = context;
+  const item = items[index];
+  if (item.mentions.length > 0 || text[item.end] === ":") return null;
+  const adjacentSkills = listAdjacentSkills(items, index, context);
+  if (!isList && adjacentSkills.length === 0) return null;
+  const words = tokens.slice(item.firstIndex, item.lastIndex + 1);
+  const name = text.slice(item.start, item.end);
+  if (!isWellFormedName(name, words) || isBracketedAbbreviation(text, item, words)) return null;
+
+  const toolCount = adjacentSkills.filter((skill) => skill.type === "tool").length;
+  if (isProductName(words, toolCount, taxonomy)) {
+    if (isList) return MIN_PROBABILITY.strongEvidence;
+    return toolCount > 0 ? MIN_PROBABILITY.someEvidence : null;
   }
-  return items;
+  if (!isSkillNounPhrase(words, taxonomy)) return null;
+  if (!isList) return isActivityName(words) ? MIN_PROBABILITY.weakEvidence : null;
+  const isCapitalized = words[0].casing !== Casing.LOWER;
+  return isCapitalized ? MIN_PROBABILITY.strongEvidence : MIN_PROBABILITY.someEvidence;
 }
 
-function isProductName(words) {
-  return (
-    words.length <= MAX_WORD_COUNT &&
-    words.every((word) => isContentWord(word) && word.casing !== Casing.LOWER) &&
-    words.some((word) => word.text.length > 2 && !isDictionaryWord(word.lower))
+/** A known skill here is one that the matcher has rejected in this context. */
+function isKnownName(name, taxonomy) {
+  return Boolean(
+    findSkillByName(name, taxonomy) ??
+    matchRole(name, taxonomy) ??
+    findRegion(name) ??
+    findCertificationMentions(name, taxonomy, { isCredentialContext: true })[0],
   );
 }
 
-/** Finds skill-like terms that the taxonomy lacks. */
-export function findUnknownTerms({ text, isList }, mentions, taxonomy) {
-  const toolMentions = mentions.filter(
-    ({ skillId }) => taxonomy.skills.get(skillId).type === "tool",
-  );
-  if (!isList && toolMentions.length === 0) return [];
+function findCandidates(context) {
+  const { text, tokens, mentions, taxonomy } = context;
+  return listEnumerationItems(tokens, mentions).flatMap((item, index, items) => {
+    const minProbability = getMinProbability(items, index, context);
+    const name = text.slice(item.start, item.end);
+    if (minProbability === null || isKnownName(name, taxonomy)) return [];
+    return { ...item, name, minProbability };
+  });
+}
+
+/**
+ * Finds skill-like terms that the taxonomy lacks: items of a skills list, and items enumerated
+ * beside a known skill in prose, where the span tagger must agree.
+ *
+ * @param {{ text: string, isList?: boolean }} segment
+ * @param mentions the segment's result from `findSkillMentions`
+ * @returns {{ name: string, start: number, end: number }[]}
+ */
+export function findUnknownTerms({ text, isList = false }, mentions, taxonomy) {
+  if (!isList && mentions.length === 0) return [];
   const tokens = tokenizeText(text);
-  const hasMention = (item, candidates) =>
-    candidates.some(({ start, end }) => start < item.end && item.start < end);
-  return splitIntoItems(tokens)
-    .filter((item, index, items) => {
-      if (hasMention(item, mentions) || text[item.end] === ":") return false;
-      if (!isProductName(tokens.slice(item.firstIndex, item.lastIndex + 1))) return false;
-      const previous = items[index - 1];
-      return (
-        isList ||
-        (previous && hasMention(previous, toolMentions) && isEnumeratedPair(tokens, previous, item))
-      );
-    })
-    .map(({ start, end }) => ({ name: text.slice(start, end), start, end }))
+  const candidates = findCandidates({ text, isList, tokens, mentions, taxonomy });
+  if (candidates.length === 0) return [];
+
+  const negatedIndexes = findNegatedIndexes(tokens);
+  const organizationIndexes = findOrganizationListIndexes(tokens);
+  const needsTagger = candidates.some(({ minProbability }) => minProbability > 0);
+  const tags = needsTagger ? tagTokens(tokens, mentions, taxonomy) : null;
+  const isConfirmed = (candidate) =>
+    !tags || listIndexes(candidate).every((index) => tags[index].skill >= candidate.minProbability);
+  return candidates
     .filter(
-      ({ name }) =>
-        !findSkillByName(name, taxonomy) &&
-        !findRegion(name) &&
-        !matchRole(name, taxonomy) &&
-        findCertificationMentions(name, taxonomy, { isCredentialContext: true }).length === 0,
-    );
+      ({ firstIndex }) => !negatedIndexes.has(firstIndex) && !organizationIndexes.has(firstIndex),
+    )
+    .filter(isConfirmed)
+    .map(({ name, start, end }) => ({ name, start, end }));
 }
