@@ -18,7 +18,11 @@ export const IMPORTANCE_LABELS = {
   [IMPORTANCE.niceToHave]: "Nice to have",
 };
 
-/** Returns the label of the highest step that `level` reaches. */
+/** Returns the highest step that `level` reaches. */
+export function getLevelStep(level) {
+  return LEVEL_STEPS.findLast((step) => step.level <= level);
+}
+
 export function getLevelLabel(level) {
-  return LEVEL_STEPS.findLast((step) => step.level <= level).label;
+  return getLevelStep(level).label;
 }
