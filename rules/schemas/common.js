@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { REGION_OPTIONS } from "../regions.js";
 
 /** A required line of text. `label` completes the messages, as in "Enter a title". */
 export function createTextSchema(label, maxLength) {
@@ -13,6 +14,11 @@ const LEVEL_MESSAGE = "A level is a whole number from 0 to 100";
 export const levelSchema = z.int(LEVEL_MESSAGE).min(0, LEVEL_MESSAGE).max(100, LEVEL_MESSAGE);
 
 export const contentIdSchema = z.string().min(1).max(200);
+
+export const regionSchema = z.enum(
+  REGION_OPTIONS.map(({ value }) => value),
+  "Choose a region",
+);
 
 const LINK_MESSAGE = "Enter a web address, such as example.com/page";
 const MAX_LINK_LENGTH = 2000;

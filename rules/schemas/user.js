@@ -1,9 +1,14 @@
 import { z } from "zod";
+import { regionSchema } from "./common.js";
 
-export const userChangesSchema = z
-  .object({
-    displayName: z.string().trim().max(60, "Use at most 60 characters").nullable(),
-    region: z.string().regex(/^[A-Z]{2}(-[A-Z0-9]{1,3})?$/, "Choose a region"),
-    tourDone: z.boolean(),
-  })
-  .partial();
+export const profileSchema = z.object({
+  displayName: z
+    .string()
+    .trim()
+    .max(60, "Use at most 60 characters")
+    .nullable()
+    .transform((name) => name || null),
+  region: regionSchema,
+});
+
+export const userChangesSchema = profileSchema.extend({ tourDone: z.boolean() }).partial();

@@ -1,56 +1,4 @@
-export const US_STATE_NAMES = {
-  AL: "Alabama",
-  AK: "Alaska",
-  AZ: "Arizona",
-  AR: "Arkansas",
-  CA: "California",
-  CO: "Colorado",
-  CT: "Connecticut",
-  DE: "Delaware",
-  DC: "District of Columbia",
-  FL: "Florida",
-  GA: "Georgia",
-  HI: "Hawaii",
-  ID: "Idaho",
-  IL: "Illinois",
-  IN: "Indiana",
-  IA: "Iowa",
-  KS: "Kansas",
-  KY: "Kentucky",
-  LA: "Louisiana",
-  ME: "Maine",
-  MD: "Maryland",
-  MA: "Massachusetts",
-  MI: "Michigan",
-  MN: "Minnesota",
-  MS: "Mississippi",
-  MO: "Missouri",
-  MT: "Montana",
-  NE: "Nebraska",
-  NV: "Nevada",
-  NH: "New Hampshire",
-  NJ: "New Jersey",
-  NM: "New Mexico",
-  NY: "New York",
-  NC: "North Carolina",
-  ND: "North Dakota",
-  OH: "Ohio",
-  OK: "Oklahoma",
-  OR: "Oregon",
-  PA: "Pennsylvania",
-  RI: "Rhode Island",
-  SC: "South Carolina",
-  SD: "South Dakota",
-  TN: "Tennessee",
-  TX: "Texas",
-  UT: "Utah",
-  VT: "Vermont",
-  VA: "Virginia",
-  WA: "Washington",
-  WV: "West Virginia",
-  WI: "Wisconsin",
-  WY: "Wyoming",
-};
+import { US_STATE_NAMES } from "@stepwell/rules/regions.js";
 
 // Also a word, a degree, a credential or another common abbreviation.
 const AMBIGUOUS_CODES = new Set("AR CO CT DC DE HI ID IN LA MA MD ME MS MT OK OR PA VA".split(" "));
@@ -81,9 +29,4 @@ export function findRegion(text) {
     CODES_BY_NAME.get(STATE_NAME.exec(text)?.[0].toLowerCase()) ??
     [...text.matchAll(/\b[A-Z]{2}\b/g)].find((match) => isStateCode(text, match))?.[0];
   return code ? `US-${code}` : null;
-}
-
-/** Returns "California" for "US-CA", or null for an unknown `region`. */
-export function getRegionName(region) {
-  return US_STATE_NAMES[region.replace(/^US-/, "")] ?? null;
 }

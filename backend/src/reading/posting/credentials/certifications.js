@@ -1,4 +1,5 @@
-import { findRegion, getRegionName } from "../../regions.js";
+import { getRegionName } from "@stepwell/rules/regions.js";
+import { findRegion } from "../../regions.js";
 import { findCertificationMentions } from "../../skills/certifications.js";
 import { normalizeSkillName } from "../../skills/names.js";
 import { isFunctionWord } from "../../skills/vocabulary.js";

@@ -1,4 +1,4 @@
-import { US_STATE_NAMES } from "../../regions.js";
+import { US_STATE_NAMES } from "@stepwell/rules/regions.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { createPhraseSet } from "../words.js";
 
