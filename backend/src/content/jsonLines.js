@@ -1,15 +1,15 @@
 import fs from "node:fs";
 
 /**
- * Parses a JSON Lines file and collects syntax errors instead of throwing. Blank lines are skipped.
+ * Parses JSON Lines and collects syntax errors instead of throwing. Blank lines are skipped.
  *
- * @param {string} filePath
+ * @param {string} filePath the origin of `text`, recorded with each result
  * @returns {{ entries: { record, filePath, line }[], problems: { filePath, line, message }[] }}
  */
-export function parseJsonLinesFile(filePath) {
+export function parseJsonLines(text, filePath) {
   const entries = [];
   const problems = [];
-  for (const [index, rawLine] of fs.readFileSync(filePath, "utf8").split("\n").entries()) {
+  for (const [index, rawLine] of text.split("\n").entries()) {
     // trim() also removes a byte order mark and a carriage return.
     const json = rawLine.trim();
     if (!json) continue;
@@ -20,6 +20,10 @@ export function parseJsonLinesFile(filePath) {
     }
   }
   return { entries, problems };
+}
+
+export function parseJsonLinesFile(filePath) {
+  return parseJsonLines(fs.readFileSync(filePath, "utf8"), filePath);
 }
 
 /** Returns the records of a JSON Lines file. A syntax error is thrown with its file and line. */

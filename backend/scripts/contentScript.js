@@ -1,0 +1,39 @@
+import { parseArgs } from "node:util";
+import { runInTransaction } from "../src/config/database.js";
+import { formatReport } from "../src/content/changeReport.js";
+import { loadTaxonomy } from "../src/reading/skills/taxonomy.js";
+import { resolveArgumentPath } from "./argumentPath.js";
+import { runDatabaseScript } from "./databaseScript.js";
+
+const COMMON_OPTIONS = { "dry-run": { type: "boolean" }, verbose: { type: "boolean" } };
+
+function printProgress(label, doneCount, totalCount) {
+  const lineEnd = process.stderr.isTTY && doneCount < totalCount ? "\r" : "\n";
+  process.stderr.write(`${label}: ${doneCount} of ${totalCount}${lineEnd}`);
+}
+
+/**
+ * Runs a content change in one transaction and prints its report. Adds `--dry-run` and
+ * `--verbose`, prints progress on stderr, and exits with 1 if any row was rejected.
+ *
+ * @param options further command-line options, as `util.parseArgs` takes them
+ * @param getLabel names a record in the report
+ * @param applyChanges `(context, { filePaths, values, isDryRun, onProgress })`; returns a report
+ *   for `formatReport`, and writes nothing if `isDryRun`
+ */
+export function runContentScript({ options, getLabel, applyChanges }) {
+  return runDatabaseScript(async ({ database }) => {
+    const { values, positionals } = parseArgs({
+      options: { ...COMMON_OPTIONS, ...options },
+      allowPositionals: true,
+    });
+    const isDryRun = values["dry-run"] ?? false;
+    const filePaths = positionals.map(resolveArgumentPath);
+    const report = await runInTransaction({ database, taxonomy: loadTaxonomy() }, (context) =>
+      applyChanges(context, { filePaths, values, isDryRun, onProgress: printProgress }),
+    );
+    console.log(formatReport(report, { getLabel, isVerbose: values.verbose }));
+    if (isDryRun) console.log("Dry run: nothing was written.");
+    if (report.rejected?.length > 0) process.exitCode = 1;
+  });
+}
