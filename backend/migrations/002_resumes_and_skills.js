@@ -26,6 +26,7 @@ export function up(database) {
       text_encrypted bytea,
       profile_encrypted bytea,
       parsed_skills_encrypted bytea,
+      own_skill_ids text[] NOT NULL DEFAULT '{}',
       saved_at timestamptz,
       created_at timestamptz NOT NULL
     );
