@@ -26,12 +26,14 @@ const SIMILAR_END = compilePrefixes("or similar, or equivalent, or comparable, o
  * "A, B and C" is three.
  *
  * @param {{ start, end }[]} terms sorted by `start`
- * @param {(left, right) => boolean} areInterchangeable decides whether "A/B" is a choice
+ * @param {(left, right, link: "slash" | "comma") => boolean} isImplicitChoice decides whether
+ *   "A/B" or "A, B" is a choice
  * @returns {{ terms: object[], isExample: boolean }[]}
  */
-export function groupAlternatives({ text }, terms, areInterchangeable) {
+export function groupAlternatives({ text }, terms, isImplicitChoice) {
   if (terms.length === 0) return [];
-  const parentheses = findParentheses(text);
+  // "Salesforce (or HubSpot)" continues the outer list.
+  const parentheses = findParentheses(text).filter(({ start }) => !text.startsWith("(or ", start));
   const isInside = (term, { start, end }) => start < term.start && term.start < end;
   const outerTerms = terms.filter((term) => !parentheses.some((range) => isInside(term, range)));
   const layers = [
@@ -43,7 +45,7 @@ export function groupAlternatives({ text }, terms, areInterchangeable) {
   ];
   return layers.flatMap((layer) =>
     splitIntoLists(layer.text, layer.terms).flatMap((list) =>
-      groupList(layer.text, list, areInterchangeable),
+      groupList(layer.text, list, isImplicitChoice),
     ),
   );
 }
@@ -85,7 +87,7 @@ function classifyLink(maskedGap) {
   return conjunctions.every(isOr) ? "or" : "and";
 }
 
-function groupList(text, list, areInterchangeable) {
+function groupList(text, list, isImplicitChoice) {
   const before = getTextBefore(text, list[0].term, CUE_DISTANCE)
     .split(/[;)]|, and /)
     .at(-1);
@@ -102,8 +104,10 @@ function groupList(text, list, areInterchangeable) {
     const { term, link } = list[index];
     groups.at(-1).push(term);
     if (link === "or" || link === "and") isChoice = link === "or" || CHOICE_CUE.test(before);
+    const hasConjunction = link === "and" || (link === "comma" && list.at(-1).link === "and");
     const isJoined =
-      isChoice || (link === "slash" && areInterchangeable(list[index - 1].term, term));
+      isChoice ||
+      (index > 0 && !hasConjunction && isImplicitChoice(list[index - 1].term, term, link));
     if (index > 0 && !isJoined) groups.push([]);
   }
   const isExample = hasExampleCue || INCLUSION_CUE.test(getTextBefore(text, list[0].term));

@@ -37,6 +37,6 @@ export function findEmployer(lines) {
 
 function isEmployerName(name) {
   const words = splitWords(name);
-  if (/^(?:our|this|your)\b/i.test(name) || hasRoleNoun(words.at(-1))) return false;
+  if (/^(?:about|our|this|your)\b/i.test(name) || hasRoleNoun(words.at(-1))) return false;
   return !SECTION_NOUNS.has(words.at(-1)) && !words.every((word) => GENERIC_WORDS.has(word));
 }

@@ -1,5 +1,6 @@
 import { IMPORTANCE } from "@stepwell/rules/levels.js";
-import { compilePhrases, compileSuffixes } from "./phrases.js";
+import { createWordSet } from "../skills/wordSet.js";
+import { compilePhrases, compileSuffixes, splitWords } from "./phrases.js";
 import { findParentheses, maskRanges } from "./ranges.js";
 import { isQualification } from "./statements.js";
 
@@ -51,7 +52,7 @@ const CLAUSE_BOUNDARY =
   /;| [-–—] |—|,? (?:but|though|although|while|however)\b(?! (?:is |are )?not)|, (?:with|and an?) /gi;
 /** "Strong SQL, Python a plus": one comma and no conjunction is two clauses, not a list. */
 const LAST_ITEM = /^[^,]+, (?=(?:(?!\b(?:and|or|etc)\b)[^,])+$)/i;
-const MAX_BARE_CUE_REMAINDER = 12;
+const FILLER_WORDS = createWordSet("a be but highly is it itd its strongly would");
 
 /**
  * How much the job needs what `statement` names at `range`: the importance of its section, unless
@@ -87,17 +88,13 @@ function findScopes(statement) {
 function findParenthesisScopes(text, { start, end }) {
   const content = text.slice(start + 1, end - 1);
   const cues = findCues(content);
-  const remainder = maskRanges(content, cues).replace(/\b(?:highly|strongly|but|is)\b|\W/gi, "");
-  if (cues.length === 0 || remainder) return findClauseScopes(content, start + 1);
+  if (cues.length === 0) return [];
+  if (!hasOnlyFillerWords(maskRanges(content, cues))) return findClauseScopes(content, start + 1);
 
   const preceding = text.slice(0, start);
-  const endsStatement = text.length - end < 2 && !preceding.includes(")");
-  const itemStart = Math.max(
-    ...[",", ";", ")", " and "].map((mark) =>
-      preceding.lastIndexOf(mark, start - MAX_BARE_CUE_REMAINDER / 3),
-    ),
-  );
-  const scopeStart = endsStatement ? preceding.lastIndexOf(";") : itemStart;
+  const coversClause = text.length - end < 2 && findCues(preceding).length === 0;
+  const separators = coversClause ? [";"] : [";", ",", " and "];
+  const scopeStart = Math.max(...separators.map((separator) => preceding.lastIndexOf(separator)));
   return [{ start: scopeStart, end: start, importance: cues[0].importance, endsClause: true }];
 }
 
@@ -111,7 +108,7 @@ function findClauseScopes(text, offset) {
     const start = Math.max(clauseStart, cues[index - 1]?.end ?? 0);
     const subject = text.slice(start, cue.start);
     const isForward =
-      cue.isForward || text[cue.end] === ":" || (start === 0 && isIntroduction(subject));
+      cue.isForward || text[cue.end] === ":" || (start === 0 && hasOnlyFillerWords(subject));
     const range = isForward
       ? { start: cue.start, end: clauseEnd }
       : { start: start + getSubjectOffset(subject, cue), end: cue.end };
@@ -124,8 +121,8 @@ function findClauseScopes(text, offset) {
   });
 }
 
-function isIntroduction(subject) {
-  return /^(?:\W|highly|strongly|it|is|s|would|d|be|a)*$/i.test(subject.slice(0, 30));
+function hasOnlyFillerWords(text) {
+  return splitWords(text).every((word) => FILLER_WORDS.has(word));
 }
 
 function getSubjectOffset(subject, cue) {

@@ -7,6 +7,7 @@ import { MAX_NOTE_LENGTH } from "./statements.js";
 import { hasRoleNoun } from "./vocabulary/titles.js";
 
 const MIN_SIGNAL_COUNT = 3;
+const TITLE_SIGNAL_COUNT = 2;
 const SKILLS_PER_SIGNAL = 2;
 const MIN_RESUME_SIGNAL_COUNT = 3;
 const RESUME_SIGNALS_PER_POSTING_TERM = 3;
@@ -17,7 +18,8 @@ const JOB_TERM = compilePhrases(
   employment, full time, part time, responsibilities, responsible for, duties, qualifications,
   requirements, required, preferred, experience, skills, proficien*, knowledge of, must know,
   must have, must be, looking for, seeking, degree in, our team, resume, nice to have, a plus,
-  in search of, we need, we are, we're, join, opportunity, positions, compensation, years, ability to`,
+  in search of, we need, we are, we're, join, opportunity, positions, compensation, years, ability to,
+  about us, you will`,
   "g",
 );
 
@@ -68,7 +70,7 @@ export function assertPosting({ lines, title, statements }) {
   ).size;
   const signalCount =
     countJobTerms(text) +
-    Number(hasRoleNoun(title ?? "")) +
+    Number(hasRoleNoun(title ?? "")) * TITLE_SIGNAL_COUNT +
     Math.floor(skillCount / SKILLS_PER_SIGNAL);
   const minSignalCount = text.length <= MAX_NOTE_LENGTH ? 1 : MIN_SIGNAL_COUNT;
   if (signalCount < minSignalCount || COVER_LETTER.test(text)) {

@@ -27,6 +27,8 @@ const MAX_LEAD_IN_ITEM_WORDS = 8;
 const JOB_SECTION_KINDS = new Set(["required", "preferred", "duties", "tools"]);
 const TRAILING_CUE = /\b(?:required|preferred|desired|essential|a plus)\)?\.?$/i;
 const QUALIFICATION_WORD = /\b(?:experience|knowledge|background|understanding)\b/i;
+const EARLY_QUALIFICATION_NOUN =
+  /^(?:\S+ ){1,4}(?:skills|knowledge|understanding|proficiency|degree)\b/i;
 const CANDIDATE_WORD = /\b(?:you|your|candidates?|applicants?|someone)\b/i;
 
 /**
@@ -63,20 +65,21 @@ function readLine({ text, label }, sectionKind, employer) {
     const isOffTopic = BOILERPLATE.test(sentence) || isAboutCompany(sentence, employer);
     // The rest of a paragraph tends to stay on the subject.
     if (isOffTopic && contextKind !== "excluded") contextKind = "company";
-    if (isOffTopic && !hasExplicitRequirement(sentence)) return [];
+    if (isOffTopic && !mayHoldCredential(sentence)) return [];
     return {
       text: sentence,
       kind: classifySentence(sentence, isOffTopic ? sectionKind : contextKind),
       isList: isList(sentence),
       isWholeLine: sentences.length === 1,
+      isCredentialOnly: isOffTopic,
       label,
     };
   });
 }
 
 // "Must be 21 years old and hold a CDL" mixes legal wording with a requirement.
-function hasExplicitRequirement(sentence) {
-  return EXPLICIT_REQUIREMENT_OPENER.test(sentence) && !/citizen|resident/i.test(sentence);
+function mayHoldCredential(sentence) {
+  return REQUIREMENT_OPENER.test(sentence) || /\b(?:must|valid)\b/i.test(sentence);
 }
 
 function isAboutCompany(sentence, employer) {
@@ -86,7 +89,7 @@ function isAboutCompany(sentence, employer) {
 }
 
 function classifySentence(sentence, sectionKind) {
-  const isExplicit = EXPLICIT_REQUIREMENT_OPENER.test(sentence) || startsWithYears(sentence);
+  const isExplicit = isExplicitRequirement(sentence);
   if (sectionKind === "duties" && isExplicit) return "required";
   const mentionsBenefit = BENEFIT.test(sentence) && !isExplicit && !DUTY_CUE.test(sentence);
   if (JOB_SECTION_KINDS.has(sectionKind)) {
@@ -107,6 +110,14 @@ function classifySentence(sentence, sectionKind) {
   return sectionKind === "summary" ? "summary" : null;
 }
 
+function isExplicitRequirement(sentence) {
+  return (
+    EXPLICIT_REQUIREMENT_OPENER.test(sentence) ||
+    (REQUIREMENT_OPENER.test(sentence) && EARLY_QUALIFICATION_NOUN.test(sentence)) ||
+    startsWithYears(sentence)
+  );
+}
+
 function hasTrailingCue(sentence) {
   return TRAILING_CUE.test(sentence) && !/\b(?:as|when|if|where) required\W*$/i.test(sentence);
 }
@@ -120,7 +131,7 @@ function startsWithYears(sentence) {
 }
 
 function isProseRequirement(sentence) {
-  if (/will be responsible/i.test(sentence)) return false;
+  if (/(?:is|will be) (?:responsible|required to)/i.test(sentence)) return false;
   if (REQUIREMENT_CUE.test(sentence)) return true;
   const isAboutCandidate = HIRING_CUE.test(sentence) || CANDIDATE_WORD.test(sentence);
   return isAboutCandidate && findYearSpans(sentence).length > 0 && /experience/i.test(sentence);

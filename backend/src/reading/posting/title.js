@@ -72,7 +72,7 @@ function findLabelledTitle(lines) {
 
 function getTitleCandidate(line) {
   const [sentence] = splitSentences(line.replace(HIRING_ANNOUNCEMENT, ""));
-  const text = sentence.replace(/:.*|\.$|(?:,| -) (?:must|needs?|with) .*/i, "");
+  const text = sentence.replace(/:.*|\.$|(?:,| -) (?:must|needs?|with) .*|,[^,]*,[^,]*,.*/i, "");
   const isName =
     text.length <= MAX_TITLE_LENGTH &&
     countWords(text) <= MAX_TITLE_WORDS &&

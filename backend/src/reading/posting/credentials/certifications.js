@@ -42,7 +42,7 @@ export function findCertificationTerms(statement, skillTerms, taxonomy) {
 }
 
 function buildKnownTerm(text, { certificationId, start, end }, taxonomy) {
-  const { name, kind, regional } = taxonomy.certifications.get(certificationId);
+  const { name, kind, field, regional } = taxonomy.certifications.get(certificationId);
   const words = text.slice(start, end);
   const context =
     getTextBefore(text, { start }, REGION_DISTANCE) +
@@ -51,7 +51,7 @@ function buildKnownTerm(text, { certificationId, start, end }, taxonomy) {
   const region = regional ? findRegion(context) : null;
   const option = { name, matched: [words], certificationId };
   if (region) Object.assign(option, { name: `${name}, ${getRegionName(region)}`, region });
-  return { kind, key: certificationId, start, end, option };
+  return { kind, field, key: certificationId, start, end, option };
 }
 
 function findNamedCredentials(text) {
@@ -60,6 +60,7 @@ function findNamedCredentials(text) {
     const firstIndex = words.findIndex((word) => !isQualifyingWord(word.toLowerCase()));
     if (words.length - firstIndex < 2) return [];
     const name = words.slice(firstIndex).join(" ");
+    if (getRegionName(findRegion(name) ?? "") === words.at(-2) && /certif/i.test(name)) return [];
     const end = index + phrase.length;
     return {
       kind: /licen[cs]/i.test(name) ? "licence" : "certification",

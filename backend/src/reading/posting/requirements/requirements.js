@@ -3,13 +3,18 @@ import { buildEvidence } from "../../evidence.js";
 import { groupAlternatives, introducesChoice, introducesExamples } from "../alternatives.js";
 import { getImportance } from "../importance.js";
 import { isQualification } from "../statements.js";
+import { foldCategories } from "./categories.js";
 import { mergeCandidates, mergeOptions } from "./merging.js";
 import { findLevelCues, findStatedLevel, getDefaultLevel } from "./minLevel.js";
 import { selectRequirements } from "./selection.js";
 
 /** The rows of the chart, most important first. */
 export function buildRequirements(statements, role, taxonomy) {
-  const candidates = joinListedChoices(statements.flatMap(findCandidates));
+  const candidates = joinListedChoices(
+    statements.flatMap((statement) =>
+      foldCategories(findCandidates(statement), statement.text, taxonomy),
+    ),
+  );
   return selectRequirements(mergeCandidates(candidates), role, taxonomy)
     .sort((left, right) => right.importance - left.importance)
     .map(({ options, importance, level, evidence }) => ({
@@ -31,35 +36,37 @@ function findCandidates(statement) {
   const levelCues = findLevelCues(statement);
   const leadInLevel = leadIn ? findLevelCues(leadIn).at(-1)?.level : null;
 
-  return groupAlternatives(statement, skillTerms, areInterchangeable).map(
-    ({ terms, isExample }) => {
-      const importance = Math.max(...terms.map((term) => getImportance(statement, term)));
-      const isCapped = isExample || (leadIn && introducesExamples(leadIn));
-      const range = { start: terms[0].start, end: terms.at(-1).end };
-      // Preferring "JavaScript-based games" does not make JavaScript itself optional.
-      const isModifier = text[range.end] === "-";
-      return {
-        statement,
-        options: mergeOptions(
-          terms.map(({ key, name, skill, start, end }) => ({
-            key,
-            name,
-            skill,
-            matched: [text.slice(start, end)],
-          })),
-        ),
-        importance: isCapped ? Math.min(importance, IMPORTANCE.expected) : importance,
-        isStated: importance === IMPORTANCE.niceToHave ? !isModifier : isQualification(statement),
-        level: findStatedLevel(text, range, levelCues) ?? leadInLevel,
-        evidence: [buildEvidence(text, range)],
-      };
-    },
-  );
+  return groupAlternatives(statement, skillTerms, isImplicitChoice).map(({ terms, isExample }) => {
+    const importance = Math.max(...terms.map((term) => getImportance(statement, term)));
+    const isCapped = isExample || (leadIn && introducesExamples(leadIn));
+    const range = { start: terms[0].start, end: terms.at(-1).end };
+    // Preferring "JavaScript-based games" does not make JavaScript itself optional.
+    const isModifier = text[range.end] === "-";
+    // In "Strong Excel skills, Power BI a plus" the level is Excel's alone.
+    const ownCues = levelCues.filter((cue) => getImportance(statement, cue) === importance);
+    return {
+      statement,
+      range,
+      options: mergeOptions(
+        terms.map(({ key, name, skill, start, end }) => ({
+          key,
+          name,
+          skill,
+          matched: [text.slice(start, end)],
+        })),
+      ),
+      importance: isCapped ? Math.min(importance, IMPORTANCE.expected) : importance,
+      isStated: importance === IMPORTANCE.niceToHave ? !isModifier : isQualification(statement),
+      level: findStatedLevel(text, range, ownCues) ?? leadInLevel,
+      evidence: [buildEvidence(text, range)],
+    };
+  });
 }
 
 // "AWS/Azure" is a choice; "HTML/CSS" and "Docker/Kubernetes" ask for both.
-function areInterchangeable({ skill: left }, { skill: right }) {
+function isImplicitChoice({ skill: left }, { skill: right }, link) {
   return (
+    link === "slash" &&
     left?.type === "tool" &&
     right?.type === "tool" &&
     left.related.includes(right.id) &&

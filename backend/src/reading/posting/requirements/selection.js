@@ -1,12 +1,18 @@
-import { buildDocumentProfile, countDomainSkills } from "../../skills/documentProfile.js";
+import {
+  buildDocumentProfile,
+  countDomainSkills,
+  getDomain,
+} from "../../skills/documentProfile.js";
 import { getImpliedSkillIds } from "../../skills/taxonomy.js";
 
 /** Skills from duties fill the chart up to this many rows. Stated qualifications always count. */
-const TARGET_ROW_COUNT = 18;
+const TARGET_ROW_COUNT = 16;
 const MAX_ROW_COUNT = 50;
-const MIN_RELEVANCE = 2;
+const MIN_RELEVANCE = 3;
 const MIN_DOMAIN_SKILL_COUNT = 3;
-const SMALL_POSTING_SKILL_COUNT = 8;
+const MIN_DOMAIN_SHARE = 0.2;
+const SMALL_POSTING_SKILL_COUNT = 12;
+const GENERAL_FIELD = "general";
 
 /** Keeps the stated qualifications, and those skills of the duties that are central to the job. */
 export function selectRequirements(rows, role, taxonomy) {
@@ -16,13 +22,12 @@ export function selectRequirements(rows, role, taxonomy) {
     profile: buildDocumentProfile(skills, taxonomy),
     impliedIds: new Set([...skills].flatMap(({ id }) => getImpliedSkillIds(id, taxonomy))),
   };
-
   const certainRows = rows
     .filter(isCertain)
     .sort((left, right) => right.importance - left.importance)
     .slice(0, MAX_ROW_COUNT);
   const dutyRows = rows
-    .filter((row) => !isCertain(row) && !row.kinds.has("title"))
+    .filter((row) => !isCertain(row))
     .map((row) => ({ row, relevance: rateRelevance(row, context) }))
     .filter(({ relevance }) => relevance >= MIN_RELEVANCE)
     .sort((left, right) => right.relevance - left.relevance)
@@ -34,10 +39,10 @@ export function selectRequirements(rows, role, taxonomy) {
 // A title also names teams and markets ("Engineer, Named Accounts"), so the body must agree.
 function isCertain(row) {
   if (row.isStated || row.kinds.has("required") || row.kinds.has("preferred")) return true;
-  return row.kinds.has("title") && (row.mentionCount > 1 || isNamedSkill(listSkills(row)[0]));
+  return row.kinds.has("title") && (row.mentionCount > 1 || hasProperName(listSkills(row)[0]));
 }
 
-function isNamedSkill({ type }) {
+function hasProperName({ type }) {
   return type === "tool" || type === "language";
 }
 
@@ -45,18 +50,26 @@ function listSkills(row) {
   return row.options.map(({ skill }) => skill).filter(Boolean);
 }
 
-function rateRelevance(row, { role, profile, impliedIds }) {
+function isInJobField(skill, { role, profile }) {
+  if (skill.field === GENERAL_FIELD) return false;
+  if (role && getDomain(role, profile.taxonomy) === getDomain(skill, profile.taxonomy)) return true;
+  const minCount = Math.max(MIN_DOMAIN_SKILL_COUNT, profile.skillIds.size * MIN_DOMAIN_SHARE);
+  return countDomainSkills(profile, skill) >= minCount;
+}
+
+function rateRelevance(row, context) {
+  if (row.kinds.has("title")) return 0;
+  const { role, profile, impliedIds } = context;
   const [skill] = listSkills(row);
-  const isInField =
-    skill.field === role?.field || countDomainSkills(profile, skill) >= MIN_DOMAIN_SKILL_COUNT;
   const signals = [
+    [isInJobField(skill, context), 2],
+    [hasProperName(skill), 2],
+    [role && [...role.coreSkills, ...role.typicalSkills].includes(skill.id), 2],
     [row.kinds.has("duties") || row.kinds.has("tools"), 1],
     [row.mentionCount > 1, 1],
     [row.mentionCount > 2, 1],
-    [isInField, 1],
-    [isNamedSkill(skill), 1],
+    // A single word is more often a passing mention.
     [row.options[0].matched.some((words) => words.includes(" ")), 1],
-    [role && [...role.coreSkills, ...role.typicalSkills].includes(skill.id), 2],
     [profile.skillIds.size <= SMALL_POSTING_SKILL_COUNT, 1],
     // A more specific row covers it.
     [impliedIds.has(skill.id), -1],

@@ -37,6 +37,8 @@ function findTerms(statement, mentions, employer, taxonomy) {
   const terms = [...mentionTerms, ...findOtherTerms(statement, mentionTerms, taxonomy)].filter(
     (term) =>
       !term.isNegated &&
+      !statement.isCredentialOnly &&
+      !repeatsOtherMention(term, mentionTerms) &&
       !overlapsAny(term, credentialTerms) &&
       !isIncidentalMention(term, statement, employer),
   );
@@ -46,6 +48,16 @@ function findTerms(statement, mentions, employer, taxonomy) {
     credentialTerms,
     qualities: terms.filter(isQuality).map((term) => term.skill),
   };
+}
+
+// "Oversee store operations" would otherwise give both operations and store management.
+function repeatsOtherMention(term, mentionTerms) {
+  return (
+    term.matchType === "phrase" &&
+    mentionTerms.some(
+      (other) => ["name", "alias"].includes(other.matchType) && other.end === term.end,
+    )
+  );
 }
 
 function findCredentialTerms(statement, mentionTerms, taxonomy) {
@@ -62,16 +74,24 @@ function findCredentialTerms(statement, mentionTerms, taxonomy) {
 function findOtherTerms(statement, mentionTerms, taxonomy) {
   if (!isQualification(statement)) return [];
   const { text } = statement;
-  // Any short line counts as a list, which alone is too little evidence for an unknown name.
-  const isList = statement.isList && mentionTerms.length > 0;
-  const listedTerms = findUnknownTerms({ text, isList }, mentionTerms, taxonomy);
+  const listedTerms = findUnknownTerms(statement, mentionTerms, taxonomy);
   const subjects = findNamedSubjects(text, mentionTerms).filter(
     (subject) => !overlapsAny(subject, listedTerms),
   );
-  return [...listedTerms, ...subjects].map((term) => {
-    // The matcher may have passed over an ambiguous name that this context settles.
+  return [...listedTerms, ...subjects].flatMap((term) => {
     const skill = findSkillByName(term.name, taxonomy);
-    const key = skill?.id ?? `name:${normalizeSkillName(term.name)}`;
-    return { ...term, key, name: skill?.name ?? term.name, skill };
+    if (!skill)
+      return {
+        ...term,
+        key: `name:${normalizeSkillName(term.name)}`,
+        name: capitalizeName(term.name),
+        skill,
+      };
+    // This context settles an ambiguous phrase, but a single word can be another field's ("DBT").
+    return term.name.includes(" ") ? { ...term, key: skill.id, name: skill.name, skill } : [];
   });
+}
+
+function capitalizeName(name) {
+  return name.replace(/^\p{Ll}(?!\p{L}*\p{Lu})/u, (letter) => letter.toUpperCase());
 }

@@ -30,7 +30,7 @@ const GROUP_LIST_END = new RegExp(
   "i",
 );
 const JOB_TITLE_BEFORE = compileSuffixes(`head of, director of, vp of, vp, president of, manager of,
-  chief, svp of`);
+  chief, svp of, reports to, report to, reporting to`);
 const PEOPLE_BEFORE = compileSuffixes(
   `to, with, senior, executive, company, our, the, for, and, from`,
 );

@@ -66,16 +66,11 @@ export function findNamedSubjects(text, knownTerms) {
     .filter((subject) => isPlausibleName(subject.name) && !overlapsAny(subject, knownTerms))
     .filter(
       (subject, index, all) => all.findIndex((other) => isOverlapping(subject, other)) === index,
-    )
-    .map((subject) => ({ ...subject, name: capitalizeName(subject.name) }));
+    );
 }
 
 function isSameRange(left, right) {
   return left.start === right.start && left.end === right.end;
-}
-
-function capitalizeName(name) {
-  return name.replace(/^\p{Ll}(?!\p{L}*\p{Lu})/u, (letter) => letter.toUpperCase());
 }
 
 function splitItems(text, start, end) {

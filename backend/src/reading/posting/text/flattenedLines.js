@@ -12,6 +12,7 @@ const MIN_DASH_BULLET_COUNT = 4;
 const SPACED_DASH = / [-–](?= [\p{Lu}\d])/gu;
 const EMBEDDED_HEADING = compilePhrases(EMBEDDED_HEADINGS, "g");
 const UPPER_CASE_RUN = /\b[A-Z]{4,20}(?:(?:,| ?[&/]| and\/or)? ?\b[A-Z]{2,20}){0,5}\b/g;
+const WORDS_BEFORE_COLON = /(?: [\w’'&/]{1,20}){1,6}:/g;
 const EMPHASIZED_WORD = /^(?:REQUIRED|PREFERRED|PLUS|MUST HAVE)$/;
 const SPACE_BEFORE_ITEM = / (?=\p{Lu}[\p{Ll}’'-]{2,20},? \p{Ll}|\d{1,2}(?:\+|-\d) years)/gu;
 const CERTAIN_ITEM_START =
@@ -28,6 +29,7 @@ export function splitFlattenedLine(line) {
   return splitAtDashes(line)
     .replace(UPPER_CASE_RUN, isolateUpperCaseHeading)
     .replace(EMBEDDED_HEADING, isolateHeading)
+    .replace(WORDS_BEFORE_COLON, breakBeforeLabel)
     .replace(SPACE_BEFORE_ITEM, breakBeforeItem)
     .split("\n");
 }
@@ -47,6 +49,16 @@ function isolateHeading(heading, index, line) {
   const standsAlone = /^(?::| ?\n| ?$| [\p{Lu}\d])/u.test(following);
   if (!/^\p{Lu}/u.test(heading) || !standsAlone || continuesSentence(line, index)) return heading;
   return following.startsWith(":") ? `\n${heading}` : `\n${heading}\n`;
+}
+
+function breakBeforeLabel(words, index, line) {
+  const labelStart = Array.from(words.matchAll(/ (?=[A-Z])/g), (match) => match.index).find(
+    (start) => classifyHeading(words.slice(start + 1, -1)),
+  );
+  if (labelStart === undefined) return words;
+  const previousWord = getPreviousWord(line, index + labelStart);
+  if (/^\p{Lu}/u.test(previousWord) || continuesSentence(line, index + labelStart)) return words;
+  return `${words.slice(0, labelStart)}\n${words.slice(labelStart)}`;
 }
 
 function breakBeforeItem(space, index, line) {

@@ -11,11 +11,11 @@ export const BOILERPLATE = compilePhrases(`
   encourage you to apply, apply anyway, our interview process, visa sponsorship, sponsor visas,
   authorized to work, authorised to work, eligible to work, right to work, u.s. citizen*, us citizen*,
   permanent resident, pass a background, pass background, pass a drug, drug screen, drug test,
-  undergo a background, pre employment, years of age, years old, salary range, pay range, base salary,
+  undergo a background, pre employment,  salary range, pay range, base salary,
   base pay, compensation range, compensation package, benefits package, benefit package,
   benefits include, we offer, we also offer, competitive salary, competitive pay,
   competitive compensation, competitive benefits, commensurate with, internet connection,
-  high speed internet, free from distractions, lbs, pounds, extended periods, prolonged periods,
+  high speed internet, free from distractions,  extended periods, prolonged periods,
   diverse workforce, keywords, scam*`);
 
 /** Wording of benefits. An HR job has the same words among its duties, where they still count. */
