@@ -13,6 +13,7 @@ import {
   countLinkedSkills,
   getDomain,
   isContradictedByProfile,
+  isInMainDomain,
   isSupportedByProfile,
 } from "./documentProfile.js";
 import { isCompoundContinued, isEnumeratedPair, isWholeItem } from "./syntax.js";
@@ -68,7 +69,7 @@ function scoreCommonNoun({ record }, match, { tokens, isList, profile }) {
   const isModifier = isCompoundContinued(tokens, match.lastIndex);
   return sumSignals([
     [isList, isWholeItem(tokens, match) ? 2 : 1],
-    [match.lastIndex > match.firstIndex, 1],
+    [match.lastIndex > match.firstIndex && isInMainDomain(profile, record), 1],
     [hasProficiencyCue(tokens, match), isModifier ? 1 : 2],
     [!isModifier && hasDutyCue(tokens, match), 1],
     [isSupportedByProfile(profile, record), 1],

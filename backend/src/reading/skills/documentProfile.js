@@ -4,6 +4,7 @@ const SOFTWARE_DOMAIN = "software";
 const MIN_DOMAIN_SKILL_COUNT = 2;
 const MIN_PROFILE_SKILL_COUNT = 3;
 const MIN_DOMAIN_RATIO = 0.1;
+const MAIN_DOMAIN_RATIO = 0.35;
 
 /** Returns the field of `skill`, with all software fields counted as one. */
 export function getDomain(skill, taxonomy) {
@@ -32,10 +33,18 @@ export function countLinkedSkills(profile, skill) {
   return linkedIds.filter((id) => profile.skillIds.has(id)).length;
 }
 
-/** Tests whether `skill` belongs to the document's line of work. */
+function hasDomainRatio(profile, skill, minRatio) {
+  const minCount = Math.max(MIN_DOMAIN_SKILL_COUNT, profile.skillIds.size * minRatio);
+  return countDomainSkills(profile, skill) >= minCount;
+}
+
+export function isInMainDomain(profile, skill) {
+  return hasDomainRatio(profile, skill, MAIN_DOMAIN_RATIO);
+}
+
+/** Tests whether the document has skills of the same domain as `skill`, or linked to it. */
 export function isSupportedByProfile(profile, skill) {
-  const minCount = Math.max(MIN_DOMAIN_SKILL_COUNT, profile.skillIds.size * MIN_DOMAIN_RATIO);
-  return countDomainSkills(profile, skill) >= minCount || countLinkedSkills(profile, skill) > 0;
+  return hasDomainRatio(profile, skill, MIN_DOMAIN_RATIO) || countLinkedSkills(profile, skill) > 0;
 }
 
 /**

@@ -5,11 +5,8 @@ import { tokenizeText } from "./tokens.js";
 
 const DEFAULT_LIMIT = 20;
 const MAX_QUERY_LENGTH = 100;
-
-function getMaxEditDistance(word) {
-  if (word.length <= 3) return 0;
-  return word.length <= 5 ? 1 : 2;
-}
+const EDIT_DISTANCES = [0, 1, 2];
+const MIN_FUZZY_WORD_LENGTH = 4;
 
 /** Indexes each name and alias as a document of its own, so that many aliases dilute no score. */
 function buildSearchIndex(records) {
@@ -22,7 +19,6 @@ function buildSearchIndex(records) {
       tokenize: (text) => tokenizeText(text).map((token) => token.key),
       combineWith: "AND",
       prefix: true,
-      fuzzy: getMaxEditDistance,
     },
   });
   for (const record of records.values()) {
@@ -34,11 +30,21 @@ function buildSearchIndex(records) {
   return index;
 }
 
-/** Lower is better: an exact term, a prefix of a name, a prefix of an alias, then the rest. */
+/** Allows more typos only while nothing is found. */
+function searchWithTypos(index, query) {
+  for (const distance of EDIT_DISTANCES) {
+    const results = index.search(query, {
+      fuzzy: (word) => (word.length >= MIN_FUZZY_WORD_LENGTH ? distance : 0),
+    });
+    if (results.length > 0) return results;
+  }
+  return [];
+}
+
+/** Lower is better: an exact term, then a prefix, then names before aliases, then fewer words. */
 function rankResult({ key, isName }, queryKey) {
   if (key === queryKey) return 0;
-  if (!key.startsWith(queryKey)) return 3;
-  return isName ? 1 : 2;
+  return (key.startsWith(queryKey) ? 0 : 200) + (isName ? 0 : 100) + key.split(" ").length;
 }
 
 function createSearch(collection) {
@@ -46,8 +52,7 @@ function createSearch(collection) {
   return (query, taxonomy, limit = DEFAULT_LIMIT) => {
     const boundedQuery = query.slice(0, MAX_QUERY_LENGTH);
     const queryKey = normalizeSkillName(boundedQuery);
-    const records = getIndex(taxonomy)
-      .search(boundedQuery)
+    const records = searchWithTypos(getIndex(taxonomy), boundedQuery)
       .sort((first, second) => rankResult(first, queryKey) - rankResult(second, queryKey))
       .map((result) => result.record);
     return [...new Set(records)].slice(0, limit);
