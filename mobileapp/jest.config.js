@@ -32,6 +32,8 @@ function createProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
       "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
+      // These builds are CommonJS already, and transforming them slows a cold run.
+      "/node_modules/react-native-(paper|svg|gesture-handler|screens)/lib/commonjs/.*\\.js$",
     ],
   };
 }
