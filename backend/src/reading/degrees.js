@@ -1,76 +1,13 @@
-// Abbreviations without dots, by level. A value is the subject that the abbreviation stands for.
-const ABBREVIATIONS = {
-  secondary: "GED HSED GCSE GCSEs HSC SSC",
-  certificate: "HNC NVQ BTEC PGDip PGCert PGCE=Education",
-  associate: "AA AS AAS AOS HND ADN=Nursing ASN=Nursing",
-  bachelor: `BA AB BS BSc BAS BASc BE BSE BTech BFA BCA BEng=Engineering BSN=Nursing BScN=Nursing
-    BBA=Business_Administration BSBA=Business_Administration BCom=Commerce BComm=Commerce
-    BEd=Education BSW=Social_Work BArch=Architecture BPharm=Pharmacy LLB=Law BSCS=Computer_Science
-    BSEE=Electrical_Engineering BSME=Mechanical_Engineering BSCE=Civil_Engineering`,
-  master: `MA MS MSc MASc ME MSE MTech MFA MCA MPhil MRes MPS MEng=Engineering MSN=Nursing
-    MBA=Business_Administration EMBA=Business_Administration PGDM=Management MEd=Education
-    MSW=Social_Work MPH=Public_Health MPA=Public_Administration MHA=Health_Administration
-    MAcc=Accounting MArch=Architecture MLIS=Library_Science LLM=Law MSEE=Electrical_Engineering`,
-  doctorate: `PhD DPhil DSc EdD=Education PsyD=Psychology PharmD=Pharmacy DNP=Nursing MD=Medicine
-    MBBS=Medicine DDS=Dentistry DMD=Dentistry DVM=Veterinary_Medicine DPT=Physical_Therapy JD=Law`,
-};
-// Without dots these are also words, states or other abbreviations ("MS Office", "Boston, MA").
-const AMBIGUOUS_ABBREVIATIONS = new Set(
-  "AA AB AS AOS ASN BA BAS BE BED BSE HSC JD LLM MA MARCH MCA MD ME MED MFA MPA MPH MPS MS MSE SSC".split(
-    " ",
-  ),
-);
-const DEGREE_NAMES = {
-  secondary: [
-    "(?:high school|secondary school|h\\.?s\\.?) (?:diploma|degree|graduate|education|equivalency|certificate)",
-    "general education(?:al)? (?:development|diploma)",
-    "(?:higher|senior) secondary(?: certificate)?",
-    "a[- ]levels",
-    "international baccalaureate",
-  ],
-  associate: [
-    "associate['’]?s? degree",
-    "associate['’]s(?= (?:in|or|of)\\b|/)",
-    "associates?(?= (?:of|in) (?:applied|arts?|science)\\b)",
-    "(?:two|2)[- ]year (?:college |technical )?degree",
-    "foundation degree",
-  ],
-  bachelor: [
-    "bachelor(?:['’]?s['’]?)?",
-    "baccalaureate",
-    "(?:undergraduate|college|university) degree",
-    "(?:four|4)[- ]year (?:college |university )?degree",
-    "degree(?= in )",
-  ],
-  master: [
-    "(?<!scrum )master(?:['’]s|s['’]?)",
-    "(?<!scrum )master(?= degree| of (?:science|arts?|business|engineering|education|fine|public|social|laws))",
-    "(?:post-?graduate|graduate|advanced) degree",
-  ],
-  doctorate: ["juris doctor(?:ate)?", "doctorate", "doctoral degree", "doctor(?= of )"],
-  certificate: [
-    "(?:post-?graduate|graduate|advanced|technical|vocational|national) (?:diploma|certificate)",
-    "diploma(?= (?:in|of) )",
-  ],
-};
-// Outside an education section these are job titles or ordinary words.
-const EDUCATION_ONLY_NAMES = {
-  associate: ["associate(?:['’]?s)?(?! (?:professor|member|dean|director))"],
-  master: ["(?<!scrum )master(?! class| thesis)"],
-  certificate: ["diploma", "certificate"],
-};
-const GENERIC_DISCIPLINES = [
-  "applied sciences?",
-  "applied arts",
-  "fine arts",
-  "sciences?",
-  "arts?",
-  "philosophy",
-  "technology",
-];
-const SUBJECT_STOP_WORDS = `from at with or is are required preferred desired plus and/or strongly
-  highly a an the to as by for minor major concentration gpa cgpa expected graduated summa magna cum
-  degree in candidate`.split(/\s+/);
+import {
+  ABBREVIATIONS,
+  AMBIGUOUS_ABBREVIATIONS,
+  DEGREE_NAMES,
+  EDUCATION_ONLY_NAMES,
+  GENERIC_DISCIPLINES,
+  SUBJECT_STOP_WORDS,
+  SUBJECT_WORDS,
+} from "./degreeWords.js";
+
 const MONTH_AND_YEAR =
   "(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?\\.? \\d";
 const MAX_SUBJECT_LENGTH = 80;
@@ -88,10 +25,10 @@ const SUBJECT_CONNECTOR = /^ (?:in|of) /i;
 const EDUCATION_SUBJECT_CONNECTOR =
   /^(?: (?:in|of|In|IN|OF) |[ ,(]{1,3}[Mm]ajor(?: in|:) | ?[,:–—-] | \(| )(?=\p{L})/u;
 const SUBJECT_END = new RegExp(
-  `[^\\p{L} &/'’-]| [-/] |(?:^| )(?:(?:${SUBJECT_STOP_WORDS.join("|")})\\b|${MONTH_AND_YEAR})|$`,
+  `[^\\p{L} &/'’-]| [-/] |(?:^| )(?:(?:${[...SUBJECT_STOP_WORDS].join("|")})\\b|${MONTH_AND_YEAR})|$`,
   "iu",
 );
-const INSTITUTION_WORD = /\b(?:university|college|institute|academy|school of)\b/i;
+const INSTITUTION_WORD = /\b(?:university|college|institute|academy|school of|high school)\b/i;
 
 const abbreviationIndex = new Map(
   Object.entries(ABBREVIATIONS).flatMap(([level, entries]) =>
@@ -179,9 +116,9 @@ function extendWithSubject(name, text, isEducationContext) {
     const connector = connectorPattern.exec(getRest())?.[0];
     if (!connector) return;
     const rest = getRest().slice(connector.length);
-    const subject = rest.slice(0, rest.search(SUBJECT_END)).replace(/(?: and| &)? ?$/, "");
-    const isInstitution = !SUBJECT_CONNECTOR.test(connector) && INSTITUTION_WORD.test(subject);
-    if (subject.length < 2 || isInstitution) return;
+    const words = rest.slice(0, rest.search(SUBJECT_END));
+    const subject = removeInstitution(words).replace(/(?: and| &)? ?$/, "");
+    if (subject.length < 2) return;
     degree.subject = subject;
     degree.end += connector.length + subject.length;
     if (connector.includes("(")) skipPattern(/^\)/);
@@ -194,4 +131,12 @@ function extendWithSubject(name, text, isEducationContext) {
   skipPattern(QUALIFIERS);
   readSubject(isEducationContext ? /^(?: in | ?: |[ ,(]{1,3}major(?: in|:) )/i : /^ in /i);
   return degree;
+}
+
+// In "Business Management Elm University" only the vocabulary shows where the subject ends.
+function removeInstitution(text) {
+  if (!INSTITUTION_WORD.test(text)) return text;
+  const words = text.split(" ");
+  const endIndex = words.findIndex((word) => !SUBJECT_WORDS.has(word.toLowerCase()));
+  return words.slice(0, endIndex).join(" ");
 }

@@ -8,8 +8,8 @@ const MIN_CHARACTER_COUNT = 40;
 const PDFJS_OPTIONS = { isEvalSupported: false, useSystemFonts: true, verbosity: 0 };
 
 /**
- * Returns one array a page of fragments `{ text, left, right, baseline, fontSize, fontName }`,
- * in drawing order. Coordinates are points from the top left of the page as displayed.
+ * Returns one array a page of fragments `{ text, left, right, baseline, fontSize, fontName,
+ * followsSpace }`, in drawing order. Coordinates are points from the top left of the page.
  */
 export async function extractPdfPages(buffer) {
   const { getDocument } = await getResolvedPDFJS();
@@ -42,14 +42,14 @@ async function readPages(pdf) {
 async function readFragments(page) {
   const viewport = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent();
-  return items
-    .filter((item) => item.str?.trim())
-    .map(({ str, transform, width, fontName }) => {
-      const [, , skewX, scaleY, originX, originY] = transform;
-      const [left, baseline] = viewport.convertToViewportPoint(originX, originY);
-      const fontSize = Math.hypot(skewX, scaleY) || 1;
-      return { text: str, left, right: left + width, baseline, fontSize, fontName };
-    });
+  return items.flatMap(({ str: text, transform, width, fontName }, index) => {
+    if (!text.trim()) return [];
+    const [, , skewX, scaleY, originX, originY] = transform;
+    const [left, baseline] = viewport.convertToViewportPoint(originX, originY);
+    const fontSize = Math.hypot(skewX, scaleY) || 1;
+    const followsSpace = items[index - 1]?.str === " ";
+    return { text, left, right: left + width, baseline, fontSize, fontName, followsSpace };
+  });
 }
 
 function countCharacters(fragments) {

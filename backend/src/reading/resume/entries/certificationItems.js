@@ -1,15 +1,30 @@
 import { findDegrees } from "../../degrees.js";
 import { findCertificationMentions } from "../../skills/certifications.js";
+import { memoizeIndex } from "../../skills/indexCache.js";
+import { findSkillByName } from "../../skills/names.js";
 import { findHeadingLabel } from "../sections/splitIntoSections.js";
-import { getFields, isProse } from "./fields.js";
+import { createPhraseSet } from "../words.js";
+import { getFields } from "./fields.js";
 
 export const CREDENTIAL_WORD =
   /\b(?:certifi(?:ed|cates?|cations?)|licen[cs](?:ed?|ure)|credential|chartered|endorsement)\b/i;
-const ITEM = /[^|;•·▪\t]+/g;
+
+const CELL = /[^|;•·▪*\t]+/g;
 const DETAIL =
-  /^(?:(?:licen[cs]e|cert\w*|credential|registration)\.? ?(?:id\b|no\b|number|#|$)|active|awarded|completed|current|earned|exp\b|expir|id\b|in progress|issue|obtained|renew|score|status|valid|verif)/i;
+  /^(?:(?:licen[cs]e|cert\w*|credential|registration)\.? ?(?:id\b|no\b|number|#|\d|$)|active$|awarded|completed$|current|date|earned|exp\b|expir|expected|id\b|in (?:progress|good)|issue|obtained|renew|score|status|valid (?:thr|un|t)|verif)|\bdate$/i;
+const GENERIC_AWARD =
+  /^certificates? of (?:achievement|appreciation|excellence|merit|recognition|completion$)/i;
 const ISSUER_SUFFIX = / (?:issued |offered )?(?:by|from|through) (.*)/;
+const COURSE_PROVIDERS = createPhraseSet(`codecademy, coursera, datacamp, edx, freecodecamp,
+  linkedin, linkedin learning, pluralsight, red cross, udacity, udemy`);
 const MAX_NAME_LENGTH = 120;
+// A name, an issuer and a department at most; more names than that make a list.
+const MAX_NAMES_PER_ITEM = 3;
+
+const getIssuerNames = memoizeIndex(({ certifications }) => {
+  const issuers = Array.from(certifications.values(), ({ issuer }) => issuer?.toLowerCase());
+  return new Set([...issuers, ...COURSE_PROVIDERS]);
+});
 
 /**
  * Reads the lines of a list of credentials as `{ name, issuer, certificationId, line, start, end,
@@ -17,100 +32,133 @@ const MAX_NAME_LENGTH = 120;
  */
 export function readCertificationList(lines, taxonomy) {
   const items = [];
-  for (const line of lines) {
-    const labelEnd =
-      findHeadingLabel(line.text)?.strength === "strong" ? findHeadingLabel(line.text).end : 0;
-    for (const { 0: text, index } of line.text.slice(labelEnd).matchAll(ITEM)) {
-      const range = { start: labelEnd + index, end: labelEnd + index + text.length };
-      const found = readItems(line, range, taxonomy);
-      const previous = items.at(-1);
-      if (found.length > 0 && !isDetailOf(previous, found[0])) {
-        items.push(...found);
-      } else if (previous) {
-        previous.context += `\t${text}`;
-        previous.issuer ??= found[0]?.name;
+  lines.forEach((line, lineIndex) => {
+    for (const cell of splitIntoCells(line)) {
+      const cellItems = readCell(cell, taxonomy);
+      const [previous, item] = [items.at(-1), cellItems[0]];
+      if (item && !(previous && isIssuerOf(previous, item, lines[lineIndex + 1], taxonomy))) {
+        items.push(...cellItems);
+      } else if (previous && !isLeadingDate(cell)) {
+        previous.context += `\t${cell.text}`;
+        previous.issuer ??= item?.name;
       }
+    }
+  });
+  return items;
+}
+
+function splitIntoCells(line) {
+  const label = findHeadingLabel(line.text);
+  const offset = label && label.strength !== "partial" && line.text.includes(":") ? label.end : 0;
+  return Array.from(line.text.slice(offset).matchAll(CELL), ({ 0: text, index }) => ({
+    line,
+    text,
+    start: offset + index,
+    end: offset + index + text.length,
+  }));
+}
+
+function isLeadingDate({ line, start, end }) {
+  return start === 0 && end < line.text.length && line.periods[0]?.start === 0;
+}
+
+function readCell(cell, taxonomy) {
+  const { line } = cell;
+  return findItemRanges(cell, taxonomy)
+    .map((item, index, items) => {
+      const text = line.text.slice(item.start, item.end).replace(/[“”"]|^and |\.$/g, "");
+      const [name, issuer] = text.split(ISSUER_SUFFIX);
+      const context = line.text.slice(
+        index === 0 ? cell.start : item.start,
+        items[index + 1]?.start ?? cell.end,
+      );
+      return { issuer, ...item, name, line, context };
+    })
+    .filter(({ name, certificationId }) => certificationId || isPlausibleName(name));
+}
+
+function findItemRanges(cell, taxonomy) {
+  const { line } = cell;
+  const mentions = findKnownCredentials(cell, taxonomy);
+  const fields = getFields(line).filter(({ start }) => start >= cell.start && start < cell.end);
+  const names = fields.filter(isNameField);
+  const isSentence = fields[0]?.kind === "prose" && !names.includes(fields[0]);
+
+  const items = [];
+  for (const field of fields) {
+    const previous = items.at(-1);
+    const fieldMentions = mentions.filter(
+      ({ start, end }) => start < field.end && end > field.start,
+    );
+    const newMentions = fieldMentions.filter(
+      ({ certificationId }) => certificationId !== previous?.certificationId,
+    );
+    const newIds = [...new Set(newMentions.map((mention) => mention.certificationId))];
+
+    if (isSentence || newIds.length > 1 || !names.includes(field)) {
+      items.push(...newMentions);
+    } else if (!previous || newIds.length > 0 || startsListItem(field, previous, names)) {
+      items.push({
+        start: field.start,
+        end: field.end,
+        kind: field.kind,
+        certificationId: newIds[0],
+      });
+    } else if (
+      fieldMentions.length > 0 ||
+      /^ ?: $/.test(line.text.slice(previous.end, field.start))
+    ) {
+      previous.end = field.end;
+    } else {
+      previous.issuer ??= field.text;
     }
   }
   return items;
 }
 
-function readItems(line, range, taxonomy) {
-  const context = line.text.slice(range.start, range.end);
-  const mentions = findCertificationMentions(context, taxonomy, { isCredentialContext: true }).map(
-    (mention) => ({
-      ...mention,
-      start: range.start + mention.start,
-      end: range.start + mention.end,
-    }),
-  );
-  const fields = getFields(line).filter(({ start }) => start >= range.start && start < range.end);
-
-  const items = [];
-  for (const field of fields) {
-    const fieldMentions = mentions.filter(
-      ({ start, end }) => start < field.end && end > field.start,
-    );
-    const previous = items.at(-1);
-    const newMentions = fieldMentions.filter(
-      ({ certificationId }) => certificationId !== previous?.certificationId,
-    );
-    const isName =
-      ["name", "title", "organisation"].includes(field.kind) && !DETAIL.test(field.text);
-
-    if (new Set(newMentions.map((mention) => mention.certificationId)).size > 1 || !isName) {
-      items.push(...newMentions);
-    } else if (previous && newMentions.length === 0 && !startsItem(field, previous, fields)) {
-      if (fieldMentions.length > 0 || line.text.slice(previous.end, field.start).includes(":"))
-        previous.end = field.end;
-      else previous.issuer ??= field.text;
-    } else if (newMentions.length > 0 || !isProse(context.trim())) {
-      items.push({
-        start: field.start,
-        end: field.end,
-        certificationId: newMentions[0]?.certificationId,
-      });
-    }
-  }
-  return items
-    .map((item, index) => {
-      const [name, issuer] = line.text
-        .slice(item.start, item.end)
-        .replace(/[“”"]/g, "")
-        .split(ISSUER_SUFFIX);
-      const contextStart = index === 0 ? range.start : item.start;
-      return {
-        issuer,
-        ...item,
-        name,
-        line,
-        context: line.text.slice(contextStart, items[index + 1]?.start ?? range.end),
-      };
+// An abbreviation after another vendor's name ("Citrix CCA") is not the taxonomy's credential.
+function findKnownCredentials({ text, start: offset }, taxonomy) {
+  return findCertificationMentions(text, taxonomy, { isCredentialContext: true })
+    .filter(({ certificationId, start }) => {
+      const { name, issuer } = taxonomy.certifications.get(certificationId);
+      const prefix = text.slice(0, start).trim().toLowerCase();
+      const isOwnVendor = `${name} ${issuer}`.toLowerCase().includes(prefix);
+      return (
+        isOwnVendor || !/\w$/.test(prefix) || findSkillByName(prefix, taxonomy)?.type !== "tool"
+      );
     })
-    .filter(({ name, certificationId }) => certificationId || isPlausibleName(name));
+    .map((mention) => ({ ...mention, start: offset + mention.start, end: offset + mention.end }));
 }
 
-// After a comma comes the issuer, unless it has a credential's wording or the line is a long list.
-function startsItem(field, previous, fields) {
+function isNameField({ kind, text }) {
+  if (kind === "place" || kind === "detail" || DETAIL.test(text)) return false;
+  return kind !== "prose" || text.search(CREDENTIAL_WORD) === 0;
+}
+
+// After a comma comes the issuer, unless it has a credential's wording or the cell is a list.
+function startsListItem(field, previous, names) {
   if (field.line.text[previous.end] !== "," || field.kind === "organisation") return false;
-  const nameCount = fields.filter(
-    ({ kind, text }) => kind !== "place" && !DETAIL.test(text),
-  ).length;
-  return CREDENTIAL_WORD.test(field.text) || nameCount > 3;
+  return CREDENTIAL_WORD.test(field.text) || names.length > MAX_NAMES_PER_ITEM;
 }
 
 function isPlausibleName(name) {
-  const isDegree = findDegrees(name).some(({ level }) => level !== "certificate");
-  return name.length > 2 && name.length <= MAX_NAME_LENGTH && !isDegree;
+  if (name.length <= 2 || name.length > MAX_NAME_LENGTH || GENERIC_AWARD.test(name)) return false;
+  return findDegrees(name).every(({ level }) => level === "certificate");
 }
 
-// The issuer often follows in a cell or a line of its own, in a plainer style.
-function isDetailOf(previous, item) {
-  if (!previous || item.certificationId || CREDENTIAL_WORD.test(item.name)) return false;
-  const field = getFields(item.line).find(({ start }) => start === item.start);
-  if (field?.kind === "organisation") return true;
-  if (item.line === previous.line) return !previous.issuer && item.line.periods.length === 1;
-  if (previous.line.isBullet)
-    return !item.line.isBullet || item.line.indent > previous.line.indent + 1;
-  return item.line.isBullet || item.line.style !== previous.line.style;
+// The issuer often follows in a cell or a line of its own, in a plainer style or before the date.
+function isIssuerOf(previous, item, nextLine, taxonomy) {
+  if (getIssuerNames(taxonomy).has(item.name.toLowerCase())) return true;
+  if (item.certificationId || CREDENTIAL_WORD.test(item.name)) return false;
+  if (item.kind === "organisation") return true;
+
+  const { line } = item;
+  if (line === previous.line) return !previous.issuer && line.periods.length === 1;
+  if (previous.line.isBullet) return !line.isBullet || line.indent > previous.line.indent + 1;
+  if (line.isBullet || line.style !== previous.line.style) return true;
+
+  const precedesDate =
+    line.periods.length > 0 ||
+    (nextLine?.periods.length > 0 && !getFields(nextLine).some(isNameField));
+  return precedesDate && previous.line.periods.length === 0 && !previous.context.includes("\t");
 }

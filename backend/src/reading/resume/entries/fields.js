@@ -1,26 +1,26 @@
-import { isFunctionWord } from "../../skills/vocabulary.js";
 import { maskRanges, splitWords } from "../words.js";
 import { findCityStart, isCountryName, isPlaceName, isRegionName } from "./places.js";
+import { findSentenceStart, isProse } from "./prose.js";
 import { getTitleScore, isOrganisationName, TitleScore } from "./titles.js";
-import {
-  DUTY_VERBS,
-  EMPLOYMENT_TYPES,
-  LEGAL_SUFFIXES,
-  PARTICIPLE_ADJECTIVES,
-} from "./titleWords.js";
+import { EMPLOYMENT_TYPES, LEGAL_SUFFIXES } from "./titleWords.js";
 
-const CELL_SEPARATOR = /\t|[|•·▪●◆♦]| \/\/ | (?:at|At|AT|@) /;
-// "Company Name" is the employer that templates and anonymised resumes leave in place.
-const FIELD_SEPARATOR =
-  /[,;](?![^()]{0,60}\))|: | -{1,2} ?|- |[–—]| (?=Company Name)|(?<=Company Name) /;
-const SEPARATOR = new RegExp(`(${CELL_SEPARATOR.source})|${FIELD_SEPARATOR.source}|$`, "g");
-const CONTENT = /[\p{L}\d.“"](?:.*[\p{L}\d.)+#!”"])?/u;
+const CELL_SEPARATOR = /\t|[|•·▪●◆♦]| \/\/ | \*| (?:at|At|AT|@) /;
+const FIELD_SEPARATOR = /[,;](?![^()]{0,60}\))|: | -{1,2} ?|- |[–—]/;
+// Templates and anonymised resumes leave placeholders, often with no separator around them.
+const PLACEHOLDER_EMPLOYER = "Company Name";
+const PLACEHOLDER_BOUNDARY = ` (?=${PLACEHOLDER_EMPLOYER}|City ?, State)|(?<=${PLACEHOLDER_EMPLOYER}) `;
+const SEPARATOR = new RegExp(
+  `(${CELL_SEPARATOR.source})|${FIELD_SEPARATOR.source}|${PLACEHOLDER_BOUNDARY}|$`,
+  "g",
+);
+const CONTENT = /(?:\.(?=NET)|[\p{L}\d“"])(?:.*[\p{L}\d.)+#!”"])?/u;
 const TRAILING_BRACKETS = / ?\(([^()]*)\)?$/;
+const STRAY_BRACKET = /^([^(]*)\)$/;
+const ASIDE_KINDS = new Set(["place", "detail"]);
 const DURATION = /^(?:\d\d?\+? (?:years?|yrs?|months?|mos?)\b[ )]?){1,2}$/i;
 const CONTACT_DETAIL = /https?:|www\.|\w@\w|\d{3}[-. ]\d{4}/;
 const MAX_CITY_WORD_COUNT = 3;
-const MAX_LOWER_CASE_NAME_WORD_COUNT = 4;
-const MAX_NAME_WORD_COUNT = 12;
+const MAX_PARSED_LENGTH = 600;
 
 const fieldsByLine = new WeakMap();
 
@@ -40,8 +40,13 @@ export function sliceField({ line, cellIndex }, start, end) {
   if (!content || !/\p{L}/u.test(content[0])) return null;
 
   const brackets = TRAILING_BRACKETS.exec(content[0]);
-  const hasAside = brackets && ["place", "detail"].includes(classifyField(brackets[1]));
-  const text = hasAside ? content[0].slice(0, brackets.index) : content[0];
+  const isUnclosed = !content[0].endsWith(")");
+  const hasAside =
+    brackets?.index > 0 &&
+    (isUnclosed || ASIDE_KINDS.has(classifyField(brackets[1].split(", ").at(-1))));
+  const text = hasAside
+    ? content[0].slice(0, brackets.index)
+    : content[0].replace(STRAY_BRACKET, "$1");
   const offset = start + content.index;
   return {
     text,
@@ -53,32 +58,25 @@ export function sliceField({ line, cellIndex }, start, end) {
   };
 }
 
-/** Whether `text` reads as a sentence or a duty, as opposed to a name. */
-export function isProse(text) {
-  const words = text.split(" ");
-  const firstWord = words[0].toLowerCase();
-  const isPastTense = /^[a-z-]{2,}[^e]ed$/.test(firstWord) && !PARTICIPLE_ADJECTIVES.has(firstWord);
-  const contentWords = words.filter((word) => !isFunctionWord(word));
-  const lowerCaseCount = contentWords.filter((word) => /^\p{Ll}/u.test(word)).length;
-
-  if (isPastTense || DUTY_VERBS.has(firstWord)) return lowerCaseCount > 0 || words.length > 3;
-  if (contentWords.length > MAX_NAME_WORD_COUNT) return true;
-  return words.length > MAX_LOWER_CASE_NAME_WORD_COUNT && lowerCaseCount * 2 >= contentWords.length;
-}
-
 function classifyField(text) {
   if (isPlaceName(text)) return "place";
   const isEmploymentType = EMPLOYMENT_TYPES.has(splitWords(text).join(" "));
   if (isEmploymentType || DURATION.test(text) || CONTACT_DETAIL.test(text)) return "detail";
   if (isProse(text.replace(TRAILING_BRACKETS, ""))) return "prose";
   if (getTitleScore(text) === TitleScore.CERTAIN) return "title";
-  return isOrganisationName(text) || text === "Company Name" ? "organisation" : "name";
+  return isOrganisationName(text) || text === PLACEHOLDER_EMPLOYER ? "organisation" : "name";
 }
 
 function parseFields(line) {
   const fields = [];
   let [start, cellIndex] = [0, 0];
-  for (const separator of maskRanges(line.text, line.periods, "\t").matchAll(SEPARATOR)) {
+  const periods = line.periods.filter(({ end }) => end <= MAX_PARSED_LENGTH);
+  const text = maskRanges(
+    line.text.slice(0, MAX_PARSED_LENGTH),
+    [...periods, ...findFontChange(line)],
+    "\t",
+  );
+  for (const separator of text.matchAll(SEPARATOR)) {
     const field =
       separator.index > start && sliceField({ line, cellIndex }, start, separator.index);
     if (field) {
@@ -88,7 +86,25 @@ function parseFields(line) {
     start = separator.index + separator[0].length;
     if (separator[1]) cellIndex += 1;
   }
-  return fields;
+  return fields.flatMap(splitOffSentence);
+}
+
+/** Returns the space, if any, at which the font changes between two capitalised words. */
+export function findFontChange({ text, leadingRun }) {
+  const start = leadingRun.length;
+  const isBetweenNames = /^[\p{L}.)] (?:\/ )?\p{Lu}/u.test(text.slice(start - 1, start + 4));
+  return start > 0 && start < MAX_PARSED_LENGTH && text.startsWith(leadingRun) && isBetweenNames
+    ? [{ start, end: start + 1 }]
+    : [];
+}
+
+// A description can run on from its header with nothing in between.
+function splitOffSentence(field) {
+  const offset = field.start + findSentenceStart(field.text);
+  if (offset === field.start) return field;
+  return [sliceField(field, field.start, offset), sliceField(field, offset, field.end)].filter(
+    Boolean,
+  );
 }
 
 // A comma also stands inside a name ("Elm Freight, Inc.") and inside a place ("Tulsa, OK").

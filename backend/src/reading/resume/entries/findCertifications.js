@@ -6,7 +6,7 @@ import { splitWords } from "../words.js";
 import { CREDENTIAL_WORD, readCertificationList } from "./certificationItems.js";
 
 const NOT_YET_HELD =
-  /\b(?:pursuing|in progress|studying|preparing|prep|candidate|eligible|eligibility|working towards?|scheduled|expected|anticipated|pending|planned|seeking|aspiring|review course)\b/i;
+  /\b(?:pursuing|in[ -]pro(?:gress|cess)|studying|preparing|prep|candidate|eligible|eligibility|working towards?|scheduled|expected|anticipated|pending|planned|seeking|aspiring|review course|exam (?:camp|review|course))\b/i;
 const OTHER_HOLDER_BEFORE =
   /\b(?:assist\w*|support\w*|supervis\w+|train\w+|for|alongside|under)(?: \w+){0,2} $/i;
 const OTHER_HOLDER_AFTER =
@@ -24,6 +24,7 @@ const SELF_DESCRIPTION_KINDS = new Set([
   "honours",
   "other",
 ]);
+const MAX_ADDED_WORD_COUNT = 4;
 const CUE_DISTANCE = 30;
 
 /**
@@ -102,17 +103,22 @@ function readTitle({ title, end, origin }, taxonomy) {
 
 function createRecord({ name, issuer, certificationId, context, line, start, end }, taxonomy) {
   const known = taxonomy.certifications.get(certificationId);
-  const knownWords = new Set(splitWords(known?.name ?? ""));
-  const isAbbreviated = splitWords(name).every((word) => knownWords.has(word));
   const isRegional = known ? known.regional : /licen[cs]/i.test(name);
   return {
-    name: known && isAbbreviated ? known.name : name,
+    name: known ? selectDisplayName(name, known.name) : name,
     certificationId: certificationId ?? null,
     issuer: known?.issuer ?? issuer ?? null,
     region: isRegional ? findRegion(context) : null,
     ...findValidity(context),
     origin: { line, start, end },
   };
+}
+
+// The resume's wording is kept when it adds a little: "ServSafe Instructor", "CPR for Infants".
+function selectDisplayName(writtenName, knownName) {
+  const knownWords = new Set(splitWords(knownName));
+  const addedWordCount = splitWords(writtenName).filter((word) => !knownWords.has(word)).length;
+  return addedWordCount > 0 && addedWordCount <= MAX_ADDED_WORD_COUNT ? writtenName : knownName;
 }
 
 function findValidity(text) {

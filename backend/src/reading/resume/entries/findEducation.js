@@ -1,6 +1,8 @@
 import { findDegrees } from "../../degrees.js";
 import { maskRanges, splitWords } from "../words.js";
-import { getFields, isProse } from "./fields.js";
+import { findFontChange, getFields } from "./fields.js";
+import { isPlaceName } from "./places.js";
+import { isProse } from "./prose.js";
 import { SCHOOL_NOUNS } from "./titleWords.js";
 
 const DETAIL_LINE =
@@ -20,6 +22,8 @@ const FALLBACK_SECTION_KINDS = new Set([
   "other",
   "experience",
 ]);
+// "Bachelor of Arts - BA" names one degree.
+const MAX_SYNONYM_GAP = 3;
 const MAX_LINE_LENGTH = 400;
 
 /**
@@ -76,11 +80,15 @@ function startsNextEntry(parts, entry) {
 }
 
 function parseLine(line, isEducationContext) {
-  const degrees = findDegrees(line.text, { isEducationContext })
+  // Two-letter states stay, since "MA" and "MS" are degrees too.
+  const places = getFields(line).filter(({ text }) => text.length > 2 && isPlaceName(text));
+  const degrees = findDegrees(maskRanges(line.text, [...places, ...findFontChange(line)], "\t"), {
+    isEducationContext,
+  })
     .filter(({ start }) => !isEducationContext || !isProse(line.text.slice(0, start)))
     .filter(
       ({ level, start }, index, all) =>
-        level !== all[index - 1]?.level || start - all[index - 1].end > 3,
+        level !== all[index - 1]?.level || start - all[index - 1].end > MAX_SYNONYM_GAP,
     )
     .map((degree) => ({ ...degree, line, text: line.text.slice(degree.start, degree.end) }));
   const remainder =
@@ -116,13 +124,25 @@ function fillMissingField(entry) {
   if (!institution) {
     return {
       ...entry,
-      institution: names.find((name) => name.line !== degree.line) ?? names.at(-1),
+      institution: selectSchoolName(names, degree),
     };
   }
-  const [name] = names;
+  const name = names.find(
+    ({ line }) => line === institution.line || line === degree?.line || !degree,
+  );
   if (!name || degree?.subject || degree?.level === "secondary") return entry;
   const text = degree ? `${degree.text}, ${name.text}` : name.text;
   return { ...entry, degree: { ...name, text, level: degree?.level, subject: name.text } };
+}
+
+function selectSchoolName(names, degree) {
+  const isSameLine = (name) => name.line === degree.line;
+  const continuesSubject = (name) => /^ ?[,&/]/.test(name.line.text.slice(degree.end, name.start));
+  return (
+    names.find((name) => isSameLine(name) && !continuesSubject(name)) ??
+    names.find((name) => !isSameLine(name)) ??
+    names.at(-1)
+  );
 }
 
 function createRecord({ degree, institution, period, lines }, now) {

@@ -1,6 +1,8 @@
 import { findDegrees } from "../../degrees.js";
 import { matchRole } from "../../skills/roles.js";
+import { isFunctionWord } from "../../skills/vocabulary.js";
 import { sliceField } from "./fields.js";
+import { findNarrativeEntries } from "./narrativeRoles.js";
 import { findRoleHeaders } from "./roleHeaders.js";
 import { findRoleNames, isInSameCell } from "./roleNames.js";
 
@@ -24,6 +26,10 @@ const FALLBACK_SECTION_KINDS = new Set([
   "certifications",
 ]);
 
+const MAX_TITLE_WORD_COUNT = 8;
+const MAX_PLAIN_HEADER_LENGTH = 140;
+const AWARD = /\baward|\bof the (?:year|quarter|month)\b/i;
+
 /**
  * Returns the roles in `sections` as `{ title, employer, start, end, roleId, origin }`. `origin`
  * has the `title` and `employer` fields, the `headerLines`, and all the role's `lines`.
@@ -38,14 +44,26 @@ export function findRoles(sections, taxonomy) {
     const fallbackSections = sections.filter(({ kind }) => FALLBACK_SECTION_KINDS.has(kind));
     entries.push(...fallbackSections.flatMap(readCertainEntries));
   }
+  if (entries.length === 0) {
+    entries.push(...sections.flatMap(({ lines }) => lines.flatMap(findNarrativeEntries)));
+  }
   return mergeDuplicates(entries.map((entry) => createRole(entry, taxonomy)));
 }
 
 function readCertainEntries(section) {
   if (!section.lines.some((line) => line.periods.some((period) => period.isRange))) return [];
   return readEntries(section).filter(
-    ({ title, period }) =>
-      period?.isRange && title.kind === "title" && findDegrees(title.text).length === 0,
+    ({ title, period, anchor }) =>
+      period?.isRange && isPlainTitle(title) && anchor.text.length <= MAX_PLAIN_HEADER_LENGTH,
+  );
+}
+
+function isPlainTitle({ kind, text }) {
+  const words = text.split(" ");
+  if (kind !== "title" || words.length > MAX_TITLE_WORD_COUNT || !/^\p{Lu}/u.test(text))
+    return false;
+  return (
+    !isFunctionWord(words[0].toLowerCase()) && !AWARD.test(text) && findDegrees(text).length === 0
   );
 }
 
@@ -85,6 +103,7 @@ function lacksOwnEmployer(header) {
 function inheritFromGroup(header, group) {
   if (!group || !lacksOwnEmployer(header)) return header;
   const { title, employer: qualifier } = header;
+  if (qualifier && !isCertainGroup(group)) return header;
   const fullTitle =
     qualifier?.end > title.end ? sliceField(title, title.start, qualifier.end) : title;
   return {
@@ -95,10 +114,18 @@ function inheritFromGroup(header, group) {
   };
 }
 
+function isCertainGroup({ employer, title }) {
+  return !title || employer.kind === "organisation" || employer.line.style !== "";
+}
+
 // No field has a known title noun, so the title is taken to stand where it does in `model`.
 function guessTitle(header, next, model) {
   const { employer, otherNames, period } = header;
-  if (!period || lacksOwnEmployer(next)) return { ...header, employer: employer ?? otherNames[0] };
+  const hasOneName = otherNames.length === (employer ? 0 : 1);
+  const isGroup =
+    lacksOwnEmployer(next) &&
+    (next.period ? containsPeriod(period, next.period) : hasOneName || !next.employer);
+  if (!period || isGroup) return { ...header, employer: employer ?? otherNames[0] };
   if (!period.isRange && !employer) return header;
   if (employer || otherNames.length < 2) return { ...header, title: otherNames[0] };
 
@@ -113,9 +140,14 @@ function guessTitle(header, next, model) {
   };
 }
 
+function containsPeriod(outer, inner) {
+  const getYear = (date) => date?.slice(0, "YYYY".length);
+  return getYear(outer?.from) <= getYear(inner.from) && getYear(inner.to) <= getYear(outer.to);
+}
+
 // Among dated roles, a title without dates is usually a line of a description.
 function isUndatedRole({ title, employer }, datedTitle, group) {
-  if (title.kind !== "title" || /^\p{Ll}/u.test(title.text)) return false;
+  if (!isPlainTitle(title)) return false;
   if (title.line.isBullet) return !datedTitle && Boolean(employer);
   if (!datedTitle || (group?.period && !group.title)) return true;
   const hasTitleStyle = title.line.style === datedTitle.line.style;

@@ -5,6 +5,7 @@ const MAX_DATE_OFFSET = 170;
 const MAX_LINES_BEFORE_DATE = 3;
 const MAX_LINES_AFTER_DATE = 3;
 const MAX_UNDATED_LINE_COUNT = 2;
+const LOWER_CASE_RUN = /(?: [a-z]+,?){5}/;
 const DETAIL_LABEL =
   /^(?:key |relevant )?(?:achievements?|accomplishments|duties|environment|highlights|projects?|responsibilit(?:y|ies)|reporting|reports|skills|stack|supervisor|tasks|tech|technologies|tools)\b(?:[^:]{0,20}:|(?:\/tasks)?$)/i;
 
@@ -24,32 +25,54 @@ export function findRoleHeaders(lines) {
 
 function isHeaderLine(line, run) {
   const { text, periods, isBullet } = line;
-  const range = periods.find((period) => period.isRange && period.start <= MAX_DATE_OFFSET);
   if (DETAIL_LABEL.test(text)) return false;
-  if (!range && (text.length > MAX_UNDATED_HEADER_LENGTH || / [a-z]+\.$/.test(text.slice(-24))))
-    return false;
+  const range = periods.find((period) => period.isRange && period.start <= MAX_DATE_OFFSET);
+  if (range) return isDatedHeaderLine(line, range);
+
+  const followsDates = !isBullet && run.length > 0 && hasPeriod(run.at(-1));
+  if (!followsDates && isSentenceLike(text)) return false;
 
   const fields = getFields(line);
-  const hasKind = (kind) => fields.some((field) => field.kind === kind);
-  if (range) {
-    const isInSentence = fields[0]?.kind === "prose" && fields[0].start < range.start;
-    return isInSentence ? text.includes("\t") : !isBullet || hasKind("title") || !hasKind("prose");
-  }
-  if (isBullet) return hasKind("title") && !hasKind("prose") && !/ [a-z]{4}/.test(text);
-  if (hasKind("prose")) return fields[0].kind === "organisation";
-  return hasKind("title") || periods.length > 0 || !isIndentedUnderDates(line, run);
+  const hasProse = isSentenceLike(text) || fields.some(({ kind }) => kind === "prose");
+  if (isBullet) return hasTitleField(line) && !hasProse && !/ [a-z]{4}/.test(text);
+  // An employer's tagline or the role's description can follow the names on their line.
+  if (hasProse)
+    return (
+      fields[0]?.kind !== "prose" && fields.slice(0, 2).some(({ kind }) => kind === "organisation")
+    );
+  if (hasTitleField(line) || periods.length > 0) return true;
+  return !isIndentedUnderHeader(line, run) && (run.length > 0 || !isShortDuty(line));
+}
+
+function isDatedHeaderLine(line, range) {
+  const prose = getFields(line).find(({ kind }) => kind === "prose");
+  if (!prose || line.text.includes("\t")) return true;
+  if (prose === getFields(line)[0] && prose.start < range.start) return false;
+  return !line.isBullet || hasTitleField(line);
+}
+
+function isSentenceLike(text) {
+  return (
+    text.length > MAX_UNDATED_HEADER_LENGTH || LOWER_CASE_RUN.test(text) || / [a-z]+\.$/.test(text)
+  );
+}
+
+function isShortDuty(line) {
+  const isSentenceCase = / [a-z]{4}/.test(line.text);
+  return (
+    isSentenceCase && line.style === "" && getFields(line).every(({ kind }) => kind === "name")
+  );
 }
 
 // PDFs often draw bullets as shapes, which leaves a short duty with only its indent to mark it.
-function isIndentedUnderDates(line, run) {
-  const hasTitle = run.some((other) => getFields(other).some((field) => field.kind === "title"));
-  return (
-    hasTitle &&
-    run.some(hasPeriod) &&
-    line.style === "" &&
-    line.indent > run[0].indent + 1 &&
-    run[0].periods[0]?.start !== 0
+function isIndentedUnderHeader(line, run) {
+  const titleLine = run.findLast(hasTitleField);
+  if (!titleLine || !run.some(hasPeriod) || line.style !== "") return false;
+  const hasDateRail = titleLine.periods[0]?.start === 0;
+  const hasEmployerSign = getFields(line).some(
+    ({ kind }) => kind === "organisation" || kind === "place",
   );
+  return !hasDateRail && !hasEmployerSign && line.indent > titleLine.indent + 1;
 }
 
 function hasPeriod(line) {

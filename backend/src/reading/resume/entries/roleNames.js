@@ -13,7 +13,9 @@ const FIELD_LABELS = {
  */
 export function findRoleNames({ lines, anchor = lines[0] }) {
   const getDistance = (field) => Math.abs(lines.indexOf(field.line) - lines.indexOf(anchor) + 0.25);
-  const fields = applyLabels(lines.flatMap(getFields)).filter(({ kind }) => NAME_KINDS.has(kind));
+  const fields = applyLabels(lines.flatMap(listFieldsBeforeProse)).filter(({ kind }) =>
+    NAME_KINDS.has(kind),
+  );
   const names = fields.length === 1 ? splitJoinedNames(fields[0]) : fields;
   const nearestFirst = names.toSorted((first, second) => getDistance(first) - getDistance(second));
 
@@ -35,6 +37,12 @@ export function isInSameCell(first, second) {
   return first.line === second.line && first.cellIndex === second.cellIndex;
 }
 
+function listFieldsBeforeProse(line) {
+  const fields = getFields(line);
+  const proseIndex = fields.findIndex(({ kind }) => kind === "prose");
+  return proseIndex > 0 ? fields.slice(0, proseIndex) : fields;
+}
+
 // "Position: Crew" names its kind outright.
 function applyLabels(fields) {
   const getLabelKind = (field) =>
@@ -45,7 +53,7 @@ function applyLabels(fields) {
   });
 }
 
-// Only a change of font, a slash or the title's last noun may separate title from employer.
+// Only a slash or the title's last noun may separate title from employer.
 function splitJoinedNames(field) {
   const splitAt = (offset) => {
     if (offset <= field.start || offset >= field.end) return [];
@@ -53,16 +61,13 @@ function splitJoinedNames(field) {
       Boolean,
     );
   };
-  const byFont = splitAt(
-    field.line.text.startsWith(field.line.leadingRun) ? field.line.leadingRun.length : 0,
-  );
   const bySlash = splitAt(field.start + field.text.indexOf(" / "));
   const byNoun = isOrganisationName(field.text)
     ? splitAt(field.start + findTitleEnd(field.text))
     : [];
   const isTitleAndName = (parts) =>
     parts.length === 2 && parts.filter(({ kind }) => kind === "title").length === 1;
-  return [byFont, bySlash, byNoun].find(isTitleAndName) ?? [field];
+  return [bySlash, byNoun].find(isTitleAndName) ?? [field];
 }
 
 function selectEmployer(candidates, title) {
@@ -71,11 +76,17 @@ function selectEmployer(candidates, title) {
   const names = candidates.filter(({ kind }) => kind === "name");
   const isCapitalised = (field) => !/ [a-z]{4}/.test(field.text);
   return (
-    names.find((field) => !isInSameCell(field, title) && isCapitalised(field)) ??
     names.find((field) => isInSameCell(field, title) && field.start < title.start) ??
+    names.find((field) => isInSameCell(field, title) && isFollowedByPlace(field)) ??
+    names.find((field) => !isInSameCell(field, title) && isCapitalised(field)) ??
     names.findLast((field) => isInSameCell(field, title)) ??
     candidates.find((field) => field.kind === "title" && !isInSameCell(field, title))
   );
+}
+
+function isFollowedByPlace(field) {
+  const next = getFields(field.line).find(({ start }) => start > field.start);
+  return next?.kind === "place" && isInSameCell(next, field);
 }
 
 // "Staff Engineer, Platform" keeps its qualifier, unless the qualifier is the employer.

@@ -14,7 +14,7 @@ export const TITLE_NOUNS =
   commissioner comptroller concierge conductor consultant contractor contributor controller coo cook
   coordinator copywriter corporal correspondent counsel counsellor counselor courier cpo creator crna
   csr cto curator custodian dancer dba dealer dean demonstrator dentist deputy designer detailer
-  detective dev developer dietitian director dishwasher dispatcher doctor drafter draftsman driver
+  detective dev developer dietitian decorator director dishwasher dispatcher doctor drafter draftsman driver
   economist editor educator electrician emt engineer entrepreneur esthetician estimator evaluator
   evangelist evp examiner executive expediter expert extern fabricator facilitator faculty farmer
   farmhand fellow filmmaker finisher firefighter fitter florist foreman founder freelancer fundraiser
@@ -32,7 +32,7 @@ export const TITLE_NOUNS =
   proprietor provider psychiatrist publicist purchaser radiographer ranger realtor receptionist
   recruiter referee registrar rep reporter representative researcher resident reviewer rigger rn roofer
   runner salesman salesperson scheduler scientist scribe sde sdet secretary seller sergeant server
-  soldier solicitor sommelier sonographer sourcer specialist sre statistician steward stocker
+  soldier solicitor sommelier sonographer sourcer specialist sre statistician steward shipper stocker substitute transporter
   strategist stylist superintendent supervisor surgeon surveyor svp swe tailor teacher technician
   telemarketer teller tester therapist trader trainee trainer transcriptionist translator treasurer
   trustee tutor typist underwriter usher valet veterinarian videographer volunteer vp waiter waitress
@@ -53,10 +53,10 @@ export const SCHOOL_NOUNS =
 export const ORGANISATION_NOUNS = new Set([
   ...LEGAL_SUFFIXES,
   ...SCHOOL_NOUNS,
-  ...createWordSet(`agency airlines army associates association authority bakery bank bistro bureau
+  ...createWordSet(`agency airlines army associates association authority bakery bank bistro board bureau
     cafe café center centre church clinic club company corps council county district enterprises firm
     foundation grill group holdings hospital hospitals hotel hotels industries inn international
-    laboratories labs library ministry motors museum navy partners resort restaurant schools society
+    laboratories labs library ministry motors museum navy partners resort restaurant schools society sons
     studio studios technologies trust ventures`),
 ]);
 
@@ -64,13 +64,3 @@ export const ORGANISATION_NOUNS = new Set([
 export const EMPLOYMENT_TYPES =
   createPhraseSet(`casual, contract, full time, part time, per diem, permanent,
   prn, seasonal, temp, temporary, current, present, from, to, dates, duration, period`);
-
-/** Verbs that start a duty. Past tenses in -ed are recognised by their ending. */
-export const DUTY_VERBS = createWordSet(`assist build built collaborate conduct coordinate create
-  develop drove ensure grew help kept led made maintain manage met oversaw oversee perform prepare
-  provide ran responsible serve sold supervise taught took won wrote`);
-
-/** Adjectives in -ed that start a title or a name, not a duty. */
-export const PARTICIPLE_ADJECTIVES = createWordSet(`advanced allied applied assisted associated
-  certified chartered consolidated distinguished distributed embedded enrolled integrated licensed
-  qualified registered skilled unified united`);

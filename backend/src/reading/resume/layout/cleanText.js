@@ -4,7 +4,7 @@ import { HEADING_VOCABULARY } from "../sections/headings.js";
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 // UTF-8 that an earlier converter decoded as Windows-1252: "â€“" for a dash.
-const MOJIBAKE = /[ÂÃ][\u00a0-\u00bf]|(?:â[€—–]|ï[¼‚])[^ -~]/g;
+const MOJIBAKE = /[ÂÃ][\u00a0-\u00bf]|(?:â[€—–ž]|ï[¼‚])[^ -~]?/g;
 const REPLACEMENTS = [
   // Calibri and Lato map their ligatures to unrelated letters.
   [/[Ɵঞ]/g, "ti"],
@@ -36,7 +36,7 @@ export function cleanText(text) {
 function repairCharacters(text) {
   const decoded = text.replace(MOJIBAKE, (sequence) => {
     const character = iconv.encode(sequence, "windows-1252").toString();
-    return character.length === 1 ? character : "-";
+    return character.includes("\ufffd") ? "-" : character;
   });
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),

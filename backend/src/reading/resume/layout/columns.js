@@ -12,7 +12,7 @@ const MIN_SIDEBAR_PAGE_SHARE = 0.5;
  * Cuts a page into blocks `{ spans, isSidebar }` in reading order. Independent columns are
  * separated; a rail of dates or headings stays with the text that it labels.
  *
- * @param spans sorted top to bottom, each with `isHeading` and `isDate`
+ * @param spans sorted top to bottom, as annotated by `annotateSpans`
  */
 export function splitIntoBlocks(spans, depth = 0) {
   if (spans.length === 0) return [];
@@ -37,7 +37,14 @@ export function getBounds(spans) {
   return { left, right, width: right - left };
 }
 
+// Of two equal columns, the one with the work history is the one that runs on to the next page.
 function selectSidebar(left, right) {
+  const hasHistory = (side) => side.some((span) => span.headingKind === "experience");
+  if (hasHistory(left) && !hasHistory(right) && right[0].isHeading) return right;
+  return selectNarrowSide(left, right);
+}
+
+function selectNarrowSide(left, right) {
   const ratio = getBounds(left).width / getBounds(right).width;
   if (ratio < MAX_SIDEBAR_WIDTH_RATIO) return left;
   return 1 / ratio < MAX_SIDEBAR_WIDTH_RATIO ? right : null;
@@ -64,7 +71,7 @@ function findBands(spans, gutter) {
   const bands = [];
   let [start, leftLength, rightLength] = [0, 0, 0];
   for (let index = 0; index <= spans.length; index += 1) {
-    const span = spans[index];
+    const span = spans[index]?.isFullWidth ? undefined : spans[index];
     if (span?.right <= gutter) leftLength += span.text.length;
     else if (span?.left >= gutter) rightLength += span.text.length;
     else {
@@ -101,25 +108,39 @@ function trimBand(spans, { gutter, start, end }) {
 
 function areIndependentColumns(left, right) {
   const spanCount = Math.min(left.length, right.length);
-  if (spanCount < MIN_COLUMN_SPAN_COUNT || isLabelRail(left) || isLabelRail(right)) return false;
-  if (hasHeading(right)) return hasHeading(left) || !isDateRail(left);
+  if (spanCount < MIN_COLUMN_SPAN_COUNT) return false;
+  if (hasOwnSection(left) && hasOwnSection(right)) return true;
+  if (isLabelRail(left) || isLabelRail(right)) return false;
+
+  const narrowSide = selectNarrowSide(left, right) ?? right;
+  if (hasOwnSection(right)) return narrowSide === right || !isDateRail(left);
   return (
     spanCount >= MIN_UNTITLED_SPAN_COUNT &&
-    !isDateRail(selectSidebar(left, right) ?? right) &&
+    !isDateRail(narrowSide) &&
     isDrawnSeparately(left, right)
   );
 }
 
-function hasHeading(spans) {
-  return spans.some((span) => span.isHeading);
+// A rail has headings too, but none of its own text under them.
+function hasOwnSection(spans) {
+  return spans.some(
+    (heading, index) =>
+      heading.isHeading &&
+      spans
+        .slice(index + 1, index + 1 + MIN_UNTITLED_SPAN_COUNT)
+        .some((span) => !isLabel(span) && span.left < heading.right && span.right > heading.left),
+  );
 }
 
 function getShare(spans, predicate) {
   return spans.filter(predicate).length / spans.length;
 }
 
+function isLabel(span) {
+  return span.isHeading || span.isDate || span.text.length === 1;
+}
+
 function isLabelRail(spans) {
-  const isLabel = (span) => span.isHeading || span.isDate || span.text.length === 1;
   return getShare(spans, isLabel) >= MIN_LABEL_RAIL_SHARE;
 }
 

@@ -1,29 +1,36 @@
-import { findPeriods } from "../dates.js";
-import { splitIntoBlocks } from "./columns.js";
+import { annotateSpans } from "./annotateSpans.js";
+import { getBounds, splitIntoBlocks } from "./columns.js";
 import { readBlockLines } from "./rows.js";
-import { buildSpans, isHeadingSpan } from "./spans.js";
+import { buildSpans } from "./spans.js";
 
 const PAGE_NUMBER = /^(?:page )?\d\d?$|\bpage \d|(?:^| )\d ?(?:\/|of) ?\d$/i;
 const MARGIN_SPAN_COUNT = 3;
-const MAX_TEXT_BESIDE_DATE = 20;
+const SIDEBAR_TOLERANCE = 15;
 
 /** Returns the lines of `pages`. Sidebars follow the main text, which thus runs on across pages. */
 export function readPdfLines(pages) {
   const spansByPage = removeRunningText(pages.map(buildSpans));
-  const bodyStyle = findBodyStyle(spansByPage.flat());
-  for (const span of spansByPage.flat()) {
-    span.isHeading = isHeadingSpan(span, bodyStyle);
-    span.isDate = isDateText(span.text);
-  }
+  annotateSpans(spansByPage.flat());
 
-  const blocks = spansByPage.flatMap((spans) => splitIntoBlocks(spans));
-  const readFlow = (isSidebar) =>
-    blocks
-      .filter((block) => block.isSidebar === isSidebar)
-      .flatMap((block) => readBlockLines(block.spans, bodyStyle));
-  const sidebarLines = readFlow(true);
+  const [mainLines, sidebarLines] = [[], []];
+  let sidebarBounds = null;
+  for (const pageSpans of spansByPage) {
+    const blocks = splitIntoBlocks(pageSpans);
+    for (const { spans, isSidebar } of blocks) {
+      const flow = isSidebar || liesWithin(spans, sidebarBounds) ? sidebarLines : mainLines;
+      for (const line of readBlockLines(spans)) flow.push(line);
+    }
+    const sidebarSpans = blocks.flatMap((block) => (block.isSidebar ? block.spans : []));
+    if (sidebarSpans.length > 0) sidebarBounds = getBounds(sidebarSpans);
+  }
   if (sidebarLines.length > 0) sidebarLines[0].isFlowStart = true;
-  return [...readFlow(false), ...sidebarLines];
+  return [...mainLines, ...sidebarLines];
+}
+
+function liesWithin(spans, bounds) {
+  if (!bounds) return false;
+  const { left, right } = getBounds(spans);
+  return left >= bounds.left - SIDEBAR_TOLERANCE && right <= bounds.right + SIDEBAR_TOLERANCE;
 }
 
 // Drops page numbers, and the repeats of a header or footer: the same text at the same height.
@@ -37,17 +44,5 @@ function removeRunningText(spansByPage) {
       seenKeys.add(key);
       return !isRepeat && !PAGE_NUMBER.test(span.text);
     }),
-  );
-}
-
-function findBodyStyle(spans) {
-  const lengths = new Map();
-  for (const { style, text } of spans) lengths.set(style, (lengths.get(style) ?? 0) + text.length);
-  return [...lengths].sort((first, second) => second[1] - first[1])[0]?.[0];
-}
-
-function isDateText(text) {
-  return findPeriods(text).some(
-    ({ start, end }) => text.length - (end - start) <= MAX_TEXT_BESIDE_DATE,
   );
 }

@@ -1,17 +1,15 @@
 import { getBounds } from "./columns.js";
-import { createLine, getBulletLength } from "./line.js";
+import { createLine } from "./line.js";
+import { moveRailsToHeaders } from "./rails.js";
 import { getSeparator, isOnSameBaseline } from "./spans.js";
 
 const CHARACTER_WIDTH_PER_FONT_SIZE = 0.5;
 const MIN_GAP_TO_PITCH_RATIO = 1.3;
-const ALIGNMENT_TOLERANCE = 3;
-const MAX_RAIL_TEXT_LENGTH = 36;
-const MIN_PROSE_LENGTH = 70;
 
-/** Returns the lines of one block of `spans`. `bodyStyle` is the document's most common style. */
-export function readBlockLines(spans, bodyStyle) {
-  const rows = moveRailsToHeaders(groupIntoRows(spans));
-  const bounds = getBounds(rows.flatMap((row) => (row.length > 1 ? row.slice(0, -1) : row)));
+/** Returns the lines of one block of `spans`. */
+export function readBlockLines(spans) {
+  const rows = moveRailsToHeaders(groupIntoRows(spans).flatMap(splitOffHeading));
+  const bounds = getBounds(rows.map(selectLongestSpan));
   const pitches = rows.map(([span], index) =>
     index > 0 ? (span.baseline - rows[index - 1][0].baseline) / span.fontSize : 0,
   );
@@ -23,13 +21,19 @@ export function readBlockLines(spans, bodyStyle) {
     const [{ style, leadingRun, left, fontSize }] = row;
     const characterWidth = fontSize * CHARACTER_WIDTH_PER_FONT_SIZE;
     return createLine(joinSpans(row), {
-      style: style === bodyStyle ? "" : style,
+      style,
       leadingRun,
       indent: (left - bounds.left) / characterWidth,
       remainingWidth: (bounds.right - row.at(-1).right) / characterWidth,
       isAfterGap: pitches[index] > usualPitch * MIN_GAP_TO_PITCH_RATIO,
     });
   });
+}
+
+function selectLongestSpan(row) {
+  return row.reduce((longest, span) =>
+    span.text.length > longest.text.length && !span.isDate ? span : longest,
+  );
 }
 
 function groupIntoRows(spans) {
@@ -42,34 +46,9 @@ function groupIntoRows(spans) {
   return rows.map((row) => row.sort((first, second) => first.left - second.left));
 }
 
-// A rail of several lines (dates, then location) runs on beside the entry's first bullets.
-function moveRailsToHeaders(rows) {
-  let headerRow = [];
-  return rows.map((row) => {
-    if (!row.some(isProseSpan)) {
-      headerRow = row;
-      return row;
-    }
-    const railSpans = row.filter((span) => continuesRail(span, headerRow));
-    if (railSpans.length === 0) headerRow = [];
-    headerRow.push(...railSpans);
-    return row.filter((span) => !railSpans.includes(span));
-  });
-}
-
-function isProseSpan({ text }) {
-  return text.length >= MIN_PROSE_LENGTH || getBulletLength(text) > 0 || /^[a-z]/.test(text);
-}
-
-function continuesRail(span, headerRow) {
-  if (headerRow.length < 2 || span.text.length > MAX_RAIL_TEXT_LENGTH) return false;
-  if (span.isHeading || isProseSpan(span)) return false;
-  if (span.isDate && headerRow.some((other) => other.isDate)) return false;
-  return [headerRow[0], headerRow.at(-1)].some(
-    (other) =>
-      Math.abs(other.left - span.left) <= ALIGNMENT_TOLERANCE ||
-      Math.abs(other.right - span.right) <= ALIGNMENT_TOLERANCE,
-  );
+// A heading in a rail shares its row with the section's first line.
+function splitOffHeading(row) {
+  return row.length > 1 && row[0].isMainHeading ? [row.slice(0, 1), row.slice(1)] : [row];
 }
 
 function joinSpans(row) {

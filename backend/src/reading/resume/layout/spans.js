@@ -1,6 +1,5 @@
 import { findPeriods } from "../dates.js";
 import { classifyHeading } from "../sections/headings.js";
-import { isUpperCase } from "../words.js";
 import { cleanText } from "./cleanText.js";
 import { getBulletLength } from "./line.js";
 
@@ -8,6 +7,7 @@ import { getBulletLength } from "./line.js";
 const BASELINE_TOLERANCE = 0.45;
 const MIN_WORD_GAP = 0.12;
 const MAX_WORD_GAP = 0.9;
+const MAX_GAP_AT_FONT_CHANGE = 0.6;
 const MAX_BULLET_GAP = 3.5;
 const MAX_LINE_PITCH = 1.9;
 const MAX_STACKED_LENGTH = 24;
@@ -39,17 +39,9 @@ export function isOnSameBaseline(first, second) {
 /** Returns "", " " or a tab, by the horizontal gap from `previous` to `next`. */
 export function getSeparator(previous, next) {
   const gap = (next.left - previous.right) / Math.max(previous.fontSize, next.fontSize);
-  if (Math.abs(gap) < MIN_WORD_GAP) return "";
+  if (Math.abs(gap) < MIN_WORD_GAP && !next.followsSpace) return "";
   const maxGap = isBulletOnly(previous) ? MAX_BULLET_GAP : MAX_WORD_GAP;
   return Math.abs(gap) <= maxGap ? " " : "\t";
-}
-
-/** Whether `span` has a heading's wording and, if that is weak, a heading's emphasis. */
-export function isHeadingSpan({ text, style }, bodyStyle) {
-  if (getBulletLength(text) > 0 && style === bodyStyle) return false;
-  const strength = classifyHeading(text)?.strength;
-  if (strength === "strong") return style !== bodyStyle || /^\p{Lu}/u.test(text);
-  return strength === "weak" && (style !== bodyStyle || isUpperCase(text));
 }
 
 function isBulletOnly({ text }) {
@@ -57,33 +49,25 @@ function isBulletOnly({ text }) {
 }
 
 function getStyle({ fontName, fontSize }) {
-  return `${fontName} ${Math.round(fontSize)}`;
+  return `${fontName} ${Math.round(fontSize * 2) / 2}`;
 }
 
 function createSpan(fragment, drawIndex) {
-  const { text, left, right, baseline, fontSize } = fragment;
-  return {
-    text,
-    left,
-    right,
-    baseline,
-    fontSize,
-    style: getStyle(fragment),
-    leadingRun: "",
-    drawIndex,
-  };
+  return { ...fragment, style: getStyle(fragment), leadingRun: "", drawIndex };
 }
 
 function isAdjacent(span, fragment) {
-  return isOnSameBaseline(span, fragment) && getSeparator(span, fragment) !== "\t";
+  if (!isOnSameBaseline(span, fragment) || getSeparator(span, fragment) === "\t") return false;
+  const isWideGap = fragment.left - span.right > MAX_GAP_AT_FONT_CHANGE * fragment.fontSize;
+  return !isWideGap || span.fontName === fragment.fontName || isBulletOnly(span);
 }
 
 function appendFragment(span, fragment) {
   const separator = getSeparator(span, fragment);
-  const style = getStyle(fragment);
   if (isBulletOnly(span)) {
-    Object.assign(span, { style, fontSize: fragment.fontSize, baseline: fragment.baseline });
-  } else if (separator && style !== span.style) {
+    const { fontName, fontSize, baseline } = fragment;
+    Object.assign(span, { style: getStyle(fragment), fontName, fontSize, baseline });
+  } else if (separator && fragment.fontName !== span.fontName) {
     span.leadingRun ||= cleanText(span.text);
   }
   // Two spaces keep the word break when `cleanText` collapses letter spacing.

@@ -1,7 +1,9 @@
 import { createWordSet } from "../../skills/wordSet.js";
+import { isDutyOpener } from "../entries/prose.js";
 import { classifyHeading } from "../sections/headings.js";
 import { buildAlternation } from "../words.js";
 import { replaceLineText } from "./line.js";
+import { endsWrappedName } from "./wrappedNames.js";
 
 const CONNECTIVES = createWordSet(
   "a an and as at by for from in including of on or the to using with",
@@ -35,20 +37,29 @@ function isContinuation(line, group) {
   const isPreviousFull =
     previous.text.length >= MIN_WRAPPED_LENGTH &&
     previous.remainingWidth <= firstWordLength + WIDTH_TOLERANCE;
+  const isPreviousProse = isPreviousFull || previous.text.length >= MIN_PROSE_LENGTH;
   const isPreviousOpen = OPEN_ENDING.test(previous.text.slice(-ENDING_LENGTH));
   const isHanging = first.isBullet && line.indent > first.indent + 0.5 && !line.isAfterGap;
   const followsDates = previous.periods.some(({ end }) => end >= previous.text.length - 1);
 
+  const hasNoRoom = previous.remainingWidth <= firstWordLength + 1 && !followsDates;
+  if (
+    hasNoRoom &&
+    !isStrongHeading(previous) &&
+    !line.isAfterGap &&
+    endsWrappedName(line, previous)
+  )
+    return true;
   if (/^\p{Ll}+(?:[ ,;)/-]|\.(?!\w)|$)/u.test(line.text) && !followsDates) {
-    const isPreviousProse = previous.text.length >= MIN_PROSE_LENGTH || isPreviousFull;
     if (isPreviousOpen || isHanging) return true;
     return isPreviousProse && !isEntryStart(line) && !(line.isAfterGap && isStrongHeading(line));
   }
   if (line.isAfterGap || isStrongHeading(line) || LABEL.test(line.text)) return false;
   if (isEntryStart(line)) return false;
   if (isPreviousOpen) return true;
-  if (!isPreviousFull || followsDates || /[.!?:]$/.test(previous.text)) return false;
-  if (first.isBullet) return isHanging;
+  if (followsDates || /[.!?:]$/.test(previous.text)) return false;
+  if (first.isBullet) return isHanging && isPreviousProse && line.periods.length === 0;
+  if (!isPreviousFull || isDutyOpener(line.text.slice(0, firstWordLength))) return false;
   return line.style === "" && line.indent >= previous.indent - 1 && isRunningText(previous);
 }
 
@@ -57,7 +68,9 @@ function isStrongHeading(line) {
 }
 
 function isEntryStart(line) {
-  return line.periods.some((period) => period.isRange);
+  return line.periods.some(
+    ({ isRange, start, end }) => isRange || end - start === line.text.length,
+  );
 }
 
 // A full line of capitalised fields is an entry's header; a paragraph or a list is not.

@@ -1,12 +1,15 @@
-import { getTitleScore } from "../entries/titles.js";
-import { replaceLineText } from "../layout/line.js";
+import { findDegrees } from "../../degrees.js";
+import { getTitleScore, isOrganisationName, TitleScore } from "../entries/titles.js";
+import { createLine } from "../layout/line.js";
 import { isUpperCase } from "../words.js";
 import { classifyHeading } from "./headings.js";
 
 const INLINE_HEADING = /^([^\t:]{3,40})(?::\s?|\t)(?=\S)/;
-// Below this share of known headings, a style is also used for titles, employers or body text.
-const MIN_HEADING_SHARE = 0.5;
+// Shares of a style's lines that are known headings.
+const MIN_RESERVED_SHARE = 0.5;
+const MIN_EXCLUSIVE_SHARE = 0.7;
 const MIN_STANDALONE_HEADING_COUNT = 2;
+const MAIN_KINDS = new Set(["experience", "education", "skills", "certifications"]);
 const ENTRY_SECTION_KINDS = new Set(["experience", "projects", "volunteering", "education"]);
 // These also label a part of one role or degree: "Achievements:", "Tools", "Coursework".
 const ENTRY_LABEL_KINDS = new Set([
@@ -28,7 +31,7 @@ export function splitIntoSections(lines) {
     if (line.isFlowStart) sections.push(createSection(["header"]));
     if (heading && isSectionStart(candidate, sections.at(-1), styles)) {
       sections.push(createSection(heading.kinds));
-      if (remainder) sections.at(-1).lines.push(replaceLineText(line, remainder));
+      if (remainder) sections.at(-1).lines.push(createLine(remainder, { indent: Infinity }));
     } else {
       sections.at(-1).lines.push(line);
     }
@@ -61,7 +64,8 @@ function createCandidate(line) {
   };
 }
 
-// `used` has the styles of the main headings, and `reserved` those that little else is set in.
+// `used` has the styles of the main headings, `reserved` those that mostly headings are set in, and
+// `exclusive` those that hardly anything else is.
 function findHeadingStyles(candidates) {
   const statistics = new Map();
   for (const { style, heading, isInlineLabel } of candidates) {
@@ -75,15 +79,19 @@ function findHeadingStyles(candidates) {
 
   // A label that each role repeats has a style of its own, but a single kind.
   const used = [...statistics].filter(([, { isUsed, kinds }]) => isUsed && new Set(kinds).size > 1);
-  const reserved = used.filter(
-    ([, entry]) => entry.kinds.length >= entry.lineCount * MIN_HEADING_SHARE,
-  );
+  const selectStyles = (minShare) =>
+    new Set(
+      used
+        .filter(([, { kinds, lineCount }]) => kinds.length >= lineCount * minShare)
+        .map(([style]) => style),
+    );
   const standalone = candidates.filter(
     ({ heading, isInlineLabel }) => heading?.strength === "strong" && !isInlineLabel,
   );
   return {
-    used: new Set(used.map(([style]) => style)),
-    reserved: new Set(reserved.map(([style]) => style)),
+    used: selectStyles(0),
+    reserved: selectStyles(MIN_RESERVED_SHARE),
+    exclusive: selectStyles(MIN_EXCLUSIVE_SHARE),
     hasStandaloneHeadings: standalone.length >= MIN_STANDALONE_HEADING_COUNT,
   };
 }
@@ -91,7 +99,8 @@ function findHeadingStyles(candidates) {
 function isSectionStart(candidate, section, styles) {
   const { line, text, heading, remainder, style } = candidate;
   const isKnownWording = heading.strength === "strong" || heading.strength === "weak";
-  if (styles.reserved.has(style)) return isKnownWording || isFreeFormHeading(candidate, section);
+  if (styles.reserved.has(style))
+    return isKnownWording || isFreeFormHeading(candidate, section, styles);
   if (line.isBullet || text.endsWith(".")) return false;
 
   const isEntryLabel =
@@ -103,19 +112,27 @@ function isSectionStart(candidate, section, styles) {
 
   const hasHeadingStyle = styles.used.has(style);
   if (heading.strength === "strong") {
-    return hasHeadingStyle || styles.used.size === 0 || !isEntryLabel || !text.endsWith(":");
+    if (hasHeadingStyle || styles.used.size === 0) return true;
+    if (isEntryLabel && (remainder || text.endsWith(":"))) return false;
+    return MAIN_KINDS.has(heading.kinds[0]) || !remainder;
   }
-  if (!hasHeadingStyle || remainder || getTitleScore(text) > 0) return false;
+  if (!hasHeadingStyle || remainder || getTitleScore(text) !== TitleScore.NONE) return false;
   if (heading.strength === "partial") return isUpperCase(text) || text.endsWith(":");
   return heading.strength === "weak" && !isSkillListItem(candidate, section);
 }
 
 // Unknown wording in the headings' style: the owner's name and job titles are often set in it too.
-function isFreeFormHeading({ line, text, heading }, section) {
-  if (getTitleScore(text) > 1 || section.lines.length === 0) return false;
+function isFreeFormHeading({ line, text, heading, style }, section, styles) {
+  if (getTitleScore(text) === TitleScore.CERTAIN || section.lines.length === 0) return false;
+  if (isOrganisationName(text) || findDegrees(text).length > 0) return false;
   if (heading.strength === "partial") return true;
   // Plain text has only capitals for emphasis, which employers and acronyms share.
-  return section.kind !== "header" && line.style !== "" && !/[,|]/.test(text);
+  return (
+    section.kind !== "header" &&
+    line.style !== "" &&
+    styles.exclusive.has(style) &&
+    !/[,|]/.test(text)
+  );
 }
 
 function isSkillListItem({ line, text, heading }, section) {

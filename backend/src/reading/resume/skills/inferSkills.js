@@ -10,6 +10,8 @@ const UNFINISHED_DEGREE_LEVEL = 30;
 const CONFIDENCE = { certification: 0.85, degree: 0.8, role: 0.75 };
 const IMPLICATION_CONFIDENCE_LOSS = 0.05;
 
+const SUITE_IDS = ["microsoft-office", "google-workspace"];
+
 // Each function returns inferences: `{ skillId, level, confidence, reason, evidence }`.
 
 export function inferFromRoles(roles, taxonomy, now) {
@@ -71,6 +73,24 @@ export function inferFromSkills(skills, taxonomy) {
         evidence: evidence.slice(0, 1),
       })),
     );
+}
+
+/** Infers a suite from two of its tools: Word and Excel show Microsoft Office. */
+export function inferSuites(skillsById, taxonomy) {
+  return SUITE_IDS.flatMap((id) => {
+    const impliedIds = taxonomy.skills.get(id)?.implies ?? [];
+    const toolIds = impliedIds.filter((skillId) => taxonomy.skills.get(skillId).type === "tool");
+    const tools = toolIds.flatMap((toolId) => skillsById.get(toolId) ?? []);
+    if (skillsById.has(id) || tools.length < 2) return [];
+    const [best, second] = tools.sort((first, other) => other.level - first.level);
+    return {
+      skillId: id,
+      level: second.level,
+      confidence: second.confidence - IMPLICATION_CONFIDENCE_LOSS,
+      reason: `Implied by ${best.name} and ${second.name}`,
+      evidence: best.evidence.slice(0, 1),
+    };
+  });
 }
 
 function quoteField({ line, start, end }) {

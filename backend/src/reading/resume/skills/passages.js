@@ -27,6 +27,8 @@ const OVERRIDING_LABEL_KINDS = new Set([
   "skills",
   "languages",
 ]);
+const HONOUR_OR_PERSON =
+  /\b(?:scholar(?:ship)?|fellowship|award|club|society|advisor|supervisor)\b/i;
 const LEISURE_CLAUSE =
   /\b(?:in my (?:spare|free) time|outside (?:of )?work|(?:my )?hobbies (?:are|include))\b[^.]*/gi;
 const ASPIRATION_CLAUSE =
@@ -40,6 +42,7 @@ export function listPassages(sections, { roles, education }) {
   const roleByLine = new Map(
     roles.flatMap((role) => role.origin.lines.map((line) => [line, role])),
   );
+  const degreeLines = new Set(education.map((entry) => entry.origin.degree?.line));
   const namesByLine = groupByLine([
     ...roles.map((role) => role.origin.employer),
     ...roles
@@ -53,7 +56,11 @@ export function listPassages(sections, { roles, education }) {
       const role = roleByLine.get(line);
       const kind = getLineKind(line, role ? "experience" : section.kind);
       const source = SOURCE_BY_KIND[kind];
-      if (!source) return [];
+      if (
+        !source ||
+        (source === "study" && HONOUR_OR_PERSON.test(line.text) && !degreeLines.has(line))
+      )
+        return [];
       const text = maskRanges(line.text, namesByLine.get(line) ?? [], "|");
       return {
         text: source === "summary" ? maskClauses(text) : text,

@@ -5,6 +5,7 @@ import {
   inferFromEducation,
   inferFromRoles,
   inferFromSkills,
+  inferSuites,
 } from "./inferSkills.js";
 
 const CONFIDENCE_BY_MATCH_TYPE = {
@@ -37,6 +38,7 @@ export function rateSkills(mentions, { roles, education, certifications }, taxon
   addInferences(skills, inferFromCertifications(certifications, taxonomy, now), taxonomy);
   addInferences(skills, inferFromEducation(education, taxonomy), taxonomy);
   addInferences(skills, inferFromSkills([...skills.values()], taxonomy), taxonomy);
+  addInferences(skills, inferSuites(skills, taxonomy), taxonomy);
 
   return Array.from(skills.values(), roundSkill).sort(
     (first, second) => second.level - first.level || second.confidence - first.confidence,
