@@ -8,7 +8,7 @@ function isSameCertification(held, option) {
 }
 
 /** `expiresOn` is "YYYY", "YYYY-MM" or "YYYY-MM-DD", and holds to the end of that period. */
-function isExpired({ expiresOn }, now) {
+export function isExpired({ expiresOn }, now) {
   return Boolean(expiresOn) && expiresOn < now.toISOString().slice(0, expiresOn.length);
 }
 

@@ -1,7 +1,10 @@
 import { analysesRouter } from "./analyses/analyses.routes.js";
+import { assessmentsRouter } from "./assessments/assessments.routes.js";
 import { authRouter } from "./auth/auth.routes.js";
+import { certificationsRouter } from "./certifications/certifications.routes.js";
 import { healthRouter } from "./health/health.routes.js";
 import { inventoryRouter } from "./inventory/inventory.routes.js";
+import { achievementsRouter } from "./progress/progress.routes.js";
 import { resumesRouter } from "./resumes/resumes.routes.js";
 import { rolesRouter, skillsRouter } from "./skills/skills.routes.js";
 import { targetJobsRouter } from "./targetJobs/targetJobs.routes.js";
@@ -14,7 +17,10 @@ export const PUBLIC_ROUTERS = {
 
 /** Every route under these paths requires a session. */
 export const PROTECTED_ROUTERS = {
+  "/achievements": achievementsRouter,
   "/analysis": analysesRouter,
+  "/assessments": assessmentsRouter,
+  "/certifications": certificationsRouter,
   "/inventory": inventoryRouter,
   "/me": usersRouter,
   "/resumes": resumesRouter,

@@ -10,6 +10,11 @@ export const REQUEUE_RESUMES = {
   queueName: background,
   intervalMs: MINUTE_MS,
 };
+export const GRADE_ASSESSMENTS = {
+  name: "grade-assessments",
+  queueName: background,
+  intervalMs: MINUTE_MS,
+};
 export const PURGE_SIGN_INS = {
   name: "purge-sign-ins",
   queueName: background,

@@ -1,5 +1,7 @@
 import { analyseGap, isGap } from "@stepwell/rules/analysis.js";
+import { mergeHeldCertifications } from "@stepwell/rules/certifications.js";
 import { LEVELS } from "@stepwell/rules/levels.js";
+import * as certifications from "../certifications/certifications.service.js";
 import * as inventory from "../inventory/inventory.service.js";
 import * as resumes from "../resumes/resumes.service.js";
 import { buildCredentialProfile } from "./credentialProfile.js";
@@ -10,7 +12,8 @@ function listRelatedSkillIds(taxonomy, skills) {
 
 /**
  * Loads what one job is compared with: the inventory `entries` and `levels` for its skills and the
- * skills close to them, and the resume's `profile`, which is null while no resume is saved.
+ * skills close to them, the resume's `profile`, which is null while no resume is saved, and the
+ * `heldCertifications`, recorded or on that resume.
  */
 export async function loadUserFacts(context, userId, job, resumeId) {
   const skills = job.requirements.flatMap((requirement) => requirement.anyOf);
@@ -18,12 +21,14 @@ export async function loadUserFacts(context, userId, job, resumeId) {
     ...skills.map((skill) => skill.skillId),
     ...listRelatedSkillIds(context.taxonomy, skills),
   ];
-  const [entries, profile] = await Promise.all([
+  const [entries, profile, recordedCredentials] = await Promise.all([
     inventory.getDetailedEntries(context, userId, skillIds),
     resumes.findSavedProfile(context, userId, resumeId),
+    certifications.listRecordedCredentials(context, userId),
   ]);
   const levels = Object.fromEntries([...entries].map(([skillId, entry]) => [skillId, entry.level]));
-  return { entries, levels, profile };
+  const heldCertifications = mergeHeldCertifications(recordedCredentials, profile?.certifications);
+  return { entries, levels, profile, heldCertifications };
 }
 
 /** Returns the user's strongest skill that is close to a gap, or null. */
@@ -56,7 +61,10 @@ export function computeExplainedGap({ taxonomy, clock }, { analysis, job, facts 
       ...credential,
       isConfirmed: analysis.confirmedCredentialIds.includes(credential.id),
     })),
-    profile: buildCredentialProfile(taxonomy, facts.profile),
+    profile: buildCredentialProfile(taxonomy, {
+      ...facts.profile,
+      certifications: facts.heldCertifications,
+    }),
     now: clock.now(),
   });
   return { ...gap, items: gap.items.map((item) => explainItem(taxonomy, item, facts.entries)) };

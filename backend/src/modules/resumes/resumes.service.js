@@ -3,6 +3,7 @@ import { runInTransaction } from "../../config/database.js";
 import { detectResumeType } from "../../reading/documents/fileType.js";
 import * as inventory from "../inventory/inventory.service.js";
 import * as plans from "../plans/plans.service.js";
+import * as progress from "../progress/progress.service.js";
 import * as skills from "../skills/skills.service.js";
 import { enqueueParsing } from "./resumeParsing.service.js";
 import * as model from "./resumes.model.js";
@@ -116,6 +117,7 @@ export function saveSkills(context, userId, resumeId, skillLevels) {
       savedAt: clock.now(),
       parsedSkillsEncrypted: null,
     });
+    await progress.recordEvent(transaction, userId, { type: "resume", key: resumeId });
   });
 }
 
