@@ -9,6 +9,8 @@ import { formatAlternatives } from "./text.js";
 
 const PRIORITY_COUNT = 3;
 const STRENGTH_COUNT = 5;
+// Most of a year at ten hours a week.
+const MAX_LEADING_TOTAL_HOURS = 400;
 
 function compareRequirement(requirement, levels) {
   const anyOf = requirement.anyOf.map((skill) => ({ ...skill, level: levels[skill.skillId] ?? 0 }));
@@ -92,4 +94,19 @@ export function analyseGap({ requirements, levels, credentials = [], profile, no
       checkCredential(credential, { profile, requirements, now }),
     ),
   };
+}
+
+/** Returns the items of `analysis` with the given ids, in that order. */
+export function selectItems(analysis, itemIds) {
+  return itemIds.map((itemId) => analysis.items.find((item) => item.id === itemId));
+}
+
+/** Tells whether the total hours are so many that the first three gaps should lead instead. */
+export function shouldLeadWithPriorities({ totalHours, priorities }) {
+  return totalHours > MAX_LEADING_TOTAL_HOURS && totalHours > priorities.hours;
+}
+
+/** Returns the member of an item's any-of group in which the user has the highest level. */
+export function getBestSkill(item) {
+  return item.anyOf.find((skill) => skill.skillId === item.skillId);
 }

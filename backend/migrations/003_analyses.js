@@ -25,6 +25,7 @@ export function up(database) {
       confirmed_credential_ids text[] NOT NULL DEFAULT '{}',
       last_levels json NOT NULL,
       history json NOT NULL,
+      comparison json,
       activated_at timestamptz NOT NULL,
       created_at timestamptz NOT NULL
     );

@@ -1,4 +1,5 @@
 import * as analyses from "./analyses.service.js";
+import * as comparisons from "./comparison.service.js";
 
 export async function listAnalyses({ context, user }, response) {
   response.json(await analyses.listAnalyses(context, user));
@@ -26,4 +27,8 @@ export async function answerCredential({ context, user, params, body }, response
   const answer = { credentialId: params.credentialId, isConfirmed: body.isConfirmed };
   await analyses.answerCredential(context, user.id, params.id, answer);
   response.json(await analyses.getAnalysis(context, user, params.id));
+}
+
+export async function writeComparison({ context, user, params }, response) {
+  response.json({ text: await comparisons.writeComparison(context, user, params.id) });
 }

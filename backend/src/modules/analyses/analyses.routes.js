@@ -1,4 +1,6 @@
 import { Router } from "express";
+import { requirePremium } from "../../middleware/planGate.js";
+import { limitRate } from "../../middleware/rateLimits.js";
 import { checkBody, checkUuid } from "../../middleware/validation.js";
 import * as controller from "./analyses.controller.js";
 import { credentialAnswerSchema, newAnalysisSchema } from "./analyses.schemas.js";
@@ -16,4 +18,10 @@ analysesRouter.put(
   "/:id/credentials/:credentialId",
   checkBody(credentialAnswerSchema),
   controller.answerCredential,
+);
+analysesRouter.post(
+  "/:id/comparison",
+  requirePremium("insights"),
+  limitRate,
+  controller.writeComparison,
 );

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { analyseGap } from "@stepwell/rules/analysis.js";
 import { NO_REQUIREMENTS_MESSAGE } from "@stepwell/rules/limits.js";
 import { hasPremiumAccess } from "@stepwell/rules/plans.js";
@@ -8,11 +9,17 @@ import * as progress from "../progress/progress.service.js";
 import * as resumes from "../resumes/resumes.service.js";
 import * as targetJobs from "../targetJobs/targetJobs.service.js";
 import * as model from "./analyses.model.js";
+import { buildComparisonFacts } from "./comparisonFacts.js";
 import { computeExplainedGap, loadUserFacts } from "./explainedGap.js";
 import { createSnapshot, updateSnapshot } from "./snapshots.js";
 
 function describeAnalysis(user, { analysis, job, facts, gap }) {
   const { title, employer, sourceUrl, hasPosting, isThin, qualities } = job;
+  const { comparison } = analysis;
+  const isComparisonCurrent = isDeepStrictEqual(
+    comparison?.facts,
+    buildComparisonFacts({ title, ...gap }),
+  );
   return {
     id: analysis.id,
     targetJobId: job.id,
@@ -20,6 +27,7 @@ function describeAnalysis(user, { analysis, job, facts, gap }) {
     createdAt: analysis.createdAt,
     isFrozen: !facts.profile,
     history: hasPremiumAccess(user.plan) ? analysis.history : null,
+    comparison: isComparisonCurrent ? comparison.text : null,
     title,
     employer,
     sourceUrl,

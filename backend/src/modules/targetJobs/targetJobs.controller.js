@@ -1,6 +1,10 @@
 import * as jobEdits from "./targetJobEdits.service.js";
 import * as targetJobs from "./targetJobs.service.js";
 
+export async function listJobs({ context, user }, response) {
+  response.json({ items: await targetJobs.listJobs(context, user.id) });
+}
+
 export async function createJob({ context, user, body }, response) {
   const job = await targetJobs.createJob(context, user.id, body);
   response.status(201).json(targetJobs.describeJob(job));

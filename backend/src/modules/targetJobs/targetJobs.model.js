@@ -23,6 +23,13 @@ function serializeJob(job) {
   };
 }
 
+export function listJobs(database, userId) {
+  return database("targetJobs")
+    .where({ userId })
+    .orderBy("createdAt", "desc")
+    .select("id", "title", "createdAt");
+}
+
 export function findJob(database, userId, id) {
   return database("targetJobs").where({ id, userId }).first(listJobColumns(database));
 }

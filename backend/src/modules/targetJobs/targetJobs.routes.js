@@ -7,6 +7,7 @@ import * as controller from "./targetJobs.controller.js";
 export const targetJobsRouter = Router();
 
 targetJobsRouter.param("id", checkUuid);
+targetJobsRouter.get("/", controller.listJobs);
 targetJobsRouter.post("/", limitRate, checkBody(schemas.newTargetJobSchema), controller.createJob);
 targetJobsRouter.get("/:id", controller.getJob);
 targetJobsRouter.patch("/:id", checkBody(schemas.targetJobChangesSchema), controller.updateJob);

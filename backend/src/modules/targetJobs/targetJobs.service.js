@@ -47,6 +47,10 @@ export async function createJob(context, userId, source) {
   });
 }
 
+export function listJobs({ database }, userId) {
+  return model.listJobs(database, userId);
+}
+
 export async function getJob({ database }, userId, jobId) {
   return requireRecord(await model.findJob(database, userId, jobId), "job");
 }
