@@ -1,5 +1,5 @@
 import { create as createAxios } from "axios";
-import { convertToApiError } from "./apiError";
+import { ApiError, convertToApiError } from "./apiError";
 
 // Longer than the backend's 30 s limit on the language model, so that its answer arrives first.
 const TIMEOUT_MS = 35_000;
@@ -33,7 +33,13 @@ api.interceptors.request.use(
 );
 
 api.interceptors.response.use(
-  (response) => response.data,
+  ({ config: request, data }) => {
+    // A late response for an earlier session must not reach the current account's cache.
+    if (request.headers.Authorization && !hasCurrentToken(request)) {
+      throw new ApiError(401, { code: "session_ended", message: "You have signed out." });
+    }
+    return data;
+  },
   (error) => {
     // A late 401 for an earlier session's request must not end the current session.
     if (error.response?.status === 401 && hasCurrentToken(error.config)) {

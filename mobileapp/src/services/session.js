@@ -45,6 +45,8 @@ export function createSession(tokenStore, queryClient) {
 
     async signIn({ token, user }) {
       await tokenStore.write(token);
+      // Screens can still write to the cache while they close after a sign-out.
+      queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
       queryClient.setQueryData(ME_QUERY_KEY, user);
       setToken(token);
     },

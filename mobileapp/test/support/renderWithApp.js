@@ -5,6 +5,7 @@ import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-qu
 import { act, cleanup, render } from "@testing-library/react-native";
 import { ToastHost } from "../../src/components/ToastHost";
 import { AppProviders } from "../../src/context/AppProviders";
+import { createApp } from "../../src/createApp";
 import { UpgradeSheet } from "../../src/screens/upgrade/UpgradeSheet";
 import { accountStore, deviceStore } from "../../src/services/localStores";
 import { createQueryClient } from "../../src/services/queryClient";
@@ -78,4 +79,13 @@ export async function renderWithApp(subject, { api: handlers, user = {}, params,
   );
   await act(async () => {});
   return { api, onNavigate, queryClient, session, services: allServices };
+}
+
+/** Starts the whole app as an entry point does. `token: null` starts it signed out. */
+export async function launchApp({ api: handlers, token = "test-token", services } = {}) {
+  const api = installFakeApi({ "GET /me": TEST_USER, ...handlers });
+  const App = createApp({ ...createFakeServices({ token }), ...services });
+  render(<App />);
+  await act(async () => {});
+  return { api };
 }
