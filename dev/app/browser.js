@@ -1,3 +1,4 @@
+import { showToast } from "@stepwell/mobileapp/src/services/toasts";
 import { enableScreens } from "react-native-screens";
 
 const TOKEN_KEY = "stepwell.token";
@@ -10,6 +11,12 @@ const tokenStore = {
   write: async (token) => localStorage.setItem(TOKEN_KEY, token),
   clear: async () => localStorage.removeItem(TOKEN_KEY),
 };
+
+// Most desktop browsers have no share sheet.
+async function shareText(text) {
+  await navigator.clipboard.writeText(text);
+  showToast("Copied to the clipboard");
+}
 
 const connectivity = {
   subscribe(onChange) {
@@ -27,6 +34,7 @@ const backgroundSync = { register: async () => {} };
 
 /** Browser versions of the services in mobileapp/src/services/phone.js. */
 export const browserServices = {
+  shareText,
   tokenStore,
   connectivity,
   backgroundSync,

@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import * as BackgroundTask from "expo-background-task";
 import * as SecureStore from "expo-secure-store";
 import * as TaskManager from "expo-task-manager";
+import { Share } from "react-native";
 
 const TOKEN_KEY = "stepwell.token";
 // Background sync reads the token while the phone is locked.
@@ -42,6 +43,7 @@ const backgroundSync = {
 
 /** The services that need a phone's native modules. An entry point hands them to `createApp`. */
 export const phoneServices = {
+  shareText: (message) => Share.share({ message }),
   tokenStore,
   connectivity,
   backgroundSync,

@@ -13,6 +13,7 @@ export function createFakeServices({ token = null } = {}) {
   let storedToken = token;
   return {
     apiUrl: "http://api.test",
+    shareText: jest.fn(),
     tokenStore: {
       read: async () => storedToken,
       async write(nextToken) {
