@@ -1,6 +1,7 @@
 export { Banner } from "./Banner";
 export { BrandMark } from "./BrandMark";
 export { Button } from "./Button";
+export { ButtonPair } from "./ButtonPair";
 export { Card, Divider, HeroCard, ListCard } from "./Card";
 export { Chip, ChipGroup, ChipScroller, FilterChips } from "./Chip";
 export { ConfirmDialog } from "./ConfirmDialog";
