@@ -5,6 +5,7 @@ import { stopOnSignal } from "../backend/src/shutdown.js";
 import { consoleLog } from "./consoleLog.js";
 import { migrateAndLoadContent } from "./database.js";
 import { DEV_SETTING_DEFAULTS } from "./settings.js";
+import { printingSms } from "./sms.js";
 import { startDevBackend } from "./startDevBackend.js";
 import { createTestLogins, FREE_LOGIN, PREMIUM_LOGIN } from "./testLogins.js";
 
@@ -15,7 +16,8 @@ const logger = createLogger(settings.LOG_LEVEL, consoleLog);
 await migrateAndLoadContent(settings.DATABASE_URL);
 const backend = await startDevBackend({
   settings,
-  services: { logger },
+  services: { logger, sms: printingSms },
+  storeFilePath: new URL("store/subscriptions.json", import.meta.url),
   seedDatabase: createTestLogins,
   onMessage: ({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`),
 });
@@ -27,5 +29,6 @@ Stepwell is running. Ctrl-C stops it.
   API          ${backend.url}
   Inbox        ${backend.url}/dev/inbox
   Samples      ${backend.url}/dev/samples
+  Store        ${backend.url}/dev/store
   Test logins  ${FREE_LOGIN}, ${PREMIUM_LOGIN}
 `);

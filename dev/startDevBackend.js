@@ -1,10 +1,14 @@
 import { createServices } from "../backend/src/services/createServices.js";
 import { createPageFetcher } from "../backend/src/services/pageFetcher.js";
 import { startBackend } from "../backend/src/startBackend.js";
+import { createLocalIssuer, ISSUER_PATH } from "./identity/localIssuer.js";
 import { startInbox } from "./inbox.js";
 import { createStandInModel } from "./languageModel/standInModel.js";
 import { createInboxRouter } from "./pages/inbox.js";
+import { createIssuerRouter } from "./pages/issuer.js";
 import { samplesRouter } from "./pages/samples.js";
+import { createStoreRouter } from "./pages/store.js";
+import { createLocalStore } from "./store/localStore.js";
 
 /**
  * Starts the backend with the stand-ins handed in.
@@ -12,11 +16,21 @@ import { samplesRouter } from "./pages/samples.js";
  * @param services replaces individual services, such as the clock in tests
  * @param seedDatabase called with the context before the API accepts requests
  * @param onMessage called with each mail that the inbox receives
+ * @param storeFilePath where the local store keeps its purchases; in memory when omitted
  */
-export async function startDevBackend({ settings, services, seedDatabase, onMessage }) {
+export async function startDevBackend({
+  settings,
+  services,
+  seedDatabase,
+  onMessage,
+  storeFilePath,
+}) {
   const inbox = await startInbox({ onMessage });
   const url = `http://localhost:${settings.PORT}`;
   const realServices = createServices({ ...settings, SMTP_URL: inbox.url });
+  const clock = services?.clock ?? realServices.clock;
+  const issuer = createLocalIssuer(url, clock);
+  const store = createLocalStore(clock, storeFilePath);
 
   const backend = await startBackend({
     settings,
@@ -25,10 +39,14 @@ export async function startDevBackend({ settings, services, seedDatabase, onMess
       ...realServices,
       languageModel: realServices.languageModel ?? createStandInModel(),
       pageFetcher: createPageFetcher({ allowedOrigins: [url] }),
+      identityProviders: issuer.identityProviders,
+      purchaseVerifier: store,
       ...services,
     },
     extraRouters: {
+      [ISSUER_PATH]: createIssuerRouter(issuer),
       "/dev/samples": samplesRouter,
+      "/dev/store": createStoreRouter(store, clock),
       "/dev": createInboxRouter(inbox),
     },
   });
@@ -37,5 +55,5 @@ export async function startDevBackend({ settings, services, seedDatabase, onMess
     await backend.stop();
     await inbox.stop();
   }
-  return { url, context: backend.context, inbox, stop };
+  return { url, context: backend.context, inbox, issuer, store, stop };
 }

@@ -5,7 +5,7 @@ export const FREE_LOGIN = "free@example.com";
 export const PREMIUM_LOGIN = "premium@example.com";
 
 export async function createTestLogins(context) {
-  await users.findOrCreateUser(context, FREE_LOGIN);
-  const premiumUser = await users.findOrCreateUser(context, PREMIUM_LOGIN);
+  await users.findOrCreateUser(context, { email: FREE_LOGIN });
+  const premiumUser = await users.findOrCreateUser(context, { email: PREMIUM_LOGIN });
   await plans.setPlan(context, premiumUser.id, { plan: "premium" });
 }

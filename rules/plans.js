@@ -1,5 +1,6 @@
 export const FREE_RESUME_LIMIT = 1;
 export const FREE_COACH_MESSAGE_LIMIT = 5;
+export const TRIAL_DAYS = 7;
 
 /** What the user is told when the free plan stops an action, keyed by feature. */
 export const PLAN_LIMIT_MESSAGES = {

@@ -22,8 +22,8 @@ async function startApi(context, extraRouters) {
 /**
  * Starts the API, the workers or both, as `settings.PROCESS_ROLE` says.
  *
- * @param services what the entry point hands in: `logger`, `clock`, `mail`, `pageFetcher`, and the
- *   optional `languageModel`
+ * @param services what the entry point hands in: `logger`, `clock`, `mail`, `pageFetcher`,
+ *   `identityProviders`, and the optional `languageModel`, `sms` and `purchaseVerifier`
  * @param extraRouters public routers by mount path
  * @param beforeListening awaited with the context before the API accepts requests
  */

@@ -25,11 +25,32 @@ const settingsSchema = z.object({
     .optional(),
   MODEL_NAME: z.string().default("default"),
   MODEL_CONTEXT_TOKENS: z.coerce.number().int().min(4096).default(8192),
+  PUBLIC_URL: z
+    .url({ protocol: /^https$/, error: "must be an https:// URL" })
+    .transform((url) => url.replace(/\/$/, ""))
+    .optional(),
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+  APPLE_CLIENT_ID: z.string().optional(),
   CORS_ORIGINS: listSchema.default([]),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(60),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
+
+const DEPENDENCIES_BY_SETTING = {
+  GOOGLE_CLIENT_ID: ["GOOGLE_CLIENT_SECRET", "PUBLIC_URL"],
+  APPLE_CLIENT_ID: ["PUBLIC_URL"],
+};
+
+function checkDependencies(settings, refinement) {
+  for (const [name, dependencies] of Object.entries(DEPENDENCIES_BY_SETTING)) {
+    if (!settings[name]) continue;
+    for (const missingName of dependencies.filter((dependency) => !settings[dependency])) {
+      refinement.addIssue({ path: [missingName], message: `is required with ${name}` });
+    }
+  }
+}
 
 export class SettingsError extends Error {}
 
@@ -41,7 +62,7 @@ export class SettingsError extends Error {}
 export function parseSettings(environment, names = Object.keys(settingsSchema.shape)) {
   const schema = settingsSchema.pick(Object.fromEntries(names.map((name) => [name, true])));
   const variables = Object.entries(environment).filter(([, value]) => value !== "");
-  const result = schema.safeParse(Object.fromEntries(variables));
+  const result = schema.superRefine(checkDependencies).safeParse(Object.fromEntries(variables));
   if (result.success) return result.data;
 
   const problems = result.error.issues.map((issue) => `  ${issue.path[0]}: ${issue.message}`);

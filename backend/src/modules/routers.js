@@ -5,8 +5,10 @@ import { certificationsRouter } from "./certifications/certifications.routes.js"
 import { healthRouter } from "./health/health.routes.js";
 import { inventoryRouter } from "./inventory/inventory.routes.js";
 import { achievementsRouter } from "./progress/progress.routes.js";
+import { purchasesRouter } from "./plans/purchases.routes.js";
 import { resumesRouter } from "./resumes/resumes.routes.js";
 import { rolesRouter, skillsRouter } from "./skills/skills.routes.js";
+import { supportRouter } from "./support/support.routes.js";
 import { targetJobsRouter } from "./targetJobs/targetJobs.routes.js";
 import { usersRouter } from "./users/users.routes.js";
 
@@ -23,8 +25,10 @@ export const PROTECTED_ROUTERS = {
   "/certifications": certificationsRouter,
   "/inventory": inventoryRouter,
   "/me": usersRouter,
+  "/purchases": purchasesRouter,
   "/resumes": resumesRouter,
   "/roles": rolesRouter,
   "/skills": skillsRouter,
+  "/support": supportRouter,
   "/target-jobs": targetJobsRouter,
 };

@@ -1,15 +1,21 @@
 import { createLogger } from "../config/logger.js";
+import { createIdentityProviders } from "./identityProviders.js";
 import { createLanguageModel } from "./languageModel.js";
 import { createMail } from "./mail.js";
 import { createPageFetcher } from "./pageFetcher.js";
 
 /** Builds the real services from the settings. A service that is not configured is null. */
 export function createServices(settings) {
+  const clock = { now: () => new Date() };
   return {
     logger: createLogger(settings.LOG_LEVEL),
-    clock: { now: () => new Date() },
+    clock,
     mail: createMail(settings.SMTP_URL, settings.MAIL_FROM),
     pageFetcher: createPageFetcher({}),
     languageModel: settings.MODEL_URL ? createLanguageModel(settings) : null,
+    identityProviders: createIdentityProviders(settings, clock),
+    // Interfaces only: docs/sign-in-and-billing.md says what a binding supplies.
+    sms: null,
+    purchaseVerifier: null,
   };
 }

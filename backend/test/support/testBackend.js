@@ -36,7 +36,7 @@ export async function startTestBackend({ environment, services } = {}) {
 
   /** Starts a session without the e-mail round trip. `api` is a supertest agent with its token. */
   async function signIn(email = `${randomUUID()}@example.com`, { plan } = {}) {
-    const user = await users.findOrCreateUser(context, email);
+    const user = await users.findOrCreateUser(context, { email });
     if (plan) await plans.setPlan(context, user.id, { plan });
     const token = await sessions.startSession(context, user.id);
     const api = supertest.agent(url).auth(token, { type: "bearer" });

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { inject } from "vitest";
+import { inject, vi } from "vitest";
 import { getDatabaseName, replaceDatabaseName, runServerStatement } from "../../../dev/database.js";
 
 /** Copies the template: a migrated database with the content loaded. Returns `{ url, drop }`. */
@@ -12,4 +12,13 @@ export async function createTestDatabase() {
     url: replaceDatabaseName(templateUrl, name),
     drop: () => runServerStatement(templateUrl, "DROP DATABASE ?? WITH (FORCE)", [name]),
   };
+}
+
+/** Resolves once a query in `database` is waiting for a lock. */
+export function waitUntilQueryBlocked(database) {
+  const findBlockedQuery = async () =>
+    database("pg_stat_activity")
+      .where({ datname: database.raw("current_database()"), waitEventType: "Lock" })
+      .first("pid");
+  return vi.waitUntil(findBlockedQuery, { timeout: 30_000, interval: 10 });
 }

@@ -3,7 +3,7 @@ export function updatePlan(database, userId, changes) {
 }
 
 export function lockUser(database, userId) {
-  return database("users").where({ id: userId }).forNoKeyUpdate().first("id");
+  return database("users").where({ id: userId }).forNoKeyUpdate().first();
 }
 
 export function incrementResumeUploads(database, userId, month) {

@@ -6,6 +6,7 @@ import {
 } from "@stepwell/rules/plans.js";
 import { ApiError } from "../../apiError.js";
 import * as model from "./plans.model.js";
+import * as purchases from "./purchases.service.js";
 
 function createPlanLimitError(feature) {
   return new ApiError(402, "upgrade_required", PLAN_LIMIT_MESSAGES[feature], { feature });
@@ -16,13 +17,33 @@ function getUsageMonth(clock) {
   return clock.now().toISOString().slice(0, "YYYY-MM".length);
 }
 
-/** Returns `user` with `plan` set to the plan in force now. */
-export async function resolvePlan({ clock }, user) {
-  return { ...user, plan: getEffectivePlan(user, clock.now()) };
+/** Returns the user with `plan` set to the plan in force now. No scheduled job is involved. */
+export async function resolvePlan(context, storedUser) {
+  const user = await purchases.refreshPlanIfDue(context, storedUser);
+  return { ...user, plan: getEffectivePlan(user, context.clock.now()) };
 }
 
+/** Sets a plan without a purchase. At `planExpiresAt` the user's purchases apply again. */
 export function setPlan({ database }, userId, { plan, planExpiresAt = null }) {
-  return model.updatePlan(database, userId, { plan, planExpiresAt });
+  return model.updatePlan(database, userId, {
+    plan,
+    planExpiresAt,
+    planSource: "operator",
+    planRenews: false,
+    planCheckAt: planExpiresAt,
+  });
+}
+
+export function describePlan({ purchaseVerifier }, user) {
+  const { plan, planExpiresAt, planSource, planRenews, trialEndsAt } = user;
+  return {
+    plan,
+    planExpiresAt,
+    planSource,
+    planRenews,
+    isTrialAvailable: trialEndsAt === null,
+    canPurchase: Boolean(purchaseVerifier),
+  };
 }
 
 export function assertPremium(user, feature) {

@@ -1,9 +1,14 @@
-/** Returns the user with this e-mail address, inserting the row if it is missing. */
-export async function upsertUser(database, user) {
+export function findUser(database, address) {
+  return database("users").where(address).first();
+}
+
+/** Returns the user with this address, inserting the row if it is missing. */
+export async function upsertUser(database, address, createdAt) {
+  const addressColumn = address.email ? "email" : "phone";
   const [row] = await database("users")
-    .insert(user)
-    .onConflict("email")
-    .merge(["email"])
+    .insert({ ...address, createdAt })
+    .onConflict(addressColumn)
+    .merge([addressColumn])
     .returning("*");
   return row;
 }

@@ -4,16 +4,26 @@ import * as plans from "../plans/plans.service.js";
 import * as progress from "../progress/progress.service.js";
 import * as model from "./users.model.js";
 
-export async function findOrCreateUser(context, email) {
-  const user = await model.upsertUser(context.database, { email, createdAt: context.clock.now() });
+const DEADLOCK_DETECTED = "40P01";
+const MAX_DELETE_ATTEMPTS = 3;
+
+/** @param address `{ email }` or `{ phone }` */
+export function findUser({ database }, address) {
+  return model.findUser(database, address);
+}
+
+/** @param address `{ email }` or `{ phone }` */
+export async function findOrCreateUser(context, address) {
+  const user = await model.upsertUser(context.database, address, context.clock.now());
   return plans.resolvePlan(context, user);
 }
 
 /** Returns the account as the app sees it. */
 export async function describeUser(context, user) {
-  const { id, email, displayName, plan, planExpiresAt, region, tourDone, createdAt } = user;
+  const { id, email, phone, displayName, region, tourDone, createdAt } = user;
+  const profile = { id, email, phone, displayName, region, tourDone, createdAt };
   const totals = await progress.getTotals(context, id);
-  return { id, email, displayName, plan, planExpiresAt, region, tourDone, createdAt, ...totals };
+  return { ...profile, ...plans.describePlan(context, user), ...totals };
 }
 
 export async function updateUser(context, user, changes) {
@@ -22,9 +32,15 @@ export async function updateUser(context, user, changes) {
 }
 
 /** Every table of user data references `users` with ON DELETE CASCADE, except sign-in codes. */
-export function deleteUser(context, user) {
-  return runInTransaction(context, async (transaction) => {
-    await signInCodes.deleteCode(transaction, user.email);
-    await model.deleteUser(transaction.database, user.id);
-  });
+export async function deleteUser(context, user, attemptNumber = 1) {
+  try {
+    await runInTransaction(context, async (transaction) => {
+      await signInCodes.deleteCode(transaction, user.email ?? user.phone);
+      await model.deleteUser(transaction.database, user.id);
+    });
+  } catch (error) {
+    // A write in flight can hold one of the user's rows while it waits for the user's own.
+    if (error.code !== DEADLOCK_DETECTED || attemptNumber === MAX_DELETE_ATTEMPTS) throw error;
+    await deleteUser(context, user, attemptNumber + 1);
+  }
 }
