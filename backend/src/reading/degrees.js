@@ -20,7 +20,8 @@ const GENERIC_DISCIPLINE = new RegExp(
   `^(?: degree)? (?:of|in) (?:${GENERIC_DISCIPLINES.join("|")})\\b`,
   "i",
 );
-const QUALIFIERS = /^(?: degree\b| ?\((?:[A-Z][A-Za-z.]{1,7})\)| hono(?:u)?rs\b| hons\b){1,3}/i;
+const QUALIFIERS =
+  /^(?: degree\b| ?\((?:[A-Z][A-Za-z.]{1,7})\)| hono(?:u)?rs\b| hons\b| level \d| - [a-z]{2,4}(?=,|$)){1,3}/i;
 const SUBJECT_CONNECTOR = /^ (?:in|of) /i;
 const EDUCATION_SUBJECT_CONNECTOR =
   /^(?: (?:in|of|In|IN|OF) |[ ,(]{1,3}[Mm]ajor(?: in|:) | ?[,:–—-] | \(| )(?=\p{L})/u;

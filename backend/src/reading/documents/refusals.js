@@ -22,6 +22,7 @@ const MESSAGES = {
     "This file took too long to read. Try again, or save your resume as a simpler PDF or as TXT.",
   job_posting:
     "This looks like a job posting, not a resume. Upload your resume here, then add the posting as your target job.",
+  cover_letter: "This looks like a cover letter, not a resume. Upload your resume instead.",
   not_a_resume:
     "This doesn't look like a resume: we found no work history, education or skills. Check that you picked the right file.",
 };

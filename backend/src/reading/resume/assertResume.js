@@ -10,13 +10,14 @@ const POSTING_PHRASES = createPhraseSet(`we are looking for, we're looking for, 
   paid time off, competitive salary, this role, this position, our team, or equivalent,
   or related field, will be responsible`);
 const POSTING_CUE = new RegExp(
-  `\\b${buildAlternation(POSTING_PHRASES)}\\b|^(?:requirements|benefits|responsibilities):?$`,
+  `\\b${buildAlternation(POSTING_PHRASES)}\\b|^(?:requirements|benefits|responsibilities):?$| (?:required|preferred)(?=\\.?$)`,
   "gm",
 );
 const MIN_POSTING_CUE_COUNT = 2;
 // A resume can quote its job descriptions, so a dated role outweighs a few cues.
 const MIN_POSTING_CUE_COUNT_WITH_HISTORY = 8;
 const RESUME_SECTION_KINDS = new Set(["experience", "education", "skills", "certifications"]);
+const SALUTATION = /^(?:Dear |To whom it may concern)/im;
 const CONTACT_DETAIL = /\w@\w|\d{3}[-. ]\d{4}/;
 const MIN_SKILL_COUNT_WITHOUT_STRUCTURE = 3;
 
@@ -30,8 +31,10 @@ export function assertResume({ text, roles, education, skills }, sections) {
     throw createRefusal("job_posting");
   }
 
-  const hasEntries = roles.length > 0 || education.some(({ institution }) => institution);
   const hasSection = sections.some(({ kind }) => RESUME_SECTION_KINDS.has(kind));
+  if (SALUTATION.test(text) && !hasSection) throw createRefusal("cover_letter");
+
+  const hasEntries = roles.length > 0 || education.some(({ institution }) => institution);
   const isFreeForm =
     skills.length >= MIN_SKILL_COUNT_WITHOUT_STRUCTURE &&
     CONTACT_DETAIL.test(text) &&

@@ -5,7 +5,7 @@ const MONTH_NAMES = [
   ...createWordSet(`january february march april may june july august september october november
     december`),
 ];
-const SEASON_MONTHS = { winter: 1, spring: 3, summer: 6, fall: 9, autumn: 9 };
+const SEASON_MONTHS = { winter: 1, spring: 3, summer: 6, summers: 6, fall: 9, autumn: 9 };
 const PRESENT_WORDS = createPhraseSet(`present, presently, current, currently, now, today, ongoing,
   onwards, onward, date, to date, till date, till now, continuing`);
 const RANGE_WORDS = createWordSet("to till until through thru");
@@ -39,7 +39,7 @@ const PRESENT_END = new RegExp(
   "i",
 );
 const SHORT_YEAR_END = /^ ?[-–/] ?(\d\d)(?![\d/%-])/;
-const OPEN_END = /^ ?[-–—](?= ?\)|$)/;
+const OPEN_END = /^ ?[-–—](?= ?\)|\t|$)/;
 const MONTH_START = new RegExp(`\\b(${MONTH_NAME})\\.?${RANGE_SEPARATOR}$`, "i");
 const SINCE_START = /\bsince $/i;
 const CONTEXT_LENGTH = 24;
@@ -94,6 +94,12 @@ function findAbbreviatedRange(date, text) {
   if (shortYear && expandYear(shortYear[1]) > Number(date.value)) {
     const to = String(expandYear(shortYear[1]));
     return createRange(date, { to, end: date.end + shortYear[0].length });
+  }
+
+  // On its own, "2005-07" is more often a range of years than July 2005.
+  const [, firstYear, lastDigits] = /^(\d{4})-(\d\d)$/.exec(date.source) ?? [];
+  if (firstYear && firstYear.startsWith("20") && expandYear(lastDigits) > Number(firstYear)) {
+    return createRange(date, { from: firstYear, to: String(expandYear(lastDigits)) });
   }
 
   const firstMonth = MONTH_START.exec(before);

@@ -36,7 +36,13 @@ export function readCertificationList(lines, taxonomy) {
     for (const cell of splitIntoCells(line)) {
       const cellItems = readCell(cell, taxonomy);
       const [previous, item] = [items.at(-1), cellItems[0]];
-      if (item && !(previous && isIssuerOf(previous, item, lines[lineIndex + 1], taxonomy))) {
+      if (item && previous && continuesName(previous, item)) {
+        previous.name += ` ${item.name}`;
+        previous.context += ` ${cell.text}`;
+      } else if (
+        item &&
+        !(previous && isIssuerOf(previous, item, lines[lineIndex + 1], taxonomy))
+      ) {
         items.push(...cellItems);
       } else if (previous && !isLeadingDate(cell)) {
         previous.context += `\t${cell.text}`;
@@ -81,7 +87,7 @@ function findItemRanges(cell, taxonomy) {
   const { line } = cell;
   const mentions = findKnownCredentials(cell, taxonomy);
   const fields = getFields(line).filter(({ start }) => start >= cell.start && start < cell.end);
-  const names = fields.filter(isNameField);
+  const names = fields.filter(isCredentialName);
   const isSentence = fields[0]?.kind === "prose" && !names.includes(fields[0]);
 
   const items = [];
@@ -130,7 +136,7 @@ function findKnownCredentials({ text, start: offset }, taxonomy) {
     .map((mention) => ({ ...mention, start: offset + mention.start, end: offset + mention.end }));
 }
 
-function isNameField({ kind, text }) {
+function isCredentialName({ kind, text }) {
   if (kind === "place" || kind === "detail" || DETAIL.test(text)) return false;
   return kind !== "prose" || text.search(CREDENTIAL_WORD) === 0;
 }
@@ -146,6 +152,22 @@ function isPlausibleName(name) {
   return findDegrees(name).every(({ level }) => level === "certificate");
 }
 
+// A name wraps in a narrow column.
+function continuesName(previous, { line, name, start, certificationId }) {
+  const words = name.split(" ");
+  return (
+    !certificationId &&
+    start === 0 &&
+    words.length <= 2 &&
+    line.style === previous.line.style &&
+    !line.isAfterGap &&
+    !line.isBullet &&
+    previous.end === previous.line.text.length &&
+    previous.line.remainingWidth <= words[0].length &&
+    !previous.name.endsWith(")")
+  );
+}
+
 // The issuer often follows in a cell or a line of its own, in a plainer style or before the date.
 function isIssuerOf(previous, item, nextLine, taxonomy) {
   if (getIssuerNames(taxonomy).has(item.name.toLowerCase())) return true;
@@ -159,6 +181,6 @@ function isIssuerOf(previous, item, nextLine, taxonomy) {
 
   const precedesDate =
     line.periods.length > 0 ||
-    (nextLine?.periods.length > 0 && !getFields(nextLine).some(isNameField));
+    (nextLine?.periods.length > 0 && !getFields(nextLine).some(isCredentialName));
   return precedesDate && previous.line.periods.length === 0 && !previous.context.includes("\t");
 }

@@ -16,9 +16,11 @@ const SEPARATOR = new RegExp(
 const CONTENT = /(?:\.(?=NET)|[\p{L}\d“"])(?:.*[\p{L}\d.)+#!”"])?/u;
 const TRAILING_BRACKETS = / ?\(([^()]*)\)?$/;
 const STRAY_BRACKET = /^([^(]*)\)$/;
+const FULL_STOP = /(?<=\p{Ll}{4})\.$/u;
 const ASIDE_KINDS = new Set(["place", "detail"]);
 const DURATION = /^(?:\d\d?\+? (?:years?|yrs?|months?|mos?)\b[ )]?){1,2}$/i;
-const CONTACT_DETAIL = /https?:|www\.|\w@\w|\d{3}[-. ]\d{4}/;
+const CONTACT_DETAIL =
+  /https?:|www\.|\w@\w|\d{3}[-. ]\d{4}|^\d{1,5} .{2,40} (?:St|Street|Ave|Avenue|Rd|Road|Blvd|Drive|Lane|Way)\b/;
 const MAX_CITY_WORD_COUNT = 3;
 const MAX_PARSED_LENGTH = 600;
 
@@ -46,7 +48,7 @@ export function sliceField({ line, cellIndex }, start, end) {
     (isUnclosed || ASIDE_KINDS.has(classifyField(brackets[1].split(", ").at(-1))));
   const text = hasAside
     ? content[0].slice(0, brackets.index)
-    : content[0].replace(STRAY_BRACKET, "$1");
+    : content[0].replace(STRAY_BRACKET, "$1").replace(FULL_STOP, "");
   const offset = start + content.index;
   return {
     text,
@@ -56,6 +58,10 @@ export function sliceField({ line, cellIndex }, start, end) {
     kind: classifyField(text),
     line,
   };
+}
+
+export function isNameField({ kind }) {
+  return kind === "title" || kind === "organisation" || kind === "name";
 }
 
 function classifyField(text) {
@@ -145,5 +151,9 @@ function splitOffCity(field, region) {
     ];
   }
   // Before a country, an unknown name that starts the line is more often an employer than a town.
-  return [isCountryName(region.text) && field.start === 0 ? field : { ...field, kind: "place" }];
+  return [
+    isCountryName(region.text) && field.start === 0
+      ? { ...field, mayBeTown: true }
+      : { ...field, kind: "place" },
+  ];
 }

@@ -7,6 +7,10 @@ import { SCHOOL_NOUNS } from "./titleWords.js";
 
 const DETAIL_LINE =
   /^(?:(?:relevant|related|selected|key|overall|cumulative) )?(?:activities|advisor|awards?|c?gpa|course ?work|courses|dean|dissertation|grade|hono(?:u)?rs|member|minor|modules|supervisor|thesis)\b/i;
+const TABLE_HEADER =
+  /^(?:course|degree|examination|qualification|year)[^\t\d]{0,20}\t[^\t\d]+\t\D+$/i;
+const MAJOR = /^(?:major|field of study) ?(?::| in) ([\p{L} &]{3,60})/iu;
+const FACULTY = /\b(?:school|college|faculty) of\b/i;
 const DETAIL_FIELD =
   /\d|\b(?:c?gpa|graduat\w+|expected|anticipated|laude|hono(?:u)?rs|major|minor|degree|class of|enrolled|completed)\b/i;
 const IN_PROGRESS =
@@ -59,9 +63,18 @@ function findEntriesWithoutHeading(sections) {
 function groupIntoEntries(lines, isEducationContext) {
   const entries = [{ lines: [], names: [] }];
   for (const line of lines) {
-    if (DETAIL_LINE.test(line.text) || line.text.length > MAX_LINE_LENGTH) continue;
-    const { parts, names } = parseLine(line, isEducationContext);
-    if (startsNextEntry(parts, entries.at(-1))) entries.push({ lines: [], names: [] });
+    entries.at(-1).major ??= MAJOR.exec(line.text)?.[1];
+    if (
+      DETAIL_LINE.test(line.text) ||
+      TABLE_HEADER.test(line.text) ||
+      line.text.length > MAX_LINE_LENGTH
+    )
+      continue;
+    const { parts, names } = parseLine(
+      line,
+      isEducationContext || getFields(line).some(isSchoolField),
+    );
+    if (startsNextEntry(parts, entries.at(-1))) entries.push(createNextEntry(entries.at(-1)));
     for (const { slot, field } of parts) {
       if (slot === "degree" && entries.at(-1).degree) entries.push({ lines: [], names: [] });
       entries.at(-1)[slot] ??= field;
@@ -73,7 +86,22 @@ function groupIntoEntries(lines, isEducationContext) {
   return entries.filter(({ degree, institution }) => degree || institution);
 }
 
+// Where schools come first, a bare name ("MIT") that ended `previous` belongs to the next degree.
+function createNextEntry(previous) {
+  const lastLine = previous.lines.at(-1);
+  const isSchoolFirst = previous.degree && previous.lines[0] !== previous.degree.line;
+  const isSpare =
+    isSchoolFirst && lastLine !== previous.degree.line && lastLine !== previous.institution?.line;
+  return {
+    lines: [],
+    names: isSpare ? previous.names.filter(({ line }) => line === lastLine) : [],
+  };
+}
+
 function startsNextEntry(parts, entry) {
+  const isFaculty =
+    parts.length === 1 && parts[0].slot === "institution" && FACULTY.test(parts[0].field.text);
+  if (isFaculty && !entry.degree) return false;
   return parts.some(
     ({ slot }) => entry[slot] && (slot !== "period" || entry.firstSlot === "period"),
   );
@@ -145,15 +173,20 @@ function selectSchoolName(names, degree) {
   );
 }
 
-function createRecord({ degree, institution, period, lines }, now) {
+function createRecord({ degree, institution, period, major, lines }, now) {
   const currentMonth = now.toISOString().slice(0, "YYYY-MM".length);
   const year = Number.parseInt(period?.to, 10) || null;
-  const isSaidToBeUnfinished = lines.some((line) => IN_PROGRESS.test(line.text));
+  const isSaidToBeUnfinished = lines.some((line) => {
+    const isOwnLine =
+      line === degree?.line || line === institution?.line || line.periods.includes(period);
+    const cueIndex = line.text.search(IN_PROGRESS);
+    return cueIndex === 0 || (cueIndex > 0 && isOwnLine);
+  });
   return {
     degree: degree?.text.replace(" : ", ": ") ?? null,
     institution: institution?.text ?? null,
     level: degree?.level ?? (SECONDARY_SCHOOL.test(institution?.text) ? "secondary" : null),
-    subject: degree?.subject ?? null,
+    subject: major ?? degree?.subject ?? null,
     year,
     inProgress: isSaidToBeUnfinished || period?.to > currentMonth,
     origin: { degree, institution },

@@ -27,7 +27,7 @@ const FALLBACK_SECTION_KINDS = new Set([
 ]);
 
 const MAX_TITLE_WORD_COUNT = 8;
-const MAX_PLAIN_HEADER_LENGTH = 140;
+const MAX_TEXT_AFTER_DATES = 32;
 const AWARD = /\baward|\bof the (?:year|quarter|month)\b/i;
 
 /**
@@ -53,9 +53,12 @@ export function findRoles(sections, taxonomy) {
 function readCertainEntries(section) {
   if (!section.lines.some((line) => line.periods.some((period) => period.isRange))) return [];
   return readEntries(section).filter(
-    ({ title, period, anchor }) =>
-      period?.isRange && isPlainTitle(title) && anchor.text.length <= MAX_PLAIN_HEADER_LENGTH,
+    ({ title, period, anchor }) => period?.isRange && isPlainTitle(title) && hasDatesAtEdge(anchor),
   );
+}
+
+function hasDatesAtEdge({ text, periods }) {
+  return periods.some(({ start, end }) => start === 0 || text.length - end <= MAX_TEXT_AFTER_DATES);
 }
 
 function isPlainTitle({ kind, text }) {
@@ -149,7 +152,7 @@ function containsPeriod(outer, inner) {
 function isUndatedRole({ title, employer }, datedTitle, group) {
   if (!isPlainTitle(title)) return false;
   if (title.line.isBullet) return !datedTitle && Boolean(employer);
-  if (!datedTitle || (group?.period && !group.title)) return true;
+  if (!datedTitle || (group?.period && group.anchor === group.employer.line)) return true;
   const hasTitleStyle = title.line.style === datedTitle.line.style;
   return (
     hasTitleStyle &&

@@ -2,7 +2,7 @@ import { sliceField } from "./fields.js";
 
 const NAME_WORD = "[A-Z][\\w&'’-]*";
 const ROLE_PHRASE = new RegExp(
-  `\\b(?:as|was|am|been|became) (?:an?|the) (?<title>[\\w /-]{3,40}?) (?:at|for|with) (?:the )?(?<employer>${NAME_WORD}(?: (?:of |& )?${NAME_WORD}){0,5})`,
+  `\\b(?:(?:as|was|am|been|became) (?:an?|the)|as) (?<title>[\\w /-]{3,40}?) (?:at|for|with|in) (?:the )?(?<employer>${NAME_WORD}(?: (?:of |& )?${NAME_WORD}){0,5})`,
   "dg",
 );
 const MAX_DATE_DISTANCE = 40;

@@ -19,7 +19,7 @@ const CITIES = new Set([
   ...listTimeZoneCities(),
   ...createPhraseSet(`atlanta, austin, baltimore, boston, charlotte, dallas, houston, las vegas,
     miami, minneapolis, nashville, new york city, nyc, orlando, philadelphia, pittsburgh, portland,
-    san diego, san francisco, san francisco bay area, san jose, seattle, calgary, montreal, ottawa,
+    san diego, san francisco, san jose, seattle, calgary, montreal, ottawa,
     birmingham, bristol, edinburgh, glasgow, leeds, liverpool, manchester, barcelona, frankfurt,
     hamburg, milan, munich, abu dhabi, bangalore, bengaluru, chennai, delhi, gurgaon, hyderabad,
     kolkata, mumbai, new delhi, noida, pune, islamabad, lahore, beijing, shenzhen, cape town, city`),
@@ -28,7 +28,8 @@ const WORK_MODES = createPhraseSet("remote, hybrid, on-site, onsite, online, vir
 const CITY_PREFIXES = createWordSet(
   "east el fort la las los new north palo salt lake san santa south st. west",
 );
-const POSTAL_CODE = / \d{4,6}(?:-\d{4})?$/;
+const METROPOLITAN_AREA = /^Greater .{3,30} Area$| (?:Bay|Metro|Metropolitan) Area$/;
+const POSTAL_CODE = / \d{4,6}(?:-\d{4})?(?: United States)?$/;
 
 /** Whether `text` is a state, province or country, with or without a postal code. */
 export function isRegionName(text) {
@@ -42,7 +43,9 @@ export function isCountryName(text) {
 
 export function isPlaceName(text) {
   const name = text.toLowerCase();
-  return CITIES.has(name) || WORK_MODES.has(name) || isRegionName(text);
+  return (
+    CITIES.has(name) || METROPOLITAN_AREA.test(text) || WORK_MODES.has(name) || isRegionName(text)
+  );
 }
 
 /** Returns the offset of the city that ends `text`, as in "Elm Freight Inc San Mateo". */

@@ -1,13 +1,17 @@
-import { getFields } from "./fields.js";
+import { getFields, isNameField } from "./fields.js";
+import { findNarrativeEntries } from "./narrativeRoles.js";
 
 const MAX_UNDATED_HEADER_LENGTH = 150;
 const MAX_DATE_OFFSET = 170;
 const MAX_LINES_BEFORE_DATE = 3;
 const MAX_LINES_AFTER_DATE = 3;
 const MAX_UNDATED_LINE_COUNT = 2;
+// These stand between the lines of a header without ending it.
+const ATTRIBUTE_LABEL =
+  /^(?:salary|hours|series|grade|industry|location|address|website|department)\b[^:]{0,12}:/i;
 const LOWER_CASE_RUN = /(?: [a-z]+,?){5}/;
 const DETAIL_LABEL =
-  /^(?:key |relevant )?(?:achievements?|accomplishments|duties|environment|highlights|projects?|responsibilit(?:y|ies)|reporting|reports|skills|stack|supervisor|tasks|tech|technologies|tools)\b(?:[^:]{0,20}:|(?:\/tasks)?$)/i;
+  /^(?:key |relevant )?(?:achievements?|accomplishments|duties|environment|highlights|projects?|responsibilit(?:y|ies)|reporting|reports|skills|stack|supervisor|tasks|tech|technologies|tools)\b(?:[^:]{0,40}:|(?:\/tasks)?$)/i;
 
 /**
  * Finds the runs of `lines` that name a role, as `{ lines, period }`. `period` is the role's date
@@ -16,11 +20,19 @@ const DETAIL_LABEL =
 export function findRoleHeaders(lines) {
   const runs = [[]];
   for (const line of lines) {
+    if (ATTRIBUTE_LABEL.test(line.text) && !hasRange(line)) continue;
     const isHeader = isHeaderLine(line, runs.at(-1));
     if (isHeader && !line.isBullet) runs.at(-1).push(line);
     else runs.push(isHeader ? [line] : []);
   }
-  return runs.filter((run) => run.length > 0).flatMap(splitRun);
+  const namesPrecedeDates = hasNamesAboveDates(runs.find((run) => run.some(hasPeriod)) ?? []);
+  return runs.filter((run) => run.length > 0).flatMap((run) => splitRun(run, namesPrecedeDates));
+}
+
+// The first role shows the pattern that the others follow.
+function hasNamesAboveDates(run) {
+  const linesAbove = run.slice(0, run.findIndex(hasPeriod));
+  return linesAbove.filter((line) => getFields(line).some(isNameField)).length > 1;
 }
 
 function isHeaderLine(line, run) {
@@ -47,7 +59,9 @@ function isHeaderLine(line, run) {
 function isDatedHeaderLine(line, range) {
   const prose = getFields(line).find(({ kind }) => kind === "prose");
   if (!prose || line.text.includes("\t")) return true;
-  if (prose === getFields(line)[0] && prose.start < range.start) return false;
+  if (prose === getFields(line)[0] && prose.start < range.start) {
+    return !line.isBullet && findNarrativeEntries(line).length === 1;
+  }
   return !line.isBullet || hasTitleField(line);
 }
 
@@ -88,14 +102,14 @@ function hasTitleField(line) {
 }
 
 // Roles without descriptions follow each other in one run. Each has one anchor: its dates or title.
-function splitRun(run) {
+function splitRun(run, namesPrecedeDates) {
   const isAnchor = [hasRange, hasPeriod, hasTitleField].find((predicate) => run.some(predicate));
   if (!isAnchor) return [{ lines: run.slice(-MAX_UNDATED_LINE_COUNT) }];
 
   const anchorIndexes = run.flatMap((line, index) =>
     isAnchor(line) || (hasPeriod(line) && hasTitleField(line)) ? index : [],
   );
-  const lineCountBefore = Math.min(anchorIndexes[0], MAX_LINES_BEFORE_DATE);
+  const lineCountBefore = namesPrecedeDates ? MAX_LINES_BEFORE_DATE : anchorIndexes[0];
   const startIndexes = anchorIndexes.map((anchorIndex, position) => {
     const earliestIndex = Math.max(
       (anchorIndexes[position - 1] ?? -1) + 1,

@@ -1,7 +1,7 @@
-import { getFields, sliceField } from "./fields.js";
+import { getFields, isNameField, sliceField } from "./fields.js";
+import { findNarrativeEntries } from "./narrativeRoles.js";
 import { findTitleEnd, getTitleScore, isOrganisationName } from "./titles.js";
 
-const NAME_KINDS = new Set(["title", "organisation", "name"]);
 const FIELD_LABELS = {
   title: /^(?:(?:job )?title|position|role|designation)$/i,
   organisation: /^(?:company|employer|organi[sz]ation|client)$/i,
@@ -12,10 +12,11 @@ const FIELD_LABELS = {
  * `otherNames` are the remaining names, in reading order.
  */
 export function findRoleNames({ lines, anchor = lines[0] }) {
+  const [sentence] = findNarrativeEntries(anchor);
+  if (sentence) return { title: sentence.title, employer: sentence.employer, otherNames: [] };
+
   const getDistance = (field) => Math.abs(lines.indexOf(field.line) - lines.indexOf(anchor) + 0.25);
-  const fields = applyLabels(lines.flatMap(listFieldsBeforeProse)).filter(({ kind }) =>
-    NAME_KINDS.has(kind),
-  );
+  const fields = applyLabels(lines.flatMap(listFieldsBeforeProse)).filter(isNameField);
   const names = fields.length === 1 ? splitJoinedNames(fields[0]) : fields;
   const nearestFirst = names.toSorted((first, second) => getDistance(first) - getDistance(second));
 
@@ -73,13 +74,14 @@ function splitJoinedNames(field) {
 function selectEmployer(candidates, title) {
   const organisation = candidates.find(({ kind }) => kind === "organisation");
   if (organisation || !title) return organisation;
-  const names = candidates.filter(({ kind }) => kind === "name");
+  const names = candidates.filter(({ kind, mayBeTown }) => kind === "name" && !mayBeTown);
   const isCapitalised = (field) => !/ [a-z]{4}/.test(field.text);
   return (
     names.find((field) => isInSameCell(field, title) && field.start < title.start) ??
     names.find((field) => isInSameCell(field, title) && isFollowedByPlace(field)) ??
     names.find((field) => !isInSameCell(field, title) && isCapitalised(field)) ??
     names.findLast((field) => isInSameCell(field, title)) ??
+    candidates.find((field) => field.mayBeTown) ??
     candidates.find((field) => field.kind === "title" && !isInSameCell(field, title))
   );
 }

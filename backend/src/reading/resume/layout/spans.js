@@ -1,5 +1,5 @@
 import { findPeriods } from "../dates.js";
-import { classifyHeading } from "../sections/headings.js";
+import { isHeadingText, isStrongHeading } from "../sections/headings.js";
 import { cleanText } from "./cleanText.js";
 import { getBulletLength } from "./line.js";
 
@@ -110,6 +110,6 @@ function isWrappedLabel(upperText, lowerText) {
     );
 
   const isUpperIncomplete =
-    classifyHeading(upperText)?.strength !== "strong" || /(?:&|and)$/i.test(upperText);
-  return isUpperIncomplete && classifyHeading(text)?.strength === "strong";
+    !isStrongHeading(upperText) || !isHeadingText(lowerText) || /(?:&|and)$/i.test(upperText);
+  return isUpperIncomplete && isStrongHeading(text);
 }

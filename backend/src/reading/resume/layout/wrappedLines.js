@@ -1,6 +1,6 @@
 import { createWordSet } from "../../skills/wordSet.js";
 import { isDutyOpener } from "../entries/prose.js";
-import { classifyHeading } from "../sections/headings.js";
+import { isStrongHeading } from "../sections/headings.js";
 import { buildAlternation } from "../words.js";
 import { replaceLineText } from "./line.js";
 import { endsWrappedName } from "./wrappedNames.js";
@@ -45,26 +45,24 @@ function isContinuation(line, group) {
   const hasNoRoom = previous.remainingWidth <= firstWordLength + 1 && !followsDates;
   if (
     hasNoRoom &&
-    !isStrongHeading(previous) &&
+    !isStrongHeading(previous.text) &&
     !line.isAfterGap &&
     endsWrappedName(line, previous)
   )
     return true;
   if (/^\p{Ll}+(?:[ ,;)/-]|\.(?!\w)|$)/u.test(line.text) && !followsDates) {
     if (isPreviousOpen || isHanging) return true;
-    return isPreviousProse && !isEntryStart(line) && !(line.isAfterGap && isStrongHeading(line));
+    return (
+      isPreviousProse && !isEntryStart(line) && !(line.isAfterGap && isStrongHeading(line.text))
+    );
   }
-  if (line.isAfterGap || isStrongHeading(line) || LABEL.test(line.text)) return false;
+  if (line.isAfterGap || isStrongHeading(line.text) || LABEL.test(line.text)) return false;
   if (isEntryStart(line)) return false;
   if (isPreviousOpen) return true;
   if (followsDates || /[.!?:]$/.test(previous.text)) return false;
   if (first.isBullet) return isHanging && isPreviousProse && line.periods.length === 0;
   if (!isPreviousFull || isDutyOpener(line.text.slice(0, firstWordLength))) return false;
   return line.style === "" && line.indent >= previous.indent - 1 && isRunningText(previous);
-}
-
-function isStrongHeading(line) {
-  return !line.text.endsWith(".") && classifyHeading(line.text)?.strength === "strong";
 }
 
 function isEntryStart(line) {

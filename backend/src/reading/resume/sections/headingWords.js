@@ -79,6 +79,8 @@ export const HEADING_PHRASES = {
 /** Whole headings that count only in a heading's style. */
 export const WEAK_HEADING_PHRASES = {
   experience: "work, career, jobs, positions, research, teaching",
+  education: "school, schools, university",
+  interests: "fun, for fun, outside work, beyond work, free time, spare time",
   other: "additional, other, details, personal",
 };
 

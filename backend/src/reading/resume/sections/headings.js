@@ -51,6 +51,11 @@ export function isHeadingText(text) {
   return strength === "strong" || strength === "weak";
 }
 
+/** Whether `text` is a section heading in any style. */
+export function isStrongHeading(text) {
+  return !text.endsWith(".") && classifyHeading(text)?.strength === "strong";
+}
+
 function indexPhrases(phrasesByKind, strength) {
   return Object.entries(phrasesByKind).flatMap(([kind, phrases]) =>
     [...createPhraseSet(phrases)].map((phrase) => [phrase, { kinds: [kind], strength }]),

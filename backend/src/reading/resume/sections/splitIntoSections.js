@@ -8,6 +8,8 @@ const INLINE_HEADING = /^([^\t:]{3,40})(?::\s?|\t)(?=\S)/;
 // Shares of a style's lines that are known headings.
 const MIN_RESERVED_SHARE = 0.5;
 const MIN_EXCLUSIVE_SHARE = 0.7;
+const DECLARED_HEADING_STYLE = /^(?:##?$|heading 1)/i;
+const MAX_PARTIAL_WORD_COUNT = 4;
 const MIN_STANDALONE_HEADING_COUNT = 2;
 const MAIN_KINDS = new Set(["experience", "education", "skills", "certifications"]);
 const ENTRY_SECTION_KINDS = new Set(["experience", "projects", "volunteering", "education"]);
@@ -68,13 +70,13 @@ function createCandidate(line) {
 // `exclusive` those that hardly anything else is.
 function findHeadingStyles(candidates) {
   const statistics = new Map();
-  for (const { style, heading, isInlineLabel } of candidates) {
+  for (const { line, style, heading, isInlineLabel } of candidates) {
     if (!statistics.has(style)) statistics.set(style, { lineCount: 0, kinds: [], isUsed: false });
     const entry = statistics.get(style);
     entry.lineCount += 1;
     if (!heading || heading.strength === "none" || isInlineLabel) continue;
     entry.kinds.push(heading.kinds[0]);
-    entry.isUsed ||= heading.strength === "strong";
+    entry.isUsed ||= heading.strength === "strong" || DECLARED_HEADING_STYLE.test(line.style);
   }
 
   // A label that each role repeats has a style of its own, but a single kind.
@@ -117,7 +119,11 @@ function isSectionStart(candidate, section, styles) {
     return MAIN_KINDS.has(heading.kinds[0]) || !remainder;
   }
   if (!hasHeadingStyle || remainder || getTitleScore(text) !== TitleScore.NONE) return false;
-  if (heading.strength === "partial") return isUpperCase(text) || text.endsWith(":");
+  if (heading.strength === "partial") {
+    const isShortPhrase = text.split(" ").length <= MAX_PARTIAL_WORD_COUNT && !text.includes(",");
+    const isEmphasised = isUpperCase(text) || text.endsWith(":");
+    return isShortPhrase && isEmphasised && isFreeFormHeading(candidate, section, styles);
+  }
   return heading.strength === "weak" && !isSkillListItem(candidate, section);
 }
 

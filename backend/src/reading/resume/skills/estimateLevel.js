@@ -9,7 +9,7 @@ import {
 
 const SENIOR_TITLE = /\b(?:senior|sr|lead|principal|chief|head|director|vp|president)\b/i;
 const TRAINEE_TITLE = /\b(?:intern|internship|trainee|apprentice|student)\b/i;
-const SUPPORTING_DUTY = /^(?:(?:assisted|helped) (?:with|in)|shadowed|observed|learned)\b/i;
+const SUPPORTING_DUTY = /^(?:(?:assisted|helped) (?:with|in)|shadowed|learned)\b/i;
 const SENIORITY_ADJUSTMENT = 5;
 const MAX_LEVEL_FROM_USE = 85;
 // One line in one role does not show that a skill was used throughout the role.

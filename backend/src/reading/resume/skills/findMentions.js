@@ -2,9 +2,7 @@ import { findSkillMentions } from "../../skills/mentions.js";
 import { normalizeSkillName } from "../../skills/names.js";
 import { findUnknownTerms } from "../../skills/unknownTerms.js";
 import { listPassages } from "./passages.js";
-import { findProficiency, hasProficiencyWord } from "./proficiency.js";
-
-const MAX_RATING_LINE_LENGTH = 34;
+import { findProficiency, hasProficiencyWord, parseRating } from "./proficiency.js";
 
 /**
  * Returns each place where the resume claims a skill or a personal quality, as `{ key, skill, name,
@@ -12,7 +10,7 @@ const MAX_RATING_LINE_LENGTH = 34;
  * undefined for a term that it lacks; `key` is equal for the mentions of one skill.
  */
 export function findMentions(sections, entries, taxonomy) {
-  const passages = listPassages(sections, entries);
+  const passages = listPassages(sections, entries, taxonomy);
   return findSkillMentions(passages, taxonomy).flatMap((matches, index) => {
     const passage = passages[index];
     const { line, source, role } = passage;
@@ -24,22 +22,25 @@ export function findMentions(sections, entries, taxonomy) {
       });
     const unknownMentions = findUnknownTerms(passage, matches, taxonomy).map((term) => ({
       ...term,
+      name: term.name.replace(/^[a-z](?=[a-z])/, (letter) => letter.toUpperCase()),
       key: `unknown:${normalizeSkillName(term.name)}`,
       matchType: "unknown",
     }));
 
     const mentions = [...knownMentions, ...unknownMentions];
-    const context = getRatingContext(passage, passages[index + 1]);
-    const isRated = mentions.length > 0 && source !== "study" && hasProficiencyWord(context);
+    if (mentions.length === 0) return [];
+    const isRated = source !== "study" && hasProficiencyWord(passage.text);
+    const lineRating = findLineRating(passages, index);
     return mentions.map((mention) => {
-      const proficiency = isRated ? findProficiency(context, mention) : null;
+      const proficiency = (isRated && findProficiency(passage.text, mention)) || lineRating;
       return Object.assign(mention, { proficiency, line, source, role });
     });
   });
 }
 
-// A sidebar puts the rating on a line of its own: "Spanish", then "Intermediate".
-function getRatingContext({ text, isList }, nextPassage) {
-  const isNextShort = nextPassage?.isList && nextPassage.text.length <= MAX_RATING_LINE_LENGTH;
-  return isList && isNextShort ? `${text}\t${nextPassage.text}` : text;
+// A sidebar puts the rating on a line of its own: under one skill, or above a list of them.
+function findLineRating(passages, index) {
+  const { text, isList } = passages[index];
+  const neighbour = passages[text.includes(",") ? index - 1 : index + 1];
+  return isList && neighbour ? parseRating(neighbour.text) : null;
 }

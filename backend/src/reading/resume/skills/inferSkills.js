@@ -8,9 +8,13 @@ const CERTIFIED_LEVEL = 70;
 const LEVEL_BY_DEGREE = { certificate: 35, associate: 40, bachelor: 45, master: 55, doctorate: 70 };
 const UNFINISHED_DEGREE_LEVEL = 30;
 const CONFIDENCE = { certification: 0.85, degree: 0.8, role: 0.75 };
+const MIN_CONFIDENCE_TO_IMPLY = 0.75;
 const IMPLICATION_CONFIDENCE_LOSS = 0.05;
 
-const SUITE_IDS = ["microsoft-office", "google-workspace"];
+const TOOL_IDS_BY_SUITE = {
+  "microsoft-office": ["word", "excel", "powerpoint", "outlook"],
+  "google-workspace": ["google-docs", "google-sheets", "gmail", "google-drive", "google-calendar"],
+};
 
 // Each function returns inferences: `{ skillId, level, confidence, reason, evidence }`.
 
@@ -63,7 +67,7 @@ export function inferFromEducation(education, taxonomy) {
 
 export function inferFromSkills(skills, taxonomy) {
   return skills
-    .filter((skill) => skill.skillId)
+    .filter((skill) => skill.skillId && skill.confidence >= MIN_CONFIDENCE_TO_IMPLY)
     .flatMap(({ skillId, name, level, confidence, evidence }) =>
       [...getImpliedSkillIds(skillId, taxonomy)].map((impliedId) => ({
         skillId: impliedId,
@@ -77,11 +81,9 @@ export function inferFromSkills(skills, taxonomy) {
 
 /** Infers a suite from two of its tools: Word and Excel show Microsoft Office. */
 export function inferSuites(skillsById, taxonomy) {
-  return SUITE_IDS.flatMap((id) => {
-    const impliedIds = taxonomy.skills.get(id)?.implies ?? [];
-    const toolIds = impliedIds.filter((skillId) => taxonomy.skills.get(skillId).type === "tool");
+  return Object.entries(TOOL_IDS_BY_SUITE).flatMap(([id, toolIds]) => {
     const tools = toolIds.flatMap((toolId) => skillsById.get(toolId) ?? []);
-    if (skillsById.has(id) || tools.length < 2) return [];
+    if (skillsById.has(id) || tools.length < 2 || !taxonomy.skills.has(id)) return [];
     const [best, second] = tools.sort((first, other) => other.level - first.level);
     return {
       skillId: id,

@@ -1,6 +1,6 @@
-import { getFields } from "../entries/fields.js";
+import { findSkillByName } from "../../skills/names.js";
 import { findHeadingLabel } from "../sections/splitIntoSections.js";
-import { maskRanges } from "../words.js";
+import { createMasker } from "./masking.js";
 
 /** What a mention proves, by the kind of its section. A kind that is absent gives no skills. */
 const SOURCE_BY_KIND = {
@@ -29,64 +29,39 @@ const OVERRIDING_LABEL_KINDS = new Set([
 ]);
 const HONOUR_OR_PERSON =
   /\b(?:scholar(?:ship)?|fellowship|award|club|society|advisor|supervisor)\b/i;
-const LEISURE_CLAUSE =
-  /\b(?:in my (?:spare|free) time|outside (?:of )?work|(?:my )?hobbies (?:are|include))\b[^.]*/gi;
-const ASPIRATION_CLAUSE =
-  /\b(?:(?:eager|hoping|looking|keen|want|wish|seeking|willing) to (?:learn|gain|move into|transition|break into)|(?:seeking|looking for|to obtain) an? )(?:(?! (?:with|where|using|utili[sz]|leverag|to apply|to use))[^.;]){0,120}/gi;
+const LIST_SEPARATOR = /[,|•\t]/;
+const MIN_TOOL_COUNT_IN_LIST = 2;
 
-/**
- * Returns the lines that can show a skill as `{ text, isList, source, line, role }`. In `text`,
- * employers, schools, places, hobbies and aspirations are masked, with offsets preserved.
- */
-export function listPassages(sections, { roles, education }) {
+/** Returns the lines that can show a skill as `{ text, isList, source, line, role }`. */
+export function listPassages(sections, { roles, education }, taxonomy) {
   const roleByLine = new Map(
     roles.flatMap((role) => role.origin.lines.map((line) => [line, role])),
   );
   const degreeLines = new Set(education.map((entry) => entry.origin.degree?.line));
-  const namesByLine = groupByLine([
-    ...roles.map((role) => role.origin.employer),
-    ...roles
-      .flatMap((role) => role.origin.headerLines.flatMap(getFields))
-      .filter(({ kind }) => kind === "place"),
-    ...education.map((entry) => entry.origin.institution),
-  ]);
+  const maskLine = createMasker({ roles, education });
 
   return sections.flatMap((section) =>
     section.lines.flatMap((line) => {
       const role = roleByLine.get(line);
-      const kind = getLineKind(line, role ? "experience" : section.kind);
-      const source = SOURCE_BY_KIND[kind];
-      if (
-        !source ||
-        (source === "study" && HONOUR_OR_PERSON.test(line.text) && !degreeLines.has(line))
-      )
-        return [];
-      const text = maskRanges(line.text, namesByLine.get(line) ?? [], "|");
-      return {
-        text: source === "summary" ? maskClauses(text) : text,
-        isList: source === "list",
-        source: role ? "role" : source,
-        line,
-        role,
-      };
+      const source =
+        SOURCE_BY_KIND[getLineKind(line, role ? "experience" : section.kind, taxonomy)];
+      const isHonour =
+        source === "study" && HONOUR_OR_PERSON.test(line.text) && !degreeLines.has(line);
+      if (!source || isHonour) return [];
+      const text = maskLine(line, source);
+      return { text, isList: source === "list", source: role ? "role" : source, line, role };
     }),
   );
 }
 
-function groupByLine(fields) {
-  const fieldsByLine = new Map();
-  for (const field of new Set(fields.filter(Boolean))) {
-    fieldsByLine.set(field.line, [...(fieldsByLine.get(field.line) ?? []), field]);
-  }
-  return fieldsByLine;
+function getLineKind({ text }, sectionKind, taxonomy) {
+  const labelKind = findHeadingLabel(text)?.kinds[0];
+  if (OVERRIDING_LABEL_KINDS.has(labelKind)) return labelKind;
+  return sectionKind === "other" && isToolList(text, taxonomy) ? "skills" : sectionKind;
 }
 
-function getLineKind(line, sectionKind) {
-  const labelKind = findHeadingLabel(line.text)?.kinds[0];
-  return OVERRIDING_LABEL_KINDS.has(labelKind) ? labelKind : sectionKind;
-}
-
-function maskClauses(text) {
-  const maskMatch = (match) => "|".repeat(match.length);
-  return text.replace(LEISURE_CLAUSE, maskMatch).replace(ASPIRATION_CLAUSE, maskMatch);
+// Under a heading of unknown wording, the content shows whether it is a list of skills.
+function isToolList(text, taxonomy) {
+  const isTool = (item) => findSkillByName(item.split("(")[0], taxonomy)?.type === "tool";
+  return text.split(LIST_SEPARATOR).filter(isTool).length >= MIN_TOOL_COUNT_IN_LIST;
 }

@@ -32,16 +32,24 @@ const BEFORE_LIST = new RegExp(
 );
 // "Python (basic)", "Python - 5 years", "Python expert"
 const DIRECTLY_AFTER = new RegExp(
-  `^[\\s(:–—-]{1,4}${STATEMENT}(?:${NOUN}| speaker| or bilingual)?(?: ?[),;.|•/(\\t]|$)`,
+  `^(?:/\\w{1,12})?[\\s(:–—-]{1,4}${STATEMENT}(?:${NOUN}| speaker| or bilingual)?(?: ?[),;.|•/(\\t]|$)`,
   "i",
 );
+const STARS_AFTER = /^[\s(:]{1,3}(★[★☆]{4})/;
+const STAR_LEVELS = [25, 40, 60, 75, 90];
 const CLAUSE_BOUNDARY = /\. |\b(?:with|for|to|that|which|who|while|including|across|in)\b/i;
 const HAS_STATEMENT = new RegExp(`${STATEMENT}\\b`, "i");
 const CONTEXT_LENGTH = 120;
 
 /** A cheap test for whether `findProficiency` can find anything in `text`. */
 export function hasProficiencyWord(text) {
-  return HAS_STATEMENT.test(text);
+  return HAS_STATEMENT.test(text) || text.includes("★");
+}
+
+/** Returns `{ word, level }` if `text` is nothing but a rating, such as "Intermediate". */
+export function parseRating(text) {
+  const word = text.toLowerCase().replace(/(?: or bilingual)? proficiency$/, "");
+  return LEVEL_BY_WORD.has(word) ? { word, level: LEVEL_BY_WORD.get(word) } : null;
 }
 
 /**
@@ -51,6 +59,9 @@ export function hasProficiencyWord(text) {
 export function findProficiency(text, { start, end }) {
   const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
   const after = text.slice(end, end + CONTEXT_LENGTH);
+  const stars = STARS_AFTER.exec(after)?.[1];
+  if (stars) return { word: stars, level: STAR_LEVELS[stars.lastIndexOf("★")] };
+
   const match =
     DIRECTLY_AFTER.exec(after) ?? DIRECTLY_BEFORE.exec(before) ?? BEFORE_LIST.exec(before);
   if (!match || CLAUSE_BOUNDARY.test(match.groups.items ?? "")) return null;

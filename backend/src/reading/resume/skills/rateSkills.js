@@ -11,8 +11,8 @@ import {
 const CONFIDENCE_BY_MATCH_TYPE = {
   name: 0.88,
   alias: 0.84,
-  phrase: 0.74,
-  ambiguous: 0.72,
+  phrase: 0.78,
+  ambiguous: 0.76,
   unknown: 0.58,
 };
 const CONFIDENCE_ADJUSTMENT_BY_SOURCE = { list: 0.07, study: -0.08, other: -0.2 };

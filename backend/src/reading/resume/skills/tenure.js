@@ -49,6 +49,8 @@ export function measureTenure(roles, now) {
 
 /** Returns "6 years, 3 roles", "4 years, current role" or "8 months, last in 2019". */
 export function describeTenure({ monthCount, lastYear, roleCount, isCurrent, retention }) {
+  // A role with a single date counts as one month, which is not its real length.
+  if (monthCount === 1) return `Used in ${lastYear}`;
   const duration =
     monthCount < MONTHS_PER_YEAR
       ? formatCount(monthCount, "month")
