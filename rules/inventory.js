@@ -26,3 +26,10 @@ export function resolveClaims(claims) {
     claim.source === "certification" && claim.level <= current.level ? current : claim,
   );
 }
+
+/** A test's or a certification's claim goes only with that record. */
+export const REMOVABLE_SOURCES = ["resume", "manual"];
+
+export function isRemovable(claims) {
+  return claims.every((claim) => REMOVABLE_SOURCES.includes(claim.source));
+}

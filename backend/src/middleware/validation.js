@@ -46,3 +46,9 @@ export function checkUuid(_request, _response, next, value) {
   if (!uuidSchema.safeParse(value).success) throw createNotFoundError("record");
   next();
 }
+
+/** Like `checkUuid`, for the id of a skill or a role. */
+export function checkContentId(_request, _response, next, value) {
+  if (!/^[\w-]+$/.test(value)) throw createNotFoundError("record");
+  next();
+}

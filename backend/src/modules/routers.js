@@ -8,6 +8,7 @@ import { achievementsRouter } from "./progress/progress.routes.js";
 import { purchasesRouter } from "./plans/purchases.routes.js";
 import { resumesRouter } from "./resumes/resumes.routes.js";
 import { rolesRouter, skillsRouter } from "./skills/skills.routes.js";
+import { suggestionsRouter } from "./suggestions/suggestions.routes.js";
 import { supportRouter } from "./support/support.routes.js";
 import { targetJobsRouter } from "./targetJobs/targetJobs.routes.js";
 import { usersRouter } from "./users/users.routes.js";
@@ -29,6 +30,7 @@ export const PROTECTED_ROUTERS = {
   "/resumes": resumesRouter,
   "/roles": rolesRouter,
   "/skills": skillsRouter,
+  "/suggestions": suggestionsRouter,
   "/support": supportRouter,
   "/target-jobs": targetJobsRouter,
 };

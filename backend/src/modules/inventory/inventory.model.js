@@ -36,3 +36,7 @@ export function upsertManualClaims(database, claims) {
 export function deleteClaims(database, conditions) {
   return database("skillClaims").where(conditions).delete();
 }
+
+export function deleteClaimsBySource(database, conditions, sources) {
+  return deleteClaims(database, conditions).whereIn("source", sources);
+}

@@ -1,4 +1,10 @@
-import { orderClaims, resolveClaims } from "@stepwell/rules/inventory.js";
+import {
+  isRemovable,
+  orderClaims,
+  REMOVABLE_SOURCES,
+  resolveClaims,
+} from "@stepwell/rules/inventory.js";
+import { ApiError, requireRecord } from "../../apiError.js";
 import * as skills from "../skills/skills.service.js";
 import * as model from "./inventory.model.js";
 
@@ -49,6 +55,11 @@ export async function getDetailedEntries({ database, encryption }, userId, skill
   return new Map(entries.map((entry) => [entry.skillId, entry]));
 }
 
+export async function getEntry(context, userId, skillId) {
+  const entries = await getDetailedEntries(context, userId, [skillId]);
+  return requireRecord(entries.get(skillId), "skill");
+}
+
 /** Records the user's own setting for each `{ skillId, level }`; the last one for a skill wins. */
 export async function setManualLevels(context, userId, skillLevels) {
   const levelsBySkillId = new Map(skillLevels.map(({ skillId, level }) => [skillId, level]));
@@ -64,6 +75,28 @@ export async function setManualLevels(context, userId, skillLevels) {
     source: "manual",
   }));
   await model.upsertManualClaims(context.database, claims);
+}
+
+/** Like `setManualLevels`, but only for the skills whose claims resolve to another level. */
+export async function enforceLevels(context, userId, skillLevels) {
+  if (skillLevels.length === 0) return;
+  const levels = await getLevels(context, userId);
+  const overruledLevels = skillLevels.filter(({ skillId, level }) => levels[skillId] !== level);
+  await setManualLevels(context, userId, overruledLevels);
+}
+
+export function withdrawManualLevel({ database }, userId, skillId) {
+  return model.deleteClaims(database, { userId, skillId, source: "manual" });
+}
+
+/** Removes a skill from the user's resumes and own settings. */
+export async function removeEntry(context, userId, skillId) {
+  const { name, claims } = await getEntry(context, userId, skillId);
+  if (!isRemovable(claims)) {
+    const message = `${name} comes from a skill test or a certification. Delete that first.`;
+    throw new ApiError(409, "skill_attested", message);
+  }
+  await model.deleteClaimsBySource(context.database, { userId, skillId }, REMOVABLE_SOURCES);
 }
 
 /** Returns a saved resume's skills in the shape that `replaceResumeSkills` takes. */

@@ -1,6 +1,9 @@
+import { runInTransaction } from "../../config/database.js";
 import { PARSE_RESUME } from "../../queues/jobTypes.js";
 import { ReadingError } from "../../reading/readingError.js";
 import * as skills from "../skills/skills.service.js";
+import * as suggestionRequests from "../suggestions/suggestionRequests.service.js";
+import { assignEntryIds } from "./profileEntries.js";
 import * as model from "./resumes.model.js";
 
 const MAX_PARSE_ATTEMPTS = 3;
@@ -21,30 +24,43 @@ export async function requeueUnparsedResumes(context) {
   }
 }
 
-/** Returns the columns of the parsed resume, or throws a ReadingError. */
-async function readStoredResume(context, resume) {
-  const { encryption, resumeParser, clock, taxonomy } = context;
+/** Gives each of the reader's skills its `category`, and a term that the taxonomy lacks its id. */
+export async function resolveReadSkills(context, userId, readSkills) {
+  const resolveSkillId = await skills.createSkillIdResolver(context, userId, readSkills);
+  return readSkills.map((skill) => ({
+    ...resolveSkillId(skill),
+    category: skills.getSkillCategory(context.taxonomy, skill.skillId),
+  }));
+}
+
+/** Returns the reader's result, or throws a ReadingError. */
+function readStoredResume({ encryption, resumeParser, clock }, resume) {
   if (resume.parseAttemptCount > MAX_PARSE_ATTEMPTS) {
     throw new ReadingError("parse_interrupted", "We couldn't finish reading this file. Try again.");
   }
+  return resumeParser.parse(encryption.decryptBytes(resume.fileEncrypted), { now: clock.now() });
+}
 
-  const content = encryption.decryptBytes(resume.fileEncrypted);
-  const {
-    text,
-    skills: readSkills,
-    ...profile
-  } = await resumeParser.parse(content, { now: clock.now() });
-  const resolveSkillId = await skills.createSkillIdResolver(context, resume.userId, readSkills);
-  const parsedSkills = readSkills.map((skill) => ({
-    ...resolveSkillId(skill),
-    category: skills.getSkillCategory(taxonomy, skill.skillId),
-  }));
-  return {
-    status: "parsed",
-    textEncrypted: encryption.encryptJson(text),
-    profileEncrypted: encryption.encryptJson(profile),
-    parsedSkillsEncrypted: encryption.encryptJson(parsedSkills),
-  };
+/**
+ * Stores the reader's `result` and returns the resume's pending suggestion set. One transaction, so
+ * that a resume deleted during parsing leaves no own skills behind.
+ */
+function storeResult(context, { userId, resumeId }, result) {
+  return runInTransaction(context, async (transaction) => {
+    const { database, encryption, taxonomy } = transaction;
+    const resume = await model.lockResume(database, userId, resumeId);
+    if (resume?.status !== "parsing") return null;
+
+    const parsedSkills = await resolveReadSkills(transaction, userId, result.skills);
+    await model.finishParsing(database, resumeId, {
+      status: "parsed",
+      textEncrypted: encryption.encryptJson(result.text),
+      profileEncrypted: encryption.encryptJson(assignEntryIds(result)),
+      parsedSkillsEncrypted: encryption.encryptJson(parsedSkills),
+      ownSkillIds: skills.selectOwnSkillIds(taxonomy, parsedSkills),
+    });
+    return suggestionRequests.createSet(transaction, userId, { resumeId });
+  });
 }
 
 /** The job handler. A refused file fails the resume; any other error is left to the job's retries. */
@@ -52,9 +68,13 @@ export async function parseResume(context, { resumeId }) {
   const resume = await model.markParsing(context.database, resumeId);
   if (!resume) return;
 
-  const changes = await readStoredResume(context, resume).catch((error) => {
+  try {
+    const result = await readStoredResume(context, resume);
+    const suggestionSet = await storeResult(context, { userId: resume.userId, resumeId }, result);
+    await suggestionRequests.enqueueReading(context, suggestionSet);
+  } catch (error) {
     if (!(error instanceof ReadingError)) throw error;
-    return { status: "failed", error: error.message, errorCode: error.code };
-  });
-  await model.finishParsing(context.database, resumeId, changes);
+    const failure = { status: "failed", error: error.message, errorCode: error.code };
+    await model.finishParsing(context.database, resumeId, failure);
+  }
 }

@@ -1,11 +1,13 @@
+import * as resumeProfile from "./resumeProfile.service.js";
 import * as resumes from "./resumes.service.js";
 
 export async function listResumes({ context, user }, response) {
   response.json({ items: await resumes.listResumes(context, user.id) });
 }
 
-export async function uploadResume({ context, user, file }, response) {
-  const upload = { fileName: file.originalname, content: file.buffer };
+export async function uploadResume({ context, user, file, body }, response) {
+  // React Native percent-encodes a file part's name, so the app sends the name as a field too.
+  const upload = { fileName: body.fileName ?? file.originalname, content: file.buffer };
   response.status(201).json(await resumes.createResume(context, user, upload));
 }
 
@@ -26,4 +28,21 @@ export async function retryParsing({ context, user, params }, response) {
 export async function saveSkills({ context, user, params, body }, response) {
   await resumes.saveSkills(context, user.id, params.id, body.skills);
   response.json(await resumes.getResume(context, user.id, params.id));
+}
+
+/** Returns the handlers for the entries of one `section` of a resume's profile. */
+export function createEntryHandlers(section) {
+  function createHandler(editEntry) {
+    return async ({ context, user, params, body }, response) => {
+      const target = { resumeId: params.id, section, entryId: params.entryId };
+      await editEntry(context, user.id, target, body);
+      response.json(await resumes.getResume(context, user.id, params.id));
+    };
+  }
+
+  return {
+    addEntry: createHandler(resumeProfile.addEntry),
+    updateEntry: createHandler(resumeProfile.updateEntry),
+    removeEntry: createHandler(resumeProfile.removeEntry),
+  };
 }

@@ -19,7 +19,16 @@ export function listResumes(database, userId) {
 export function findResume(database, userId, id) {
   return database("resumes")
     .where({ id, userId })
-    .first(...SUMMARY_COLUMNS, "profileEncrypted", "parsedSkillsEncrypted");
+    .first(...SUMMARY_COLUMNS, "profileEncrypted", "parsedSkillsEncrypted", "ownSkillIds");
+}
+
+export function findResumeText(database, userId, id) {
+  return database("resumes").where({ id, userId }).first("textEncrypted");
+}
+
+export async function listOwnSkillIds(database, userId) {
+  const rows = await database("resumes").where({ userId }).select("ownSkillIds");
+  return rows.flatMap((row) => row.ownSkillIds);
 }
 
 export function lockResume(database, userId, id) {
@@ -54,8 +63,9 @@ export function updateResume(database, id, changes) {
   return database("resumes").where({ id }).update(changes);
 }
 
-export function deleteResume(database, userId, id) {
-  return database("resumes").where({ id, userId }).delete();
+export async function deleteResume(database, userId, id) {
+  const [row] = await database("resumes").where({ id, userId }).delete(["ownSkillIds"]);
+  return row;
 }
 
 export function listUnparsedResumeIds(database) {

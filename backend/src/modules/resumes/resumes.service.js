@@ -1,3 +1,4 @@
+import { applySkillEdit } from "@stepwell/rules/review.js";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
 import { detectResumeType } from "../../reading/documents/fileType.js";
@@ -5,16 +6,11 @@ import * as inventory from "../inventory/inventory.service.js";
 import * as plans from "../plans/plans.service.js";
 import * as progress from "../progress/progress.service.js";
 import * as skills from "../skills/skills.service.js";
-import { enqueueParsing } from "./resumeParsing.service.js";
+import * as targetJobs from "../targetJobs/targetJobs.service.js";
+import { enqueueParsing, resolveReadSkills } from "./resumeParsing.service.js";
 import * as model from "./resumes.model.js";
 
 const EMPTY_PROFILE = { roles: [], education: [], certifications: [], qualities: [] };
-const ADDED_SKILL_DETAILS = {
-  confidence: 1,
-  inferred: false,
-  reason: "Added by you",
-  evidence: [],
-};
 
 function describeResume(encryption, resume) {
   const { id, status, error, errorCode, mime, sizeBytes, savedAt, createdAt } = resume;
@@ -47,6 +43,12 @@ export async function getResume(context, userId, resumeId) {
     ...(encryption.decryptJson(resume.profileEncrypted) ?? EMPTY_PROFILE),
     skills: await listResumeSkills(context, resume),
   };
+}
+
+/** Returns the resume's lines in reading order, or null until it is parsed. */
+export async function getResumeText({ database, encryption }, userId, resumeId) {
+  const resume = requireRecord(await model.findResumeText(database, userId, resumeId), "resume");
+  return encryption.decryptJson(resume.textEncrypted);
 }
 
 export async function createResume(context, user, { fileName, content }) {
@@ -85,39 +87,77 @@ export async function retryParsing(context, user, resumeId) {
   await enqueueParsing(context, resumeId);
 }
 
-function applyReview(currentSkills, skillLevels) {
-  const currentSkillsById = new Map(currentSkills.map((skill) => [skill.skillId, skill]));
-  const levelsBySkillId = new Map(skillLevels.map(({ skillId, level }) => [skillId, level]));
-  return [...levelsBySkillId].map(([skillId, level]) => ({
-    ...(currentSkillsById.get(skillId) ?? ADDED_SKILL_DETAILS),
-    skillId,
-    level,
-  }));
+/**
+ * Locks a parsed resume and stores the columns that `computeChanges(transaction, resume)` resolves
+ * to, so that parallel edits don't overwrite each other.
+ */
+export function editParsedResume(context, userId, resumeId, computeChanges) {
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const resume = requireRecord(await model.lockResume(database, userId, resumeId), "resume");
+    if (resume.status !== "parsed") {
+      throw new ApiError(409, "resume_not_parsed", "This resume hasn't been read yet.");
+    }
+    await model.updateResume(database, resumeId, await computeChanges(transaction, resume));
+  });
+}
+
+/** A skill stays in `ownSkillIds` after its removal, so that its name goes with the resume. */
+function mergeOwnSkillIds({ taxonomy }, resume, resumeSkills) {
+  return [...new Set([...resume.ownSkillIds, ...skills.selectOwnSkillIds(taxonomy, resumeSkills)])];
+}
+
+function indexBySkillId(records) {
+  return new Map(records.map((record) => [record.skillId, record]));
 }
 
 /**
  * Saves a resume's skills to the inventory.
  *
- * @param skillLevels the reviewed `{ skillId, level }` list; when omitted, the skills as read
+ * @param edits the reviewed `{ skillId, level, isConfirmed? }` list; when omitted, the skills as read
  */
-export function saveSkills(context, userId, resumeId, skillLevels) {
-  return runInTransaction(context, async (transaction) => {
-    const { database, clock } = transaction;
-    const resume = requireRecord(await model.lockResume(database, userId, resumeId), "resume");
-    if (resume.status !== "parsed") {
-      throw new ApiError(409, "resume_not_parsed", "This resume hasn't been read yet.");
-    }
-
+export function saveSkills(context, userId, resumeId, edits) {
+  return editParsedResume(context, userId, resumeId, async (transaction, resume) => {
     const currentSkills = await listResumeSkills(transaction, resume);
-    const reviewedSkills = applyReview(currentSkills, skillLevels ?? currentSkills);
-    const skillIds = reviewedSkills.map((skill) => skill.skillId);
-    await skills.requireSkills(transaction, userId, skillIds);
+    const currentSkillsById = indexBySkillId(currentSkills);
+    const editsBySkillId = indexBySkillId(edits ?? currentSkills);
+    await skills.requireSkills(transaction, userId, [...editsBySkillId.keys()]);
+
+    const reviewedSkills = Array.from(editsBySkillId, ([skillId, edit]) => ({
+      ...applySkillEdit(currentSkillsById.get(skillId), edit),
+      skillId,
+    }));
+    const changedSkills = reviewedSkills.filter(
+      ({ skillId, level }) => level !== currentSkillsById.get(skillId)?.level,
+    );
     await inventory.replaceResumeSkills(transaction, resume, reviewedSkills);
-    await model.updateResume(database, resumeId, {
-      savedAt: clock.now(),
-      parsedSkillsEncrypted: null,
-    });
+    await inventory.enforceLevels(transaction, userId, changedSkills);
     await progress.recordEvent(transaction, userId, { type: "resume", key: resumeId });
+    return {
+      savedAt: context.clock.now(),
+      parsedSkillsEncrypted: null,
+      ownSkillIds: mergeOwnSkillIds(context, resume, reviewedSkills),
+    };
+  });
+}
+
+/**
+ * Adds a skill that the resume shows and the user has vouched for.
+ *
+ * @param readSkill `{ skillId, name, level, reason, evidence }`; `skillId` may be null
+ */
+export function addConfirmedSkill(context, userId, resumeId, readSkill) {
+  return editParsedResume(context, userId, resumeId, async (transaction, resume) => {
+    const [skill] = await resolveReadSkills(transaction, userId, [readSkill]);
+    const skillsById = indexBySkillId(await listResumeSkills(transaction, resume));
+    skillsById.set(skill.skillId, { ...skill, confidence: 1, inferred: false });
+
+    const resumeSkills = [...skillsById.values()];
+    if (resume.savedAt) await inventory.replaceResumeSkills(transaction, resume, resumeSkills);
+    return {
+      parsedSkillsEncrypted: resume.savedAt ? null : context.encryption.encryptJson(resumeSkills),
+      ownSkillIds: mergeOwnSkillIds(context, resume, resumeSkills),
+    };
   });
 }
 
@@ -136,6 +176,23 @@ export async function findSavedProfile({ database, encryption }, userId, preferr
     : null;
 }
 
-export async function deleteResume({ database }, userId, resumeId) {
-  requireRecord(await model.deleteResume(database, userId, resumeId), "resume");
+async function listUsedSkillIds(context, userId) {
+  return [
+    ...(await model.listOwnSkillIds(context.database, userId)),
+    ...(await targetJobs.listRequiredSkillIds(context, userId)),
+    ...Object.keys(await inventory.getLevels(context, userId)),
+  ];
+}
+
+/** Deletes a resume, its claims and suggestions by cascade, and the own skills that only it named. */
+export function deleteResume(context, userId, resumeId) {
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const resume = requireRecord(await model.deleteResume(database, userId, resumeId), "resume");
+    if (resume.ownSkillIds.length === 0) return;
+
+    const usedSkillIds = new Set(await listUsedSkillIds(transaction, userId));
+    const unusedSkillIds = resume.ownSkillIds.filter((skillId) => !usedSkillIds.has(skillId));
+    await skills.deleteOwnSkills(transaction, userId, unusedSkillIds);
+  });
 }

@@ -18,6 +18,10 @@ export function upsertOwnSkills(database, rows) {
     .returning([...SKILL_COLUMNS, "normalizedName"]);
 }
 
+export function deleteOwnSkills(database, ownerId, skillIds) {
+  return database("skills").where({ ownerId }).whereIn("id", skillIds).delete();
+}
+
 /** A user sees the taxonomy's skills and their own. */
 export function listVisibleSkills(database, userId, skillIds) {
   return database("skills")

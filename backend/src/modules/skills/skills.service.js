@@ -13,6 +13,17 @@ export function getSkillCategory(taxonomy, skillId) {
   return taxonomy.skills.get(skillId)?.category ?? OWN_SKILL_CATEGORY;
 }
 
+/** Compares `{ skillId, name }` records; a term that is not stored yet has no `skillId`. */
+export function isSameSkill(first, second) {
+  if (first.skillId && second.skillId) return first.skillId === second.skillId;
+  return normalizeSkillName(first.name) === normalizeSkillName(second.name);
+}
+
+/** Returns the ids of those `skills` that the taxonomy lacks. */
+export function selectOwnSkillIds(taxonomy, skills) {
+  return skills.map((skill) => skill.skillId).filter((skillId) => !taxonomy.skills.has(skillId));
+}
+
 /** Searches the taxonomy, then the user's own skills. Personal qualities have no level to set. */
 export async function searchSkills({ database, taxonomy }, userId, { q: query, limit }) {
   const normalizedQuery = normalizeSkillName(query);
@@ -81,6 +92,10 @@ export async function requireSkills({ database }, userId, skillIds) {
   const skills = await model.listVisibleSkills(database, userId, uniqueIds);
   if (skills.length < uniqueIds.length) throw createNotFoundError("skill");
   return skills;
+}
+
+export function deleteOwnSkills({ database }, userId, skillIds) {
+  return model.deleteOwnSkills(database, userId, skillIds);
 }
 
 /** Mirrors the taxonomy in the database. A dropped skill is retired, so claims on it stay whole. */

@@ -25,7 +25,8 @@ export function updateJob(context, userId, jobId, changes) {
   });
 }
 
-export async function addRequirement(context, userId, jobId, { skillId, importance, minLevel }) {
+export async function addRequirement(context, userId, jobId, newRequirement) {
+  const { skillId, importance, minLevel, evidence = [] } = newRequirement;
   const [{ name }] = await skills.requireSkills(context, userId, [skillId]);
   return editJob(context, userId, jobId, ({ requirements }) => {
     const listedSkills = requirements.flatMap((requirement) => requirement.anyOf);
@@ -33,7 +34,7 @@ export async function addRequirement(context, userId, jobId, { skillId, importan
       throw new ApiError(409, "already_required", `${name} is already on this job's list.`);
     }
     const anyOf = [{ skillId, name, matched: [] }];
-    const requirement = assignId({ anyOf, importance, minLevel, evidence: [], typical: false });
+    const requirement = assignId({ anyOf, importance, minLevel, evidence, typical: false });
     return { requirements: [...requirements, requirement] };
   });
 }

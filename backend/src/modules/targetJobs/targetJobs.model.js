@@ -38,6 +38,14 @@ export function lockJob(database, userId, id) {
   return findJob(database, userId, id).forNoKeyUpdate();
 }
 
+export function findPostingText(database, userId, id) {
+  return database("targetJobs").where({ id, userId }).first("rawText");
+}
+
+export function listRequirementLists(database, userId) {
+  return database("targetJobs").where({ userId }).pluck("requirements");
+}
+
 export function listJobSummaries(database, userId, ids) {
   return database("targetJobs")
     .where({ userId })

@@ -4,6 +4,7 @@ import { requireRecord } from "../../apiError.js";
 import { readPosting } from "../../reading/posting/readPosting.js";
 import { fetchPostingPage } from "../../reading/posting/postingPage.js";
 import * as skills from "../skills/skills.service.js";
+import * as suggestionRequests from "../suggestions/suggestionRequests.service.js";
 import { buildRequirements } from "./requirements.js";
 import * as model from "./targetJobs.model.js";
 
@@ -32,7 +33,7 @@ export async function createJob(context, userId, source) {
   const resolveSkillId = await skills.createSkillIdResolver(context, userId, readSkills);
   const { roleId, employer, qualities } = posting;
   const title = source.title ?? (posting.title || DEFAULT_TITLE);
-  return model.insertJob(context.database, {
+  const job = await model.insertJob(context.database, {
     userId,
     title,
     employer,
@@ -45,6 +46,12 @@ export async function createJob(context, userId, source) {
     credentials: posting.credentials.map((credential) => ({ id: randomUUID(), ...credential })),
     createdAt: context.clock.now(),
   });
+  if (job.hasPosting) {
+    const documentKey = { targetJobId: job.id };
+    const suggestionSet = await suggestionRequests.createSet(context, userId, documentKey);
+    await suggestionRequests.enqueueReading(context, suggestionSet);
+  }
+  return job;
 }
 
 export function listJobs({ database }, userId) {
@@ -53,6 +60,16 @@ export function listJobs({ database }, userId) {
 
 export async function getJob({ database }, userId, jobId) {
   return requireRecord(await model.findJob(database, userId, jobId), "job");
+}
+
+export async function getPostingText({ database }, userId, jobId) {
+  return requireRecord(await model.findPostingText(database, userId, jobId), "job").rawText;
+}
+
+/** Returns the id of each skill that any of the user's jobs asks for. */
+export async function listRequiredSkillIds({ database }, userId) {
+  const requirementLists = await model.listRequirementLists(database, userId);
+  return requirementLists.flat().flatMap(({ anyOf }) => anyOf.map((skill) => skill.skillId));
 }
 
 /** Returns `{ id, title, employer, requirements }` for each of `jobIds`, by id. */

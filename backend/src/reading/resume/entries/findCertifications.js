@@ -5,7 +5,7 @@ import { findHeadingLabel } from "../sections/splitIntoSections.js";
 import { splitWords } from "../words.js";
 import { CREDENTIAL_WORD, readCertificationList } from "./certificationItems.js";
 
-const NOT_YET_HELD =
+export const NOT_YET_HELD =
   /\b(?:pursuing|in[ -]pro(?:gress|cess)|studying|preparing|prep|candidate|eligible|eligibility|working towards?|scheduled|expected|anticipated|pending|planned|seeking|aspiring|review course|exam (?:camp|review|course))\b/i;
 const OTHER_HOLDER_BEFORE =
   /\b(?:assist\w*|support\w*|supervis\w+|train\w+|for|alongside|under)(?: \w+){0,2} $/i;
@@ -48,7 +48,7 @@ export function findCertifications(sections, roles, taxonomy) {
   for (const item of items.filter(({ context }) => !NOT_YET_HELD.test(context))) {
     const key = item.certificationId ?? item.name.toLowerCase();
     const records = recordsByKey.get(key) ?? [];
-    const record = createRecord(item, taxonomy);
+    const record = createCertificationRecord(item, taxonomy);
     const isAnotherState =
       record.region && records.every(({ region }) => region && region !== record.region);
     if (records.length === 0 || isAnotherState) recordsByKey.set(key, [...records, record]);
@@ -101,7 +101,11 @@ function readTitle({ title, end, origin }, taxonomy) {
   }));
 }
 
-function createRecord({ name, issuer, certificationId, context, line, start, end }, taxonomy) {
+/** @param item a certification, and as `context` the text that holds its state and dates */
+export function createCertificationRecord(
+  { name, issuer, certificationId, context, line, start, end },
+  taxonomy,
+) {
   const known = taxonomy.certifications.get(certificationId);
   const isRegional = known ? known.regional : /licen[cs]/i.test(name);
   return {

@@ -13,7 +13,7 @@ const MAJOR = /^(?:major|field of study) ?(?::| in) ([\p{L} &]{3,60})/iu;
 const FACULTY = /\b(?:school|college|faculty) of\b/i;
 const DETAIL_FIELD =
   /\d|\b(?:c?gpa|graduat\w+|expected|anticipated|laude|hono(?:u)?rs|major|minor|degree|class of|enrolled|completed)\b/i;
-const IN_PROGRESS =
+export const IN_PROGRESS =
   /\b(?:expected|anticipated|in progress|pursuing|candidate|currently enrolled|ongoing)\b/i;
 const SECONDARY_SCHOOL = /\b(?:high|secondary|grammar) school\b/i;
 const FALLBACK_SECTION_KINDS = new Set([

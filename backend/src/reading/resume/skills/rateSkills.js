@@ -125,7 +125,7 @@ function addInferences(skills, inferences, taxonomy) {
   }
 }
 
-function roundLevel(level) {
+export function roundLevel(level) {
   return Math.round(level / LEVEL_STEP) * LEVEL_STEP;
 }
 

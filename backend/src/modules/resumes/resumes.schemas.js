@@ -1,0 +1,3 @@
+import { z } from "zod";
+
+export const uploadSchema = z.object({ fileName: z.string().min(1).optional() });

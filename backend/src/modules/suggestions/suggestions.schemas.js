@@ -1,0 +1,3 @@
+import { z } from "zod";
+
+export const answerSchema = z.object({ isAccepted: z.boolean() });

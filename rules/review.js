@@ -1,0 +1,22 @@
+/** A skill that was read with less confidence than this is put to the user first. */
+export const MIN_CERTAIN_CONFIDENCE = 0.7;
+
+export function isDoubtfulSkill(skill) {
+  return skill.confidence < MIN_CERTAIN_CONFIDENCE;
+}
+
+/**
+ * Returns a resume's skill as the user's review leaves it.
+ *
+ * @param skill the skill as it was read or last saved; undefined for one that the user adds
+ * @param edit the user's `level`, and `isConfirmed` if they vouched for the skill
+ */
+export function applySkillEdit(skill, { level = skill.level, isConfirmed }) {
+  if (!skill) {
+    return { level, confidence: 1, inferred: false, reason: "Added by you", evidence: [] };
+  }
+  if (level !== skill.level) {
+    return { ...skill, level, confidence: 1, inferred: false, reason: "Level set by you" };
+  }
+  return isConfirmed ? { ...skill, confidence: 1 } : skill;
+}
