@@ -11,7 +11,7 @@ const LIST_BREAK =
 const CLAUSE_PUNCTUATION = /[;:–—]| - /;
 /** "... or experience with", "... or in": a second branch that repeats the first one's wording. */
 const REPEATED_BRANCH = /^(?: [\w-]+)?,? (?:and\/)?or (?:[\w-]+ ){0,2}(?:with|in|of|as an?) $/i;
-const OPEN_END = /^(?: [\w-]+)?(?:,? (?:and\/)?or |,? etc\b|(?:, [\w -]{1,30}){1,3},? or )/i;
+const OPEN_END = /^(?: [\w-]+)?(?:,? (?:and\/)?or |(?:, [\w -]{1,30}){1,3},? or )/i;
 const CHOICE_CUE = compilePhrases("one of, one or more, at least one, any of, either");
 const EXAMPLE_CUE = compilePhrases("such as, like, e.g, eg, i.e, ex, for example, for instance");
 const INCLUSION_CUE = compilePhrases("not limited to, some of, may include, examples include");
@@ -93,12 +93,17 @@ function groupList(text, list, isImplicitChoice) {
     .at(-1);
   const after = getTextAfter(text, list.at(-1).term).replace(/ +/g, " ");
   const hasExampleCue = EXAMPLE_CUE.test(before);
+  const endsWithEtcetera = /^(?: [\w-]+)?,? etc\b/.test(after);
   const isCategoryList = /\($/.test(before) && CATEGORY_NOUN.test(before.slice(0, -1));
   const isExplicitChoice = CHOICE_CUE.test(before) || SIMILAR_END.test(after.replace(/^\W+/, ""));
 
   // A comma means what the next conjunction of the list means.
   const isSample = (hasExampleCue || isCategoryList) && !/^,? and /.test(after);
-  let isChoice = isSample || isExplicitChoice || OPEN_END.test(after);
+  let isChoice =
+    isSample ||
+    isExplicitChoice ||
+    OPEN_END.test(after) ||
+    (endsWithEtcetera && !/including/i.test(before));
   const groups = [[]];
   for (let index = list.length - 1; index >= 0; index -= 1) {
     const { term, link } = list[index];
@@ -110,6 +115,9 @@ function groupList(text, list, isImplicitChoice) {
       (index > 0 && !hasConjunction && isImplicitChoice(list[index - 1].term, term, link));
     if (index > 0 && !isJoined) groups.push([]);
   }
-  const isExample = hasExampleCue || INCLUSION_CUE.test(getTextBefore(text, list[0].term));
+  const isExample =
+    hasExampleCue ||
+    (endsWithEtcetera && groups.length > 1) ||
+    INCLUSION_CUE.test(getTextBefore(text, list[0].term));
   return groups.reverse().map((terms) => ({ terms: terms.reverse(), isExample }));
 }

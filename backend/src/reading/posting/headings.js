@@ -2,6 +2,7 @@ import { countWords, splitWords } from "./phrases.js";
 import { HEADING_KEYWORDS, HEADING_MODIFIERS, SECTION_PATTERNS } from "./vocabulary/headings.js";
 import { startsWithDutyVerb } from "./vocabulary/openers.js";
 
+const MIN_HEADING_LENGTH = 3;
 const MAX_HEADING_LENGTH = 100;
 const MAX_KEYWORD_HEADING_WORDS = 7;
 const MAX_UNMARKED_IDIOM_WORDS = 7;
@@ -22,7 +23,7 @@ const REQUIRED_AND_PREFERRED = /\b(?:required|minimum) ?(?:and|&|\/|or) ?(?:pref
  * @returns {{ kind: string, isSubordinate?: boolean } | null} null if the line is no known heading
  */
 export function classifyHeading(text, isMarked = false) {
-  if (text.length > MAX_HEADING_LENGTH) return null;
+  if (text.length < MIN_HEADING_LENGTH || text.length > MAX_HEADING_LENGTH) return null;
   const heading = text.replace(LEADING_DECORATION, "").replace(REQUIRED_AND_PREFERRED, "Required");
   const isFormatted = isMarked || hasHeadingFormat(heading);
   if (!isFormatted && /[^.]\.$/.test(heading)) return null;

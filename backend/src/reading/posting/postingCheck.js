@@ -4,8 +4,11 @@ import { assertEnglish } from "../language.js";
 import { ReadingError } from "../readingError.js";
 import { compilePhrases, compilePrefixes } from "./phrases.js";
 import { MAX_NOTE_LENGTH } from "./statements.js";
+import { isDutyVerb } from "./vocabulary/openers.js";
 import { hasRoleNoun } from "./vocabulary/titles.js";
 
+const MAX_SENTENCE_COUNT = 2000;
+const SENTENCE_BREAK = /(?:[\n\r•]|\. | - )\W*/g;
 const MIN_SIGNAL_COUNT = 3;
 const TITLE_SIGNAL_COUNT = 2;
 const SKILLS_PER_SIGNAL = 2;
@@ -37,16 +40,19 @@ const RESUME_HEADING = compilePrefixes(`work experience, professional experience
   employment history, professional summary, career summary, objective, career objective, references,
   curriculum vitae, accomplishments, core competencies`);
 const DATE_RANGE =
-  /(?:19|20)\d\d ?(?:[-–—]|to) ?(?:(?:[a-z]{3,9}\.? |\d\d?\/)?(?:19|20)\d\d|present|current|now)\b/gi;
-const PAST_TENSE_OPENER =
-  compilePrefixes(`achieved, assisted, built, conducted, coordinated, created,
-  designed, developed, implemented, improved, increased, led, maintained, managed, performed,
-  prepared, provided, reduced, supervised, trained, worked`);
+  /(?:19|20)\d\d(?: to |[^\w,./\n]{1,6})(?:(?:[a-z]{3,9}\.? |\d\d?\/)?(?:19|20)\d\d|present|current)\b/gi;
+const PAST_TENSE_OPENER = /^(?:(\w+)ed|Led|Built|Taught|Oversaw)\b/;
 
 export function assertReadableText(text) {
   if (text.length > MAX_POSTING_LENGTH) {
     const limit = formatCount(MAX_POSTING_LENGTH, "character");
     throw new ReadingError("posting_too_long", `That's over ${limit}. Paste just one job posting.`);
+  }
+  if (text.match(SENTENCE_BREAK)?.length > MAX_SENTENCE_COUNT) {
+    throw new ReadingError(
+      "posting_too_long",
+      "That has too many lines. Paste just one job posting.",
+    );
   }
   try {
     assertEnglish(text.slice(0, LANGUAGE_SAMPLE_LENGTH));
@@ -91,12 +97,18 @@ function countDistinctMatches(text, pattern) {
 }
 
 function isResume(lines, text) {
-  const signalCount =
+  const historyCount =
     (text.match(DATE_RANGE)?.length ?? 0) +
-    lines.filter((line) => RESUME_HEADING.test(line.text) || PAST_TENSE_OPENER.test(line.text))
-      .length;
+    lines.filter((line) => RESUME_HEADING.test(line.text)).length;
+  const signalCount = historyCount + lines.filter(startsInPastTense).length;
   return (
+    historyCount > 0 &&
     signalCount >= MIN_RESUME_SIGNAL_COUNT &&
     signalCount > countDistinctMatches(text, POSTING_TERM) * RESUME_SIGNALS_PER_POSTING_TERM
   );
+}
+
+function startsInPastTense({ text }) {
+  const [verb, stem] = PAST_TENSE_OPENER.exec(text) ?? [];
+  return stem ? isDutyVerb(stem) || isDutyVerb(`${stem}e`) : Boolean(verb);
 }

@@ -1,15 +1,10 @@
 import { MAX_POSTING_LENGTH } from "@stepwell/rules/limits.js";
 import { findJobFrameUrl } from "./page/frames.js";
 import { convertHtmlToText, parsePage } from "./page/html.js";
-import { findMainContent, removeInvisibleElements } from "./page/mainContent.js";
+import { findMainContent, hasExpiryNotice, removeInvisibleElements } from "./page/mainContent.js";
 import { createPageError } from "./page/pageError.js";
 import { findPageIdentity } from "./page/pageIdentity.js";
-import {
-  hasExpiryNotice,
-  hasPostingSections,
-  isJobListing,
-  isPostingProse,
-} from "./page/pageKind.js";
+import { hasPostingSections, isJobListing, isPostingProse } from "./page/pageKind.js";
 import { findStructuredPosting } from "./page/structuredData.js";
 
 const MAX_FRAME_DEPTH = 2;
@@ -49,7 +44,7 @@ export function extractPostingPage(html, { now = new Date() } = {}) {
   removeInvisibleElements(document);
   // Open postings often carry an expiry notice that a style sheet hides, so their data overrules it.
   const isDeclaredOpen = structured && !(structured.validThrough < now);
-  if (!isDeclaredOpen && hasExpiryNotice(convertHtmlToText(document.documentElement.outerHTML))) {
+  if (!isDeclaredOpen && hasExpiryNotice(document)) {
     throw createPageError("The posting has expired");
   }
 

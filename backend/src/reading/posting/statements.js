@@ -28,7 +28,7 @@ const JOB_SECTION_KINDS = new Set(["required", "preferred", "duties", "tools"]);
 const TRAILING_CUE = /\b(?:required|preferred|desired|essential|a plus)\)?\.?$/i;
 const QUALIFICATION_WORD = /\b(?:experience|knowledge|background|understanding)\b/i;
 const EARLY_QUALIFICATION_NOUN =
-  /^(?:\S+ ){1,4}(?:skills|knowledge|understanding|proficiency|degree)\b/i;
+  /^(?:\S+ ){1,4}(?:skills|knowledge|understanding|proficiency|expertise|degree)\b/i;
 const CANDIDATE_WORD = /\b(?:you|your|candidates?|applicants?|someone)\b/i;
 
 /**

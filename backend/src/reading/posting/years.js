@@ -2,6 +2,7 @@ import { compilePhrases, compilePrefixes, compileSuffixes } from "./phrases.js";
 import { NUMBER_WORDS } from "./vocabulary/openers.js";
 
 const MAX_YEARS = 20;
+const MAX_SPAN_COUNT = 5;
 const CONTEXT_LENGTH = 40;
 const NUMBER = `(?:\\d{1,2}(?:\\.5)?|${NUMBER_WORDS.join("|")})`;
 const REPEATED_NUMBER = "(?: ?\\(\\d{1,2}\\+?\\))?";
@@ -34,7 +35,8 @@ export function findYearSpans(text) {
       start: index,
       end: index + duration.length,
     }))
-    .filter(({ years }) => years <= MAX_YEARS);
+    .filter(({ years }) => years <= MAX_YEARS)
+    .slice(0, MAX_SPAN_COUNT);
 }
 
 function isExperienceDuration(text, { 0: duration, 2: unit, index }) {

@@ -15,7 +15,7 @@ const HOLDING_DUTY = /^(?:maintain|hold|obtain|possess)s? .{0,60}(?:licen[cs]|ce
 const NAME_WORD = "\\p{Lu}[\\p{L}\\d+&'’-]{0,25}";
 const NAMED_CREDENTIAL = new RegExp(
   `\\b(?:(?:Board )?(?:Certified|Licensed|Chartered)(?:[ -](?:(?:and|in|of) )?${NAME_WORD}){2,6}` +
-    `|(?:${NAME_WORD} ){1,5}(?:[Cc]ertificat(?:ion|e)|[Ll]icen[cs](?:e|ure))\\b)(?: \\(([A-Z-]{2,8})\\))?`,
+    `|(?:${NAME_WORD} ){1,5}(?:[Cc]ertificat(?:ion|e)|[Ll]icen[cs](?:e|ure))\\b)(?: \\([A-Z-]{2,8}\\))?`,
   "gu",
 );
 const QUALIFYING_WORDS = createWordSet(`
@@ -49,13 +49,13 @@ function buildKnownTerm(text, { certificationId, start, end }, taxonomy) {
     words +
     getTextAfter(text, { end }, REGION_DISTANCE);
   const region = regional ? findRegion(context) : null;
-  const option = { name, matched: [words], certificationId };
+  const option = { name, matched: listSpellings(words), certificationId };
   if (region) Object.assign(option, { name: `${name}, ${getRegionName(region)}`, region });
   return { kind, field, key: certificationId, start, end, option };
 }
 
 function findNamedCredentials(text) {
-  return [...text.matchAll(NAMED_CREDENTIAL)].flatMap(({ 0: phrase, 1: abbreviation, index }) => {
+  return [...text.matchAll(NAMED_CREDENTIAL)].flatMap(({ 0: phrase, index }) => {
     const words = phrase.split(" ");
     const firstIndex = words.findIndex((word) => !isQualifyingWord(word.toLowerCase()));
     if (words.length - firstIndex < 2) return [];
@@ -67,9 +67,15 @@ function findNamedCredentials(text) {
       key: `name:${normalizeSkillName(name)}`,
       start: end - name.length,
       end,
-      option: { name, matched: abbreviation ? [name, abbreviation] : [name] },
+      option: { name, matched: listSpellings(name) },
     };
   });
+}
+
+// "Basic Life Support (BLS)" names the credential twice.
+function listSpellings(words) {
+  const [, longForm, abbreviation] = /^(.+) \(([^()]+)\)$/.exec(words) ?? [];
+  return abbreviation ? [longForm, abbreviation] : [words];
 }
 
 function isQualifyingWord(word) {

@@ -6,16 +6,27 @@ import { createPageError } from "./pageError.js";
 const MAX_HTML_LENGTH = 4_000_000;
 const MAX_NODE_COUNT = 60_000;
 const MAX_DEPTH = 150;
+const MAX_CLASS_LENGTH = 10_000;
+const ROOT_TAG = /<(?:\/?html|!doctype)\b[^<>]*>/gi;
 const HEADING_TAGS = ["h1", "h2", "h3", "h4", "h5", "h6"];
-const BLOCK_TAGS = ["tr", "td", "th", "dt", "dd", "blockquote", "summary", "details"];
+// Their default formats indent every line again at each level of nesting, which is quadratic.
+const INDENTING_TAGS = ["ul", "ol", "blockquote", "pre"];
+const BLOCK_TAGS = [...INDENTING_TAGS, "tr", "td", "th", "dt", "dd", "summary", "details"];
 
 const convertHtml = compile({
   wordwrap: false,
+  formatters: {
+    listItem(element, walk, builder) {
+      builder.openBlock({ leadingLineBreaks: 1 });
+      walk(element.children, builder);
+      builder.closeBlock({ trailingLineBreaks: 1, blockTransform: (text) => text && `• ${text}` });
+    },
+  },
   selectors: [
     { selector: "a", options: { ignoreHref: true } },
     { selector: "img", format: "skip" },
     { selector: "hr", format: "skip" },
-    { selector: "ul", options: { itemPrefix: "• " } },
+    { selector: "li", format: "listItem" },
     ...HEADING_TAGS.map((selector) => ({ selector, options: { uppercase: false } })),
     ...BLOCK_TAGS.map((selector) => ({ selector, format: "block" })),
   ],
@@ -23,9 +34,10 @@ const convertHtml = compile({
 
 /** Parses a page into a DOM document, or throws a ReadingError if it exceeds the limits. */
 export function parsePage(html) {
-  assertWithinLimits(html);
-  // linkedom builds no implied root, so markup that omits <html> would lose its later siblings.
-  return parseHTML(/<html[\s>]/i.test(html) ? html : `<html>${html}</html>`).document;
+  // linkedom builds no implied root, so elements outside <html> would be out of reach.
+  const rootedHtml = `<html>${html.replace(ROOT_TAG, "")}</html>`;
+  assertWithinLimits(rootedHtml);
+  return parseHTML(rootedHtml).document;
 }
 
 /** Converts markup to text with a line for each block and a bullet for each list item. */
@@ -40,7 +52,7 @@ export function convertHtmlToText(html) {
 }
 
 export function collapseWhitespace(text) {
-  return text.replace(/\s+/g, " ").trim();
+  return text.replace(/\s{2,}|[^\S ]/g, " ").trim();
 }
 
 // Tree builders are quadratic in nesting depth, so a streaming pass rejects such markup first.
@@ -55,7 +67,13 @@ function assertWithinLimits(html) {
   }
 
   new Parser({
-    onattribute: countNode,
+    onattribute(name, value) {
+      countNode();
+      // linkedom spreads the class names into a call, which overflows the stack.
+      if (name === "class" && value.length > MAX_CLASS_LENGTH) {
+        throw createPageError("HTML exceeds MAX_CLASS_LENGTH");
+      }
+    },
     oncomment: countNode,
     ontext: countNode,
     onopentagname() {

@@ -1,31 +1,41 @@
-import { classifyHeading } from "../headings.js";
-import { compilePrefixes } from "../phrases.js";
-import { collapseWhitespace } from "./html.js";
+import { MAX_POSTING_LENGTH } from "@stepwell/rules/limits.js";
+import { createPageError } from "./pageError.js";
+import { measureTree } from "./treeStatistics.js";
 
 const MIN_CONTENT_SHARE = 0.8;
 const MAX_MENU_TEXT_SHARE = 0.2;
 const MAX_FORM_TEXT_SHARE = 0.9;
-const POSTING_SECTION_KINDS = new Set(["required", "preferred", "duties"]);
 const CONTAINER_TAGS = new Set(["body", "div", "main", "article", "section", "form", "span"]);
 
-const INVISIBLE_SELECTOR = `head, title, script, style, noscript, template, svg, iframe, [hidden],
-  [style*="display:none"], [style*="display: none"]`;
-const CONTROL_SELECTOR = "nav, select, textarea, input, [role=navigation], [role=search]";
+const NON_TEXT_SELECTOR = "title, script, style, noscript, template, svg, iframe, select";
+const HIDDEN_SELECTOR = '[hidden], [style*="display:none"], [style*="display: none"]';
+const CONTROL_SELECTOR = "nav, textarea, input, [role=navigation], [role=search]";
 /** Page furniture, which is kept only where a site has put sections of the posting inside it. */
 const PERIPHERAL_SELECTOR = `footer, aside, dialog, button, label, [role=dialog], [role=contentinfo],
   [role=complementary], [id*=cookie i], [class*=cookie i], [id*=consent i]`;
 
 const OTHER_JOBS_NAME = /(?:similar|related|recommended|other|more|featured)[-_]?jobs?/i;
-const OTHER_JOBS_HEADING = compilePrefixes(`similar job*, similar role*, similar position*,
-  similar searches, related job*, related role*, related position*, recommended job*, other job*,
-  other open*, more job*, featured job*, people also viewed, you may also like, you might also like,
-  jobs you may, jobs you might, recently viewed`);
 
 /** Removes the elements that a browser does not display. */
 export function removeInvisibleElements(document) {
-  for (const element of document.querySelectorAll(INVISIBLE_SELECTOR)) {
-    if (element !== document.documentElement && element.localName !== "body") element.remove();
+  const root = document.documentElement;
+  for (const element of root.querySelectorAll(NON_TEXT_SELECTOR)) element.remove();
+
+  const statistics = measureTree(root);
+  const total = statistics.get(root);
+  // Some sites hide the whole posting until a script has run.
+  const holdsPosting = (element) =>
+    total.headingCount > 0
+      ? statistics.get(element).headingCount === total.headingCount
+      : statistics.get(element).textLength === total.textLength;
+  for (const element of root.querySelectorAll(HIDDEN_SELECTOR)) {
+    if (!holdsPosting(element)) element.remove();
   }
+}
+
+/** Whether the page says that its job is gone. */
+export function hasExpiryNotice({ documentElement: root }) {
+  return measureTree(root).get(root).expiryNoticeCount > 0;
 }
 
 /**
@@ -45,6 +55,10 @@ export function findMainContent(document) {
 
   let content = root;
   for (let child = root; child; child = [...child.children].find(holdsPosting)) content = child;
+  const { textLength, linkLength } = statistics.get(content);
+  if (textLength + linkLength > MAX_POSTING_LENGTH) {
+    throw createPageError("Text exceeds MAX_POSTING_LENGTH");
+  }
   return content;
 }
 
@@ -58,7 +72,7 @@ function removePeripheralElements(root) {
     const { textLength, linkLength } = statistics.get(element);
     return textLength < linkLength * MAX_MENU_TEXT_SHARE;
   };
-  // Some sites wrap the whole page in one form; an application form asks for a file or an email.
+  // Some sites wrap the whole page in one form.
   const isApplicationForm = (form) =>
     lacksPosting(form) || (isMinor(form) && statistics.get(form).headingCount < total.headingCount);
   const isOtherJobsBlock = (element) =>
@@ -83,52 +97,4 @@ function removeFromHeading(heading) {
   }
   while (start.nextSibling) start.nextSibling.remove();
   heading.remove();
-}
-
-/** For each element: its text outside links, its text inside links and its posting headings. */
-function measureTree(root) {
-  const statistics = new Map();
-
-  function measureElement(element, isInLink) {
-    const totals = { textLength: 0, linkLength: 0, headingCount: 0, startsOtherJobs: false };
-    for (const node of element.childNodes) {
-      const part = measureNode(node, isInLink || element.localName === "a");
-      if (!part) continue;
-      if (totals.textLength + totals.linkLength === 0) {
-        totals.startsOtherJobs = part.startsOtherJobs;
-      }
-      totals.textLength += part.textLength;
-      totals.linkLength += part.linkLength;
-      totals.headingCount += part.headingCount;
-    }
-    statistics.set(element, totals);
-    return totals;
-  }
-
-  function measureNode(node, isInLink) {
-    if (node.nodeType === node.ELEMENT_NODE) return measureElement(node, isInLink);
-    return node.nodeType === node.TEXT_NODE ? measureText(node.data, isInLink) : null;
-  }
-
-  measureElement(root, false);
-  return statistics;
-}
-
-function measureText(data, isInLink) {
-  const text = collapseWhitespace(data);
-  if (!text) return null;
-  return {
-    textLength: isInLink ? 0 : text.length,
-    linkLength: isInLink ? text.length : 0,
-    headingCount: !isInLink && isPostingHeading(text) ? 1 : 0,
-    startsOtherJobs: OTHER_JOBS_HEADING.test(text),
-  };
-}
-
-// Form fields are labelled "Required", "Optional" and "Education" too.
-function isPostingHeading(text) {
-  const section = classifyHeading(text);
-  if (!section || section.isSubordinate || /^\W*(?:required|optional)\W*$/i.test(text))
-    return false;
-  return POSTING_SECTION_KINDS.has(section.kind);
 }

@@ -3,6 +3,7 @@ import { compilePhrases } from "../phrases.js";
 import { collapseWhitespace } from "./html.js";
 
 const MAX_TITLE_LENGTH = 200;
+const MAX_HEADING_SOURCE_LENGTH = 2000;
 const MAX_HEADING_COUNT = 12;
 const TITLE_SEPARATOR = / [|@–—·-] /;
 const EMPLOYER_PATTERNS = [/^(.+?) hiring /, /^Job Application for .+ at (.+)$/, / @ (.+)$/];
@@ -27,7 +28,10 @@ function findTitle(document, pageTitles) {
   const headings = document
     .querySelectorAll("h1, h2, [itemprop=title]")
     .slice(0, MAX_HEADING_COUNT)
-    .map((element) => ({ tag: element.localName, text: collapseWhitespace(element.textContent) }))
+    .map((element) => ({
+      tag: element.localName,
+      text: collapseWhitespace(element.textContent.slice(0, MAX_HEADING_SOURCE_LENGTH)),
+    }))
     .filter(({ text }) => text && text.length <= MAX_TITLE_LENGTH && !classifyHeading(text));
   const [repeatedHeading] = headings
     .filter(({ text }) => !SITE_WORD.test(text))

@@ -17,6 +17,7 @@ const EXPIRY_NOTICE = compilePhrases(`job has expired, posting has expired, job 
   position has been filled, job has been filled, role has been filled, job has closed, job is closed,
   position is closed, posting is closed, posting has closed, vacancy has closed, vacancy is closed,
   has now closed, job has been removed, job not found, page not found`);
+const FIELD_LABEL = /^\W*(?:required|optional)\W*$/i;
 const CONDITION = compilePhrases("until, if, when, once, unless");
 const BOT_CHECK = compilePhrases(`verify you are human, verify you are a human, are you a robot,
   verification required, checking your browser, unusual traffic, access denied, enable javascript,
@@ -26,25 +27,21 @@ const LISTING_LINE = compilePhrases(`days ago, day ago, hours ago, weeks ago, we
   month ago, posted today, posted yesterday, view job, view details, view role, read more, apply,
   save job`);
 
-/** Whether a page says, on a line of its own, that its job is gone. */
-export function hasExpiryNotice(text) {
-  return text
-    .split("\n")
-    .some(
-      (line) =>
-        line.length <= MAX_NOTICE_LENGTH && EXPIRY_NOTICE.test(line) && !CONDITION.test(line),
-    );
+export function isExpiryNotice(text) {
+  return text.length <= MAX_NOTICE_LENGTH && EXPIRY_NOTICE.test(text) && !CONDITION.test(text);
+}
+
+/** Whether `text` heads duties or requirements. "Required" and "Education" also label form fields. */
+export function isPostingHeading(text) {
+  const section = classifyHeading(text);
+  return (
+    POSTING_SECTION_KINDS.has(section?.kind) && !section.isSubordinate && !FIELD_LABEL.test(text)
+  );
 }
 
 /** Whether a text has a heading for duties or requirements, and something under it. */
 export function hasPostingSections(text) {
-  return (
-    text.length >= MIN_SECTIONED_LENGTH &&
-    text.split("\n").some((line) => {
-      const section = classifyHeading(line);
-      return POSTING_SECTION_KINDS.has(section?.kind) && !section.isSubordinate;
-    })
-  );
+  return text.length >= MIN_SECTIONED_LENGTH && text.split("\n").some(isPostingHeading);
 }
 
 /** Whether a page without such headings still reads as one job, not a shell or a bot check. */

@@ -1,13 +1,12 @@
+import { buildDocumentProfile } from "../../skills/documentProfile.js";
 import { findSkillMentions } from "../../skills/mentions.js";
-import { findSkillByName, normalizeSkillName } from "../../skills/names.js";
-import { findUnknownTerms } from "../../skills/unknownTerms.js";
 import { findCertificationTerms } from "../credentials/certifications.js";
 import { findDegreeTerms } from "../credentials/degrees.js";
 import { findIndustryTerms } from "../credentials/industries.js";
 import { overlapsAny, sortRanges } from "../ranges.js";
 import { isQualification } from "../statements.js";
 import { isIncidentalMention } from "./incidentalMentions.js";
-import { findNamedSubjects } from "./namedSubjects.js";
+import { findOtherTerms } from "./otherTerms.js";
 
 /**
  * Adds to each statement what it names, each with its `start` and `end`:
@@ -16,10 +15,19 @@ import { findNamedSubjects } from "./namedSubjects.js";
  * - `qualities`: skill records
  */
 export function annotateStatements(statements, employer, taxonomy) {
-  const mentionLists = findSkillMentions(statements, taxonomy);
+  const termLists = findSkillMentions(statements, taxonomy).map((mentions) =>
+    mentions.map((mention) => {
+      const skill = taxonomy.skills.get(mention.skillId);
+      return { ...mention, key: skill.id, name: skill.name, skill };
+    }),
+  );
+  const profile = buildDocumentProfile(
+    new Set(termLists.flat().map(({ skill }) => skill)),
+    taxonomy,
+  );
   return statements.map((statement, index) => ({
     ...statement,
-    ...findTerms(statement, mentionLists[index], employer, taxonomy),
+    ...findTerms(statement, termLists[index], { employer, profile }),
   }));
 }
 
@@ -28,16 +36,17 @@ export function listQualities(statements) {
   return [...qualities].map(({ id, name }) => ({ skillId: id, name }));
 }
 
-function findTerms(statement, mentions, employer, taxonomy) {
-  const mentionTerms = mentions.map((mention) => {
-    const skill = taxonomy.skills.get(mention.skillId);
-    return { ...mention, key: skill.id, name: skill.name, skill };
-  });
-  const credentialTerms = findCredentialTerms(statement, mentionTerms, taxonomy);
-  const terms = [...mentionTerms, ...findOtherTerms(statement, mentionTerms, taxonomy)].filter(
+function findTerms(statement, mentionTerms, { employer, profile }) {
+  const otherTerms = isQualification(statement)
+    ? findOtherTerms(statement, mentionTerms, profile)
+    : [];
+  const allTerms = [...mentionTerms, ...otherTerms];
+  const knownTerms = allTerms.filter((term) => term.skill);
+  const credentialTerms = findCredentialTerms(statement, knownTerms, profile.taxonomy);
+  const terms = allTerms.filter(
     (term) =>
-      !term.isNegated &&
       !statement.isCredentialOnly &&
+      !term.isNegated &&
       !repeatsOtherMention(term, mentionTerms) &&
       !overlapsAny(term, credentialTerms) &&
       !isIncidentalMention(term, statement, employer),
@@ -69,29 +78,4 @@ function findCredentialTerms(statement, mentionTerms, taxonomy) {
     ...formalTerms,
     ...industries.filter((term) => !overlapsAny(term, formalTerms)),
   ]);
-}
-
-function findOtherTerms(statement, mentionTerms, taxonomy) {
-  if (!isQualification(statement)) return [];
-  const { text } = statement;
-  const listedTerms = findUnknownTerms(statement, mentionTerms, taxonomy);
-  const subjects = findNamedSubjects(text, mentionTerms).filter(
-    (subject) => !overlapsAny(subject, listedTerms),
-  );
-  return [...listedTerms, ...subjects].flatMap((term) => {
-    const skill = findSkillByName(term.name, taxonomy);
-    if (!skill)
-      return {
-        ...term,
-        key: `name:${normalizeSkillName(term.name)}`,
-        name: capitalizeName(term.name),
-        skill,
-      };
-    // This context settles an ambiguous phrase, but a single word can be another field's ("DBT").
-    return term.name.includes(" ") ? { ...term, key: skill.id, name: skill.name, skill } : [];
-  });
-}
-
-function capitalizeName(name) {
-  return name.replace(/^\p{Ll}(?!\p{L}*\p{Lu})/u, (letter) => letter.toUpperCase());
 }

@@ -1,7 +1,7 @@
 import { buildAlternation, compilePhrases, compilePrefixes, compileSuffixes } from "../phrases.js";
 import { getTextAfter, getTextBefore } from "../ranges.js";
 import { isQualification } from "../statements.js";
-import { KNOWLEDGE_CUE } from "./namedSubjects.js";
+import { KNOWLEDGE_CUE } from "./cuedLists.js";
 
 const DEPARTMENT = new RegExp(
   `^${buildAlternation(`accounting, analytics, bi, business development, communications, compliance,

@@ -1,14 +1,8 @@
 import { MAX_SKILL_NAME_LENGTH } from "@stepwell/rules/limits.js";
 import { findRegion } from "../../regions.js";
 import { isDictionaryWord, isFunctionWord } from "../../skills/vocabulary.js";
-import { compilePhrases, compileSuffixes, countWords, splitWords } from "../phrases.js";
-import {
-  findParentheses,
-  findRanges,
-  getTextBefore,
-  isOverlapping,
-  overlapsAny,
-} from "../ranges.js";
+import { countWords, splitWords } from "../phrases.js";
+import { findRanges, getTextBefore } from "../ranges.js";
 import { isDutyVerb } from "../vocabulary/openers.js";
 import {
   DISCIPLINE_NOUNS,
@@ -19,20 +13,6 @@ import {
 import { hasRoleNoun } from "../vocabulary/titles.js";
 
 const MAX_SUBJECT_WORDS = 3;
-export const KNOWLEDGE_CUE = compilePhrases(
-  `experience with, experience in, experience using, experienced with, experienced in, knowledge of,
-  knowledge in, understanding of, proficien* in, proficien* with, familiar* with, expertise in,
-  expertise with, background in, skilled in, exposure to, tools such as, tools like, software such as,
-  software like, systems such as, systems like, platforms such as, platforms like`,
-  "g",
-);
-const ITEM_SEPARATOR = /(,? and\/or |,? and |,? or |, |^e\.g\.,? )/;
-const LIST_END =
-  compilePhrases(`to, for, in, on, at, with, within, as, by, from, that, which, is, are,
-  would, will, including, such, like, across, through, required, preferred, preferably, ideally,
-  desired, desirable, highly, strongly, helpful, especially, particularly, a plus, etc`);
-const PUNCTUATION = /[;:()!?–—]| - |(?<!e\.g)\.(?: |$)/;
-const REDUNDANT_HEAD = compileSuffixes("techniques, principles, concepts, methods, methodologies");
 const TRAILING_CUE = / experience(?=[.,;)]|$| (?:is|a plus|preferred|required|desired|highly|\())/g;
 const MODIFIER_WORDS = /(?:[\p{L}-]+ ){0,3}[\p{L}-]+$/u;
 const ADJECTIVE_ENDING = /(?:ed|ly|al|ive|ous|ble|ant|ent|facing|level|on)$/;
@@ -42,46 +22,25 @@ const NOUN_ENDING = /(?:ment|tion|sion)$/;
  * Skills that the taxonomy lacks, where the wording leaves no doubt that one is meant:
  * "Knowledge of soil-structure interaction", "construction loan experience preferred".
  *
+ * @param {{ cued, other }} lists see cuedLists.js
  * @param {{ start, end, skill }[]} knownTerms the taxonomy's skills in `text`
  * @returns {{ name, start, end }[]}
  */
-export function findNamedSubjects(text, knownTerms) {
+export function findNamedSubjects(text, lists, knownTerms) {
   const tools = knownTerms.filter(({ skill }) => skill.type === "tool");
-  const cues = findRanges(text, KNOWLEDGE_CUE);
-  const cuedLists = cues.map(({ end }, index) => splitItems(text, end, cues[index + 1]?.start));
-  const bracketedLists = findParentheses(text).map(({ start, end }) =>
-    splitItems(text, start + 1, end),
+  const toolLists = [...lists.cued, ...lists.other].filter((items) =>
+    items.some((item) => tools.some((tool) => isSameRange(item, tool))),
   );
-  const isToolList = (items) => items.some((item) => tools.some((tool) => isSameRange(item, tool)));
-
-  const subjects = new Set([
-    ...cuedLists.flat().filter(({ name }) => isCoinedName(name) || isDiscipline(name)),
-    ...[...cuedLists, ...bracketedLists]
-      .filter(isToolList)
-      .flat()
-      .filter(({ name }) => isProperName(name)),
+  return [
+    ...lists.cued.flat().filter(({ name }) => isCoinedName(name) || isDiscipline(name)),
+    // A capital at the start of a statement says nothing.
+    ...toolLists.flat().filter(({ name, start }) => start > 0 && isProperName(name)),
     ...findRanges(text, TRAILING_CUE).flatMap((cue) => findModifier(text, cue)),
-  ]);
-  return [...subjects]
-    .filter((subject) => isPlausibleName(subject.name) && !overlapsAny(subject, knownTerms))
-    .filter(
-      (subject, index, all) => all.findIndex((other) => isOverlapping(subject, other)) === index,
-    );
+  ].filter(({ name }) => isPlausibleName(name));
 }
 
 function isSameRange(left, right) {
   return left.start === right.start && left.end === right.end;
-}
-
-function splitItems(text, start, end) {
-  const [list] = text.slice(start, end).split(PUNCTUATION)[0].split(LIST_END);
-  let offset = start;
-  return list.split(ITEM_SEPARATOR).flatMap((part, index) => {
-    const name = part.replace(REDUNDANT_HEAD, "").trim();
-    const itemStart = offset + part.indexOf(name);
-    offset += part.length;
-    return index % 2 === 0 && name ? { name, start: itemStart, end: itemStart + name.length } : [];
-  });
 }
 
 /** The noun phrase that modifies "experience" at `cue`, if it names something specific. */

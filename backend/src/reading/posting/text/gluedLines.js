@@ -15,7 +15,7 @@ const PUNCTUATION_BOUNDARY = new RegExp(
   "gu",
 );
 const YEARS_BOUNDARY = /(?<=\p{L}{3}[.:)]?)\d{1,2}(?:\+|-\d{1,2}\+?)? years?\b/gu;
-const MIXED_CASE_WORD = /(?<![\p{L}\d])[\p{L}\d]{2,80}(?<=[\p{L}\d]\p{Lu}[\p{Ll}\d]{0,40})/gu;
+const MIXED_CASE_WORD = /\b[A-Za-z\d][a-z\d]{0,40}[A-Z][A-Za-z\d]{0,80}/g;
 const CASE_BOUNDARY =
   /(?<=[\p{Ll}\d])(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2}|(?:At|We|As|In)$)/u;
 
