@@ -3,6 +3,7 @@ export { BrandMark } from "./BrandMark";
 export { Button } from "./Button";
 export { ButtonPair } from "./ButtonPair";
 export { Card, Divider, HeroCard, ListCard } from "./Card";
+export { CardSectionList } from "./CardSectionList";
 export { Chip, ChipGroup, ChipScroller, FilterChips } from "./Chip";
 export { ConfirmDialog } from "./ConfirmDialog";
 export { ControlledField } from "./ControlledField";

@@ -1,3 +1,4 @@
+import { resumeRoutes } from "../screens/resumes/routes";
 import { signInRoutes } from "../screens/signIn/routes";
 
 // A route is `{ name, path, component, options? }`. Each feature lists its own in
@@ -9,4 +10,5 @@ export const SIGNED_OUT_ROUTES = [...signInRoutes];
 /** These open on top of the tabs. */
 export const SIGNED_IN_ROUTES = [
   // One line for each feature, in alphabetical order.
+  ...resumeRoutes,
 ];

@@ -24,6 +24,14 @@ function createLocalStore(prefix) {
         : AsyncStorage.setItem(prefix + key, JSON.stringify(value));
     },
 
+    /** Removes each key for which `isMatch(key)` is true. */
+    async removeMatching(isMatch) {
+      const storageKeys = [...values.keys()].filter((key) => isMatch(key.slice(prefix.length)));
+      storageKeys.forEach((storageKey) => values.delete(storageKey));
+      notifyListeners();
+      await Promise.all(storageKeys.map((storageKey) => AsyncStorage.removeItem(storageKey)));
+    },
+
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -2,6 +2,7 @@ import { applySkillEdit } from "@stepwell/rules/review.js";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
 import { detectResumeType } from "../../reading/documents/fileType.js";
+import * as assessments from "../assessments/assessments.service.js";
 import * as inventory from "../inventory/inventory.service.js";
 import * as plans from "../plans/plans.service.js";
 import * as progress from "../progress/progress.service.js";
@@ -177,7 +178,9 @@ export async function findSavedProfile({ database, encryption }, userId, preferr
 }
 
 async function listUsedSkillIds(context, userId) {
+  const tests = await assessments.listAssessments(context, userId);
   return [
+    ...tests.map((test) => test.skillId),
     ...(await model.listOwnSkillIds(context.database, userId)),
     ...(await targetJobs.listRequiredSkillIds(context, userId)),
     ...Object.keys(await inventory.getLevels(context, userId)),
