@@ -1,5 +1,6 @@
 import { showToast } from "@stepwell/mobileapp/src/services/toasts";
 import { enableScreens } from "react-native-screens";
+import { browserReminders } from "./browserReminders";
 
 const TOKEN_KEY = "stepwell.token";
 
@@ -38,4 +39,5 @@ export const browserServices = {
   tokenStore,
   connectivity,
   backgroundSync,
+  reminders: browserReminders,
 };

@@ -37,7 +37,7 @@ export function createApp(services) {
   observeDeviceState(services.connectivity);
 
   const queryClient = createQueryClient();
-  const session = createSession(services.tokenStore, queryClient);
+  const session = createSession(services, queryClient);
 
   // Started outside React, because a background launch mounts no component.
   const restoration = restoreAppState(queryClient, session);

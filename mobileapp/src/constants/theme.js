@@ -28,6 +28,16 @@ export const GRADIENTS = {
   button: ["#2F55E0", "#1F3596"],
 };
 
+/** A badge's header, by its category. */
+export const BADGE_GRADIENTS = {
+  planning: ["#3D6BFF", "#1F3596"],
+  learning: ["#1FB57F", "#0B6B5A"],
+  proof: ["#8657F0", "#452A9E"],
+  streak: ["#F0683C", "#BE2F45"],
+  xp: ["#E39A12", "#B85C00"],
+  locked: ["#EAEEF9", "#D3DAEF"],
+};
+
 const SUCCESS_TONE = { text: COLORS.success, tint: "#DDF5EA", bar: "#1FB57F" };
 const WARNING_TONE = { text: COLORS.warning, tint: "#FDF0D5", bar: "#F2A922" };
 const DANGER_TONE = { text: COLORS.danger, tint: "#FDE6E9", bar: "#E5566B" };

@@ -1,5 +1,10 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
-import { createOwnSkill, searchRoles, searchSkills } from "../services/taxonomyApi";
+import {
+  createOwnSkill,
+  searchCertifications,
+  searchRoles,
+  searchSkills,
+} from "../services/taxonomyApi";
 import { useDebouncedValue } from "./useDebouncedValue";
 
 const SEARCH_GC_TIME_MS = 60_000;
@@ -22,6 +27,10 @@ export function useSkillSearch(typedText) {
 
 export function useRoleSearch(typedText) {
   return useTaxonomySearch("roles", searchRoles, typedText);
+}
+
+export function useCertificationSearch(typedText) {
+  return useTaxonomySearch("certifications", searchCertifications, typedText);
 }
 
 export function useCreateOwnSkill() {

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useStartAnalysis } from "../hooks/useStartAnalysis";
+import { useBadgeNotices } from "../screens/achievements/useBadgeNotices";
+import { useRenewalReminders } from "../screens/certifications/useRenewalReminders";
 import { CoachScreen } from "../screens/coach/CoachScreen";
 import { GapsScreen } from "../screens/gaps/GapsScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";
@@ -11,6 +13,10 @@ const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
   const startAnalysis = useStartAnalysis();
+  // The tabs stay mounted under every other screen for as long as the user is signed in.
+  useBadgeNotices();
+  useRenewalReminders();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,3 +1,6 @@
+import { achievementRoutes } from "../screens/achievements/routes";
+import { assessmentRoutes } from "../screens/assessments/routes";
+import { certificationRoutes } from "../screens/certifications/routes";
 import { resumeRoutes } from "../screens/resumes/routes";
 import { signInRoutes } from "../screens/signIn/routes";
 
@@ -10,5 +13,8 @@ export const SIGNED_OUT_ROUTES = [...signInRoutes];
 /** These open on top of the tabs. */
 export const SIGNED_IN_ROUTES = [
   // One line for each feature, in alphabetical order.
+  ...achievementRoutes,
+  ...assessmentRoutes,
+  ...certificationRoutes,
   ...resumeRoutes,
 ];

@@ -3,6 +3,7 @@ import * as BackgroundTask from "expo-background-task";
 import * as SecureStore from "expo-secure-store";
 import * as TaskManager from "expo-task-manager";
 import { Share } from "react-native";
+import { phoneReminders } from "./phoneReminders";
 
 const TOKEN_KEY = "stepwell.token";
 // Background sync reads the token while the phone is locked.
@@ -47,4 +48,5 @@ export const phoneServices = {
   tokenStore,
   connectivity,
   backgroundSync,
+  reminders: phoneReminders,
 };

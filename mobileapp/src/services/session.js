@@ -6,7 +6,7 @@ import { clearQueryClient } from "./queryPersistence";
 import { hideToast } from "./toasts";
 
 /** Owns the session token, and removes the account's data from the device when the session ends. */
-export function createSession(tokenStore, queryClient) {
+export function createSession({ tokenStore, reminders }, queryClient) {
   const listeners = new Set();
   let isSignedIn = false;
 
@@ -17,6 +17,8 @@ export function createSession(tokenStore, queryClient) {
   }
 
   function clearAccountData() {
+    // A failure here must not stop the app from starting; every signed-out launch tries again.
+    Promise.allSettled([reminders.replaceAll([]), reminders.dismissDelivered()]);
     return Promise.all([clearQueryClient(queryClient), accountStore.clear()]);
   }
 

@@ -10,9 +10,9 @@ const refuseToken = failWith(401, { code: "unauthorized", message: "Sign in agai
 
 async function startSession(handlers = {}) {
   const fakeApi = installFakeApi(handlers);
-  const { tokenStore } = createFakeServices();
+  const { tokenStore, reminders } = createFakeServices();
   const queryClient = createQueryClient();
-  const session = createSession(tokenStore, queryClient);
+  const session = createSession({ tokenStore, reminders }, queryClient);
   await session.signIn({ token: "first-token", user: TEST_USER });
   return { fakeApi, tokenStore, queryClient, session };
 }

@@ -25,5 +25,13 @@ export function createFakeServices({ token = null } = {}) {
     },
     connectivity: { subscribe: () => () => {} },
     backgroundSync: { register: jest.fn() },
+    reminders: {
+      getPermission: jest.fn(async () => ({ isGranted: true, canAskAgain: true })),
+      requestPermission: jest.fn(async () => ({ isGranted: true, canAskAgain: true })),
+      openSettings: jest.fn(async () => {}),
+      replaceAll: jest.fn(async () => {}),
+      dismissDelivered: jest.fn(async () => {}),
+      subscribeToPresses: jest.fn(() => () => {}),
+    },
   };
 }

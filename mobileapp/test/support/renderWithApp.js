@@ -56,7 +56,7 @@ export async function renderWithApp(subject, { api: handlers, user = {}, params,
   const api = installFakeApi({ "GET /me": me, ...handlers });
   const allServices = { ...createFakeServices(), ...services };
   const queryClient = createQueryClient();
-  const session = createSession(allServices.tokenStore, queryClient);
+  const session = createSession(allServices, queryClient);
   const onNavigate = jest.fn();
   if (user) await session.signIn({ token: "test-token", user: me });
 

@@ -1,0 +1,5 @@
+import { AchievementsScreen } from "./AchievementsScreen";
+
+export const achievementRoutes = [
+  { name: "Achievements", path: "achievements", component: AchievementsScreen },
+];

@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  certificationFieldsSchema,
+  MAX_CERTIFICATION_TEXT_LENGTH,
+} from "@stepwell/rules/schemas/certifications.js";
+import Link from "lucide-react-native/icons/link";
+import { z } from "zod";
+import { Button, ControlledField, DateField, Screen } from "../../components";
+import { useSaveCertification } from "../../hooks/useCertifications";
+import { useZodForm } from "../../hooks/useZodForm";
+import { CertificationNameField } from "./CertificationNameField";
+import { LinkedSkillsField } from "./LinkedSkillsField";
+
+// The form holds each skill's name too, so that an unsynced certification can show it.
+const formSchema = certificationFieldsSchema.safeExtend({
+  skills: z.array(z.object({ id: z.string(), name: z.string() })),
+});
+
+function buildDefaultValues({ name, issuer, issuedOn, expiresOn, verifyUrl, skills }) {
+  return {
+    name: name ?? "",
+    issuer: issuer ?? "",
+    issuedOn: issuedOn ?? "",
+    expiresOn: expiresOn ?? "",
+    verifyUrl: verifyUrl ?? "",
+    skills: skills ?? [],
+  };
+}
+
+/** @param props.initialValues A certification to edit, or without an `id` the start of a new one. */
+export function CertificationForm({ title, initialValues = {}, draftKey }) {
+  const navigation = useNavigation();
+  const saveCertification = useSaveCertification();
+  const { control, formState, setValue, handleSubmit, clearDraft } = useZodForm(formSchema, {
+    defaultValues: buildDefaultValues(initialValues),
+    draftKey,
+  });
+
+  function applyKnownCertification({ name, issuer, skills }) {
+    setValue("name", name, { shouldValidate: true });
+    if (issuer) setValue("issuer", issuer, { shouldValidate: true });
+    if (skills.length > 0) setValue("skills", skills);
+  }
+
+  function closeForm() {
+    clearDraft();
+    navigation.goBack();
+  }
+
+  function submitForm(values) {
+    saveCertification({ ...values, id: initialValues.id });
+    closeForm();
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          label="Save certification"
+          loading={formState.isSubmitting || formState.isSubmitSuccessful}
+          onPress={handleSubmit(submitForm)}
+        />
+      }
+    >
+      <ControlledField
+        control={control}
+        as={CertificationNameField}
+        name="name"
+        label="Name"
+        placeholder="Such as BLS, CPA or PMP"
+        maxLength={MAX_CERTIFICATION_TEXT_LENGTH}
+        onSelectKnown={applyKnownCertification}
+      />
+      <ControlledField
+        control={control}
+        name="issuer"
+        label="Issued by"
+        hint="For a state license, include the state."
+        autoCapitalize="words"
+        maxLength={MAX_CERTIFICATION_TEXT_LENGTH}
+      />
+      <ControlledField control={control} as={DateField} name="issuedOn" label="Issue date" />
+      <ControlledField
+        control={control}
+        as={DateField}
+        name="expiresOn"
+        label="Expiry date (optional)"
+        hint="Leave it empty if it doesn't expire."
+      />
+      <ControlledField
+        control={control}
+        name="verifyUrl"
+        label="Verification link (optional)"
+        placeholder="Where an employer can check it"
+        icon={Link}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ControlledField control={control} as={LinkedSkillsField} name="skills" />
+      <Button compact variant="plain" label="Discard changes" onPress={closeForm} />
+    </Screen>
+  );
+}

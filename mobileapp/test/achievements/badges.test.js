@@ -1,0 +1,27 @@
+import { ACHIEVEMENTS } from "@stepwell/rules/achievements.js";
+import { act, screen } from "@testing-library/react-native";
+import { ICONS_BY_CODE } from "../../src/screens/achievements/badgeIcons";
+import { useBadgeNotices } from "../../src/screens/achievements/useBadgeNotices";
+import { failWithNetworkError } from "../support/fakeApi";
+import { TEST_USER } from "../support/fakeServices";
+import { renderWithApp } from "../support/renderWithApp";
+
+function BadgeNotices() {
+  useBadgeNotices();
+  return null;
+}
+
+test("every achievement has an icon", () => {
+  expect(Object.keys(ICONS_BY_CODE)).toEqual(ACHIEVEMENTS.map(({ code }) => code));
+});
+
+test("a badge is announced once, even when the server couldn't be told", async () => {
+  const { api, queryClient } = await renderWithApp(BadgeNotices, {
+    api: { "POST /achievements/seen": failWithNetworkError },
+    user: { newBadgeCodes: ["step-1"] },
+  });
+  await screen.findByText("New badge: “First step”");
+  api.handlers["GET /me"] = { ...TEST_USER, newBadgeCodes: ["step-1", "xp-100"] };
+  await act(() => queryClient.invalidateQueries());
+  expect(await screen.findByText("New badge: “Off the mark”")).toBeOnTheScreen();
+});

@@ -1,0 +1,58 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { openBrowserAsync } from "expo-web-browser";
+import { CertificationFormScreen } from "../../src/screens/certifications/CertificationFormScreen";
+import { CertificationScreen } from "../../src/screens/certifications/CertificationScreen";
+import { renderWithApp } from "../support/renderWithApp";
+
+jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
+
+const SUGGESTION = {
+  name: "BLS",
+  issuer: "Example Association",
+  issuedOn: "2024-05-20",
+  expiresOn: null,
+  skills: [{ id: "cpr", name: "CPR" }],
+};
+
+async function renderFormFromResume() {
+  const { api } = await renderWithApp(CertificationFormScreen, {
+    api: {
+      "GET /certifications": { items: [], suggestions: [SUGGESTION] },
+      "POST /certifications": {},
+    },
+    params: { suggestionName: "BLS" },
+  });
+  return { api, saveButton: await screen.findByRole("button", { name: "Save certification" }) };
+}
+
+test("a certification from the resume is saved with its details and skills", async () => {
+  const { api, saveButton } = await renderFormFromResume();
+  fireEvent.press(saveButton);
+  const { skills, ...fields } = SUGGESTION;
+  await waitFor(() =>
+    expect(api.getRequests("POST /certifications")).toMatchObject([
+      { body: { ...fields, skillIds: ["cpr"] } },
+    ]),
+  );
+});
+
+test("an expiry before the issue date is refused", async () => {
+  const { saveButton } = await renderFormFromResume();
+  fireEvent.changeText(screen.getByLabelText("Expiry date (optional)"), "20 May 2023");
+  fireEvent.press(saveButton);
+  expect(await screen.findByText("It can't expire before it was issued")).toBeOnTheScreen();
+});
+
+test("the verification link opens in the in-app browser", async () => {
+  const certification = {
+    ...SUGGESTION,
+    id: "certification-1",
+    verifyUrl: "https://example.com/1",
+  };
+  await renderWithApp(CertificationScreen, {
+    api: { "GET /certifications": { items: [certification], suggestions: [] } },
+    params: { certificationId: certification.id },
+  });
+  fireEvent.press(await screen.findByRole("link", { name: /Verify online/ }));
+  expect(openBrowserAsync).toHaveBeenCalledWith(certification.verifyUrl, expect.anything());
+});
