@@ -1,4 +1,5 @@
 // Usage: npm run content:check [-- CONTENT_DIRECTORY]
+import { readCuratedCatalog } from "../src/content/courses/curatedCatalog.js";
 import { formatProblem } from "../src/content/jsonLines.js";
 import { checkTaxonomy } from "../src/reading/skills/checkTaxonomy.js";
 import { CONTENT_DIRECTORY, loadTaxonomy } from "../src/reading/skills/taxonomy.js";
@@ -16,10 +17,19 @@ function formatCounts({ fields, skills, certifications, roles }) {
 const contentDirectory = resolveArgumentPath(process.argv[2] ?? CONTENT_DIRECTORY);
 const problems = checkTaxonomy(contentDirectory);
 
+// The other content refers to the taxonomy, so it is checked once that is valid.
+if (problems.length === 0) {
+  const taxonomy = loadTaxonomy(contentDirectory);
+  const catalog = readCuratedCatalog(contentDirectory, taxonomy);
+  problems.push(...catalog.problems);
+  console.log(formatCounts(taxonomy));
+  console.log(
+    `${catalog.courseEntries.length} catalog entries from ${catalog.providerEntries.length} providers`,
+  );
+}
+
 if (problems.length > 0) {
   console.log(problems.map(formatProblem).join("\n"));
   console.log(`Problems found: ${problems.length}`);
   process.exitCode = 1;
-} else {
-  console.log(formatCounts(loadTaxonomy(contentDirectory)));
 }

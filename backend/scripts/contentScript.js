@@ -6,15 +6,19 @@ import { resolveArgumentPath } from "./argumentPath.js";
 import { runDatabaseScript } from "./databaseScript.js";
 
 const COMMON_OPTIONS = { "dry-run": { type: "boolean" }, verbose: { type: "boolean" } };
+const PARTIAL_SUCCESS_EXIT_CODE = 2;
 
-function printProgress(label, doneCount, totalCount) {
+export const DRY_RUN_NOTICE = "Dry run: nothing was written.";
+
+export function printProgress(label, doneCount, totalCount) {
   const lineEnd = process.stderr.isTTY && doneCount < totalCount ? "\r" : "\n";
   process.stderr.write(`${label}: ${doneCount} of ${totalCount}${lineEnd}`);
 }
 
 /**
  * Runs a content change in one transaction and prints its report. Adds `--dry-run` and
- * `--verbose`, prints progress on stderr, and exits with 1 if any row was rejected.
+ * `--verbose`, and prints progress on stderr. Exits with 1 on failure, when nothing is written, and
+ * with 2 when some rows were rejected.
  *
  * @param options further command-line options, as `util.parseArgs` takes them
  * @param getLabel names a record in the report
@@ -33,7 +37,7 @@ export function runContentScript({ options, getLabel, applyChanges }) {
       applyChanges(context, { filePaths, values, isDryRun, onProgress: printProgress }),
     );
     console.log(formatReport(report, { getLabel, isVerbose: values.verbose }));
-    if (isDryRun) console.log("Dry run: nothing was written.");
-    if (report.rejected?.length > 0) process.exitCode = 1;
+    if (isDryRun) console.log(DRY_RUN_NOTICE);
+    if (report.rejected?.length > 0) process.exitCode = PARTIAL_SUCCESS_EXIT_CODE;
   });
 }

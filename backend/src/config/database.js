@@ -17,6 +17,11 @@ function toSnakeCase(identifier) {
   return identifier.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
+/** For rows that reach SQL as JSON, where knex doesn't convert the keys. */
+export function toSnakeCaseRow(row) {
+  return Object.fromEntries(Object.entries(row).map(([key, value]) => [toSnakeCase(key), value]));
+}
+
 function toCamelCase(identifier) {
   return identifier.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
 }

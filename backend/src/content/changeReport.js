@@ -37,14 +37,22 @@ export function diffRecords(storedRecords, entries, getKey) {
   };
 }
 
-/** @param report a `diffRecords` result, with `rejected` for the problems */
-export function formatSummary({ added, changed, retired, unchangedCount, rejected = [] }) {
+/** @param report a `diffRecords` result, plus `rejected` (invalid) and `skipped` (out of scope) rows */
+export function formatSummary({
+  added,
+  changed,
+  retired,
+  unchangedCount,
+  rejected = [],
+  skipped = [],
+}) {
   return [
     `${added.length} added`,
     `${changed.length} changed`,
     `${retired.length} retired`,
     `${unchangedCount} unchanged`,
     `${rejected.length} rejected`,
+    ...(skipped.length > 0 ? [`${skipped.length} skipped`] : []),
   ].join(", ");
 }
 
@@ -54,8 +62,12 @@ function formatChange(action, { record, filePath, line, changedKeys, reason }, g
   return filePath ? formatProblem({ filePath, line, message }) : message;
 }
 
+function compareByLocation(first, second) {
+  return first.filePath.localeCompare(second.filePath) || first.line - second.line;
+}
+
 /**
- * Lists the changes, then every rejected row, then the summary.
+ * Lists the changes, then every skipped and rejected row, then the summary.
  *
  * @param options.getLabel names a record
  * @param options.isVerbose lists every change rather than the first few of each kind
@@ -67,10 +79,10 @@ export function formatReport(report, { getLabel, isVerbose = false }) {
     const omittedCount = report[action].length - listed.length;
     return omittedCount > 0 ? [...lines, `${action} ${omittedCount} more (see --verbose)`] : lines;
   });
-  const rejectionLines = (report.rejected ?? [])
-    .toSorted(
-      (first, second) => first.filePath.localeCompare(second.filePath) || first.line - second.line,
-    )
-    .map((problem) => formatProblem({ ...problem, message: `rejected: ${problem.message}` }));
-  return [...changeLines, ...rejectionLines, formatSummary(report)].join("\n");
+  const problemLines = ["skipped", "rejected"].flatMap((outcome) =>
+    (report[outcome] ?? [])
+      .toSorted(compareByLocation)
+      .map((problem) => formatProblem({ ...problem, message: `${outcome}: ${problem.message}` })),
+  );
+  return [...changeLines, ...problemLines, formatSummary(report)].join("\n");
 }

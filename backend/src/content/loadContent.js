@@ -1,8 +1,17 @@
 import { runInTransaction } from "../config/database.js";
+import * as catalog from "../modules/courses/catalog.service.js";
 import * as skills from "../modules/skills/skills.service.js";
 import { checkTaxonomy } from "../reading/skills/checkTaxonomy.js";
 import { CONTENT_DIRECTORY, loadTaxonomy } from "../reading/skills/taxonomy.js";
+import { formatSummary } from "./changeReport.js";
+import { readCuratedCatalog } from "./courses/curatedCatalog.js";
 import { formatProblem } from "./jsonLines.js";
+
+function assertNoProblems(problems) {
+  if (problems.length > 0) {
+    throw new Error(`The content is invalid:\n${problems.map(formatProblem).join("\n")}`);
+  }
+}
 
 /**
  * Checks the content and loads it in one transaction, so a failure leaves the database as it was.
@@ -10,15 +19,22 @@ import { formatProblem } from "./jsonLines.js";
  * @returns one summary line for each kind of content
  */
 export async function loadContent(database, contentDirectory = CONTENT_DIRECTORY) {
-  const problems = checkTaxonomy(contentDirectory);
-  if (problems.length > 0) {
-    throw new Error(`The content is invalid:\n${problems.map(formatProblem).join("\n")}`);
-  }
-
+  assertNoProblems(checkTaxonomy(contentDirectory));
   const taxonomy = loadTaxonomy(contentDirectory);
+  const curatedCatalog = readCuratedCatalog(contentDirectory, taxonomy);
+  assertNoProblems(curatedCatalog.problems);
+
   return runInTransaction({ database, taxonomy }, async (transaction) => {
     const { totalCount, changedCount, retiredCount } =
       await skills.storeTaxonomySkills(transaction);
-    return [`Skills: ${totalCount} (${changedCount} added or changed, ${retiredCount} retired)`];
+    const { providerReport, courseReport } = await catalog.storeCuratedCatalog(
+      transaction,
+      curatedCatalog,
+    );
+    return [
+      `Skills: ${totalCount} (${changedCount} added or changed, ${retiredCount} retired)`,
+      `Providers: ${formatSummary(providerReport)}`,
+      `Courses: ${formatSummary(courseReport)}`,
+    ];
   });
 }

@@ -2,6 +2,7 @@ import { analysesRouter } from "./analyses/analyses.routes.js";
 import { assessmentsRouter } from "./assessments/assessments.routes.js";
 import { authRouter } from "./auth/auth.routes.js";
 import { certificationsRouter } from "./certifications/certifications.routes.js";
+import { coursesRouter, providersRouter } from "./courses/courses.routes.js";
 import { healthRouter } from "./health/health.routes.js";
 import { inventoryRouter } from "./inventory/inventory.routes.js";
 import { achievementsRouter } from "./progress/progress.routes.js";
@@ -24,9 +25,11 @@ export const PROTECTED_ROUTERS = {
   "/analysis": analysesRouter,
   "/assessments": assessmentsRouter,
   "/certifications": certificationsRouter,
+  "/courses": coursesRouter,
   "/inventory": inventoryRouter,
   "/me": usersRouter,
   "/purchases": purchasesRouter,
+  "/providers": providersRouter,
   "/resumes": resumesRouter,
   "/roles": rolesRouter,
   "/skills": skillsRouter,

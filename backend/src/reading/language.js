@@ -1,6 +1,7 @@
 import stopword from "stopword";
 import { ReadingError } from "./readingError.js";
-import { isCommonWord, isFunctionWord } from "./skills/vocabulary.js";
+import { createWordSet } from "./skills/wordSet.js";
+import { isCommonWord, isDictionaryWord, isFunctionWord } from "./skills/vocabulary.js";
 
 // A terse English resume is mostly names and has few English words, so their absence proves
 // nothing. A text is refused only on evidence of another language: its script or its stop words.
@@ -13,6 +14,10 @@ const MIN_LATIN_LETTER_RATIO = 0.6;
 const CERTAIN_ENGLISH_WORD_RATIO = 0.6;
 const MIN_STOP_WORD_RATIO = 0.06;
 const MIN_DISTINCT_STOP_WORDS = 4;
+const MIN_FOREIGN_TITLE_WORD_RATIO = 0.4;
+const FOREIGN_TITLE_WORDS = createWordSet(`
+  al aux avec com con da das de del dem der des di du el em en et für la las le les los mit
+  na para por pour und une van ve y`);
 
 function isNonLatinScript(text) {
   const nonLatinCount = text.match(/(?=[^ -ɏ])[^\P{L}\p{Script=Latin}]/gu)?.length ?? 0;
@@ -32,6 +37,23 @@ function hasForeignStopWords(text) {
     const matches = uncommonWords.filter((word) => stopWords.has(word));
     return matches.length > minCount && new Set(matches).size >= MIN_DISTINCT_STOP_WORDS;
   });
+}
+
+/** Like `assertEnglish`, for a text so short that one foreign function word must suffice. */
+export function isForeignTitle(title) {
+  const words = title.toLowerCase().match(/\p{L}+/gu) ?? [];
+  const foreignWords = words.filter(
+    (word) => FOREIGN_TITLE_WORDS.has(word) || !isDictionaryWord(word),
+  );
+  const hasForeignMarker = foreignWords.some(
+    (word) => FOREIGN_TITLE_WORDS.has(word) || /[^a-z]/.test(word),
+  );
+  return (
+    isNonLatinScript(title) ||
+    (hasForeignMarker &&
+      foreignWords.length >= 2 &&
+      foreignWords.length / words.length > MIN_FOREIGN_TITLE_WORD_RATIO)
+  );
 }
 
 /** Throws a ReadingError with code `not_english` if `text` is written in another language. */
