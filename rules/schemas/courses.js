@@ -6,10 +6,15 @@ const BUDGET_MESSAGE = "Enter whole dollars from 1 to 100,000";
 
 const providerIdsSchema = z.array(contentIdSchema).max(200).default([]);
 
-export const budgetSchema = z
-  .int(BUDGET_MESSAGE)
-  .min(1, BUDGET_MESSAGE)
-  .max(MAX_BUDGET, BUDGET_MESSAGE);
+const budgetSchema = z.int(BUDGET_MESSAGE).min(1, BUDGET_MESSAGE).max(MAX_BUDGET, BUDGET_MESSAGE);
+
+/** A budget as typed: "200", "$1,200". */
+export const typedBudgetSchema = z
+  .string()
+  .trim()
+  .regex(/^\$?(?:\d+|\d{1,3},\d{3})$/, BUDGET_MESSAGE)
+  .transform((text) => Number(text.replace(/[$,]/g, "")))
+  .pipe(budgetSchema);
 
 export const coursePreferencesSchema = z
   .object({

@@ -1,6 +1,7 @@
 import { achievementRoutes } from "../screens/achievements/routes";
 import { assessmentRoutes } from "../screens/assessments/routes";
 import { certificationRoutes } from "../screens/certifications/routes";
+import { courseRoutes } from "../screens/courses/routes";
 import { resumeRoutes } from "../screens/resumes/routes";
 import { signInRoutes } from "../screens/signIn/routes";
 
@@ -16,5 +17,6 @@ export const SIGNED_IN_ROUTES = [
   ...achievementRoutes,
   ...assessmentRoutes,
   ...certificationRoutes,
+  ...courseRoutes,
   ...resumeRoutes,
 ];

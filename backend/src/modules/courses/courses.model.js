@@ -6,7 +6,7 @@ const COURSE_COLUMNS = `
   providers.initials AS provider_initials, providers.color AS provider_color,
   (listing->>'rating')::numeric AS rating, (listing->>'reviews')::integer AS review_count,
   listing->>'asOf' AS as_of,
-  CASE WHEN is_cost_typical THEN price_as_of ELSE listing->>'asOf' END AS cost_as_of`;
+  CASE WHEN courses.cost = providers.price THEN price_as_of ELSE listing->>'asOf' END AS cost_as_of`;
 
 const PREFERENCE_COLUMNS = [
   "isFreeOnly",
