@@ -5,6 +5,7 @@ import {
   getEarnedWeight,
   getGapStatus,
 } from "./gapFormulas.js";
+import { LEVELS } from "./levels.js";
 import { formatAlternatives } from "./text.js";
 
 const PRIORITY_COUNT = 3;
@@ -74,7 +75,9 @@ export function analyseGap({ requirements, levels, credentials = [], profile, no
     .map((requirement) => compareRequirement(requirement, levels))
     .sort(compareByWorkOrder);
   const priorities = items.filter(isGap).sort(compareByGainPerHour).slice(0, PRIORITY_COUNT);
-  const strengths = items.filter((item) => !isGap(item)).slice(0, STRENGTH_COUNT);
+  const strengths = items
+    .filter((item) => !isGap(item) && item.level >= LEVELS.working)
+    .slice(0, STRENGTH_COUNT);
 
   return {
     readiness: computeReadiness(items),

@@ -2,8 +2,10 @@ import { achievementRoutes } from "../screens/achievements/routes";
 import { assessmentRoutes } from "../screens/assessments/routes";
 import { certificationRoutes } from "../screens/certifications/routes";
 import { courseRoutes } from "../screens/courses/routes";
+import { analysisRoutes } from "../screens/analysis/routes";
 import { resumeRoutes } from "../screens/resumes/routes";
 import { signInRoutes } from "../screens/signIn/routes";
+import { targetJobRoutes } from "../screens/targetJob/routes";
 
 // A route is `{ name, path, component, options? }`. Each feature lists its own in
 // screens/<feature>/routes.js.
@@ -18,5 +20,7 @@ export const SIGNED_IN_ROUTES = [
   ...assessmentRoutes,
   ...certificationRoutes,
   ...courseRoutes,
+  ...analysisRoutes,
   ...resumeRoutes,
+  ...targetJobRoutes,
 ];

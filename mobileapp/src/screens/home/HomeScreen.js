@@ -1,5 +1,47 @@
-import { Screen } from "../../components";
+import Settings from "lucide-react-native/icons/settings";
+import { EaseIn, IconButton, QueryView, Screen, Skeleton } from "../../components";
+import { useAnalyses, useAnalysis } from "../../hooks/useAnalyses";
+import { useMe } from "../../hooks/useMe";
+import { GettingStarted } from "./GettingStarted";
+import { getGreeting } from "./greeting";
+import { TargetCard } from "./TargetCard";
 
-export function HomeScreen() {
-  return <Screen title="Home" />;
+export function HomeScreen({ navigation }) {
+  const { data: user } = useMe();
+  const analysesQuery = useAnalyses();
+  const { items: analyses, activeId } = analysesQuery.data ?? {};
+  const activeAnalysis = analyses?.find((analysis) => analysis.id === activeId);
+  const isNewUser = analyses?.length === 0;
+  // Loaded ahead, so that the target's chart opens at once and offline.
+  useAnalysis(activeId);
+
+  return (
+    <Screen
+      title={user?.displayName ? `${getGreeting()}, ${user.displayName}` : getGreeting()}
+      subtitle={isNewUser ? "Three steps to your first plan" : undefined}
+      action={
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      }
+    >
+      <QueryView
+        query={analysesQuery}
+        loading={<Skeleton hero />}
+        isEmpty={() => isNewUser}
+        empty={<GettingStarted />}
+      >
+        {() => (
+          <EaseIn>
+            <TargetCard
+              analysis={activeAnalysis}
+              onPress={() => navigation.navigate("Analysis", { analysisId: activeId })}
+            />
+          </EaseIn>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }
