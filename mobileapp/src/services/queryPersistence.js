@@ -7,6 +7,7 @@ import {
   persistQueryClientSubscribe,
   removeOldestQuery,
 } from "@tanstack/react-query-persist-client";
+import Constants from "expo-constants";
 import { UNSYNCED_EDITS_FILTER } from "./queuedEdits";
 
 const MAX_QUERY_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -20,6 +21,8 @@ function shouldPersistQuery({ state, meta }) {
 }
 
 const QUERY_PERSISTENCE = {
+  // A new version of the app may expect responses of another shape.
+  buster: Constants.expoConfig?.version,
   maxAge: MAX_QUERY_AGE_MS,
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,

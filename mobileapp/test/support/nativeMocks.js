@@ -1,7 +1,11 @@
 import { configure } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Toasts and dialogs then finish animating at once, not on a timer outside `act`.
+jest.spyOn(Platform, "isDisableAnimations", "get").mockReturnValue(true);
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 
