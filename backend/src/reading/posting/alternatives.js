@@ -11,6 +11,8 @@ const LIST_BREAK =
 const CLAUSE_PUNCTUATION = /[;:–—]| - /;
 /** "... or experience with", "... or in": a second branch that repeats the first one's wording. */
 const REPEATED_BRANCH = /^(?: [\w-]+)?,? (?:and\/)?or (?:[\w-]+ ){0,2}(?:with|in|of|as an?) $/i;
+/** "RN license, current BLS or ACLS": the qualifier starts a requirement of its own. */
+const NEW_ITEM = compilePhrases("current, valid, active, strong, excellent, advanced");
 const OPEN_END = /^(?: [\w-]+)?(?:,? (?:and\/)?or |(?:, [\w -]{1,30}){1,3},? or )/i;
 const CHOICE_CUE = compilePhrases("one of, one or more, at least one, any of, either");
 const EXAMPLE_CUE = compilePhrases("such as, like, e.g, eg, i.e, ex, for example, for instance");
@@ -79,7 +81,7 @@ function classifyLink(maskedGap) {
   if (items.some((item) => splitWords(item).length > MAX_ITEM_WORDS)) return null;
 
   const conjunctions = gap.replace(/and ?\/ ?or/gi, "or").match(/\b(?:and|or)\b| & /gi) ?? [];
-  if (conjunctions.length === 0) return gap.includes(",") ? "comma" : null;
+  if (conjunctions.length === 0) return gap.includes(",") && !NEW_ITEM.test(gap) ? "comma" : null;
   const isOr = (conjunction) => conjunction.toLowerCase() === "or";
   // In "A or similar, B" and "A or similar and B" the choice ends before B.
   if (isOr(conjunctions[0]) && /\bor\b.*(?:,|\band\b)/i.test(gap) && !/\bor \S*$/i.test(gap))

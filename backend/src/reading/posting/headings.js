@@ -9,11 +9,15 @@ const MAX_UNMARKED_IDIOM_WORDS = 7;
 const MAX_LABEL_LENGTH = 60;
 const SECTION_NOUN =
   /\b(?:Responsibilities|Qualifications|Perks)\b| Duties$|^(?:Benefits|Requirements) (?:at|for|of) /;
-const LEADING_DECORATION = /^[^\p{L}\p{N}]+/u;
+/** Leading symbols, and a trailing remark as in "Benefits (full-time staff)". */
+const DECORATION =
+  /^[^\p{L}\p{N}]+|(?<=benefits|perks|ities|duties|tions) \((?!pref|req|des)[^()]+\)(?=:?$)/giu;
 const SECOND_PERSON_START = /^(?:you|ideally|the (?:ideal|right|successful)|our ideal|we)\b/i;
-const CONDITIONAL_END = /\b(?:if|if you|if you have|if you are|will have|will|who)\W{0,3}$/i;
+const CONDITIONAL_END = /\b(?:if|if you|if you (?:also )?(?:have|are)|will have|will|who)\W{0,3}$/i;
+const STATEMENT_END = /(?:[^.]\.| (?:preferred|required|desired|a plus)|^preferred\))$/;
 const OBJECT_PREPOSITION = /\b(?:experience|knowledge|skills?|background) (?:with|in|of|using)\b/i;
-const REQUIRED_AND_PREFERRED = /\b(?:required|minimum) ?(?:and|&|\/|or) ?(?:preferred|desired)\b/i;
+const REQUIRED_AND_PREFERRED =
+  /\b(?:required|minimum|qualifications|requirements) ?(?:and|&|\/|or) ?(?:preferred|desired)\b/i;
 
 /**
  * The section that a line opens.
@@ -24,9 +28,9 @@ const REQUIRED_AND_PREFERRED = /\b(?:required|minimum) ?(?:and|&|\/|or) ?(?:pref
  */
 export function classifyHeading(text, isMarked = false) {
   if (text.length < MIN_HEADING_LENGTH || text.length > MAX_HEADING_LENGTH) return null;
-  const heading = text.replace(LEADING_DECORATION, "").replace(REQUIRED_AND_PREFERRED, "Required");
+  const heading = text.replace(DECORATION, "").replace(REQUIRED_AND_PREFERRED, "Required");
   const isFormatted = isMarked || hasHeadingFormat(heading);
-  if (!isFormatted && /[^.]\.$/.test(heading)) return null;
+  if (!isFormatted && STATEMENT_END.test(heading)) return null;
 
   const allowsKeywords =
     hasOnlyHeadingWords(heading) ||
@@ -36,7 +40,8 @@ export function classifyHeading(text, isMarked = false) {
       (idiom && isIdiomHeading(heading, idiom, isFormatted)) ||
       (allowsKeywords && keyword?.test(heading)),
   );
-  return section ?? null;
+  const isListItem = section?.isSubordinate && !isFormatted && isQualifiedNoun(heading);
+  return section && !isListItem ? section : null;
 }
 
 /** Splits "Label: content" into its parts, or returns null for a line without a label. */
@@ -54,6 +59,15 @@ export function hasHeadingFormat(text) {
 // "Dental Hygienist Responsibilities", "Benefits at Acme"
 function isTitledSection(heading) {
   return SECTION_NOUN.test(heading) && !startsWithDutyVerb(heading);
+}
+
+// "Technical background" is an item; "Technical Skills" and "Skills and experience" are headings.
+function isQualifiedNoun(heading) {
+  return (
+    / [a-z]+$/.test(heading) &&
+    !/^(?:your|key|the) /i.test(heading) &&
+    heading.match(HEADING_KEYWORDS).length === 1
+  );
 }
 
 function hasOnlyHeadingWords(heading) {

@@ -2,7 +2,7 @@ import { IMPORTANCE } from "@stepwell/rules/levels.js";
 import { createWordSet } from "../skills/wordSet.js";
 import { compilePhrases, compileSuffixes, splitWords } from "./phrases.js";
 import { findParentheses, maskRanges } from "./ranges.js";
-import { isQualification } from "./statements.js";
+import { isQualification } from "./statements/statements.js";
 
 const IMPORTANCE_BY_KIND = {
   required: IMPORTANCE.mustHave,
@@ -16,7 +16,7 @@ const CUES = [
     importance: IMPORTANCE.niceToHave,
     isForward: true,
     pattern: compilePhrases(
-      `ideally, preferably, preference for, preference to, preference will be given, prefer,
+      `ideally, preferably, preferrably, preference for, preference to, preference will be given, prefer,
       preference given, preference is given, bonus if, bonus for, bonus point*, extra points,
       plus if, even better, great if, willing* to learn, eager* to learn, desire to learn,
       open* to learning, interest in, interested in, passion for, passionate about, curiosity about`,
@@ -32,7 +32,8 @@ const CUES = [
       distinct advantage, advantageous, beneficial, is helpful, be helpful, are helpful, helpful but,
       experience helpful, is useful, is ideal, be ideal, be great, nice to have*, good to have,
       highly valued, is valued, is welcome, appreciated, optional, not required, not necessary,
-      not essential, not mandatory, not a must, not a requirement, isn't required`,
+      not essential, not mandatory, not a must, not a requirement, isn't required,
+      or willing* to learn, or a willingness to learn, or ability to learn, may be required`,
       "g",
     ),
   },

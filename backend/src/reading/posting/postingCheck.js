@@ -3,7 +3,7 @@ import { formatCount } from "@stepwell/rules/text.js";
 import { assertEnglish } from "../language.js";
 import { ReadingError } from "../readingError.js";
 import { compilePhrases, compilePrefixes } from "./phrases.js";
-import { MAX_NOTE_LENGTH } from "./statements.js";
+import { MAX_NOTE_LENGTH } from "./statements/statements.js";
 import { isDutyVerb } from "./vocabulary/openers.js";
 import { hasRoleNoun } from "./vocabulary/titles.js";
 

@@ -4,7 +4,7 @@ import { findEmployer } from "./employer.js";
 import { assertPosting, assertReadableText } from "./postingCheck.js";
 import { buildRequirements } from "./requirements/requirements.js";
 import { splitIntoSections } from "./sections.js";
-import { findStatements } from "./statements.js";
+import { findStatements } from "./statements/statements.js";
 import { annotateStatements, listQualities } from "./terms/annotations.js";
 import { splitIntoLines } from "./text/lines.js";
 import { findTitle } from "./title.js";

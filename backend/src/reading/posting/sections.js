@@ -2,7 +2,7 @@ import { classifyHeading, hasHeadingFormat, splitLabel } from "./headings.js";
 import { countWords } from "./phrases.js";
 
 const MAX_UNKNOWN_HEADING_WORDS = 8;
-const JOB_SECTION_KINDS = new Set(["required", "preferred", "duties", "tools"]);
+export const JOB_SECTION_KINDS = new Set(["required", "preferred", "duties", "tools"]);
 const SECTION_LABEL = /responsibilities|duties|qualifications|requirements|^(?:what|about|who)\b/i;
 
 /**

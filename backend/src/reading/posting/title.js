@@ -43,7 +43,10 @@ export function findTitle(lines, { title, employer }, taxonomy) {
     findLabelledTitle(lines) ||
     (firstName && (hasRoleNoun(firstName) || isTitle(firstName)) && firstName) ||
     otherNames.find((name) => name && isTitleCase(name) && matchRole(name, taxonomy)) ||
-    (firstName === lines[0]?.text && isPossibleTitle(firstName, lines, employer) && firstName) ||
+    (firstName &&
+      firstName === lines[0].text &&
+      isPossibleTitle(firstName, lines, employer) &&
+      firstName) ||
     findTitleInProse(lines, isTitle) ||
     otherNames.find((name) => name && isTitleCase(name) && isTitle(name));
   return foundTitle ? cleanTitle(foundTitle, employer) : null;

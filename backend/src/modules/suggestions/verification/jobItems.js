@@ -7,7 +7,7 @@ import {
   getDefaultLevel,
 } from "../../../reading/posting/requirements/minLevel.js";
 import { splitIntoSections } from "../../../reading/posting/sections.js";
-import { findStatements } from "../../../reading/posting/statements.js";
+import { findStatements } from "../../../reading/posting/statements/statements.js";
 import { annotateStatements } from "../../../reading/posting/terms/annotations.js";
 import { splitIntoLines } from "../../../reading/posting/text/lines.js";
 import { removeInstructions } from "./instructions.js";

@@ -1,14 +1,16 @@
 import { getRegionName } from "@stepwell/rules/regions.js";
 import { findRegion } from "../../regions.js";
 import { findCertificationMentions } from "../../skills/certifications.js";
+import { countDomainSkills } from "../../skills/documentProfile.js";
 import { normalizeSkillName } from "../../skills/names.js";
 import { isFunctionWord } from "../../skills/vocabulary.js";
 import { createWordSet } from "../../skills/wordSet.js";
-import { compilePhrases } from "../phrases.js";
+import { compilePhrases, countWords } from "../phrases.js";
 import { getTextAfter, getTextBefore, overlapsAny, sortRanges } from "../ranges.js";
-import { isQualification } from "../statements.js";
+import { isQualification } from "../statements/statements.js";
 
 const REGION_DISTANCE = 60;
+const MAX_BARE_MENTION_WORDS = 3;
 const CREDENTIAL_WORD = compilePhrases(`certif*, licen*, credential*, designation*, registered,
   registration, card, current, valid, active`);
 const HOLDING_DUTY = /^(?:maintain|hold|obtain|possess)s? .{0,60}(?:licen[cs]|certifi)/i;
@@ -24,11 +26,12 @@ const QUALIFYING_WORDS = createWordSet(`
   unrestricted valid`);
 
 /** The licences and certifications that a statement asks for. */
-export function findCertificationTerms(statement, skillTerms, taxonomy) {
+export function findCertificationTerms(statement, skillTerms, profile) {
+  const { taxonomy } = profile;
   const { text, kind, label = "" } = statement;
   if (!isQualification(statement) && kind !== "title" && !HOLDING_DUTY.test(text)) return [];
   const isCredentialContext = CREDENTIAL_WORD.test(`${label} ${text}`);
-  const knownTerms = findCertificationMentions(text, taxonomy)
+  const knownTerms = findMentions(statement, profile)
     // "Experience with Six Sigma" asks for the skill, "Six Sigma certification" for the credential.
     .filter(
       (mention) => isCredentialContext || statement.isList || !overlapsAny(mention, skillTerms),
@@ -39,6 +42,21 @@ export function findCertificationTerms(statement, skillTerms, taxonomy) {
 
   const otherTerms = findNamedCredentials(text).filter((term) => !overlapsAny(term, knownTerms));
   return sortRanges([...knownTerms, ...otherTerms]);
+}
+
+// A bare "CPA" is a credential in an accounting job and a cost per acquisition in a marketing one.
+function findMentions({ text, kind }, profile) {
+  const { taxonomy } = profile;
+  const mentions = findCertificationMentions(text, taxonomy, { isCredentialContext: true });
+  if (mentions.length === 0 || (kind !== "title" && countWords(text) <= MAX_BARE_MENTION_WORDS))
+    return mentions;
+  const certainMentions = findCertificationMentions(text, taxonomy);
+  return mentions.filter(
+    (mention) =>
+      overlapsAny(mention, certainMentions) ||
+      (mention.end - mention.start > 2 &&
+        countDomainSkills(profile, taxonomy.certifications.get(mention.certificationId)) > 1),
+  );
 }
 
 function buildKnownTerm(text, { certificationId, start, end }, taxonomy) {

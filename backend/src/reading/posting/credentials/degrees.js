@@ -25,6 +25,8 @@ const MAX_NAMED_SUBJECT_COUNT = 3;
 
 /** "Engineering degree", "a relevant degree": postings often leave the level out. */
 const UNSPECIFIED_DEGREE = /\bdegree\b(?! of\b)/gi;
+/** "MA" and "MD" are no degrees in "GA, MA, MD, NY, TX". */
+const STATE_CODE_LIST = /(?:\b[A-Z]{2}, ){4}/;
 const SUBJECT_INTRODUCTION =
   /^(?:[^,;()]{0,45}?|[^,;()]{0,30}(?:,| ?\([^()]{0,25}\)))[ (]{1,2}(?:(?:preferably|ideally) )?in /i;
 const NOT_A_SUBJECT_INTRODUCTION = compilePhrases(
@@ -67,6 +69,7 @@ export function findDegreeTerms(text, certifications) {
 }
 
 function listDegrees(text) {
+  if (STATE_CODE_LIST.test(text)) return [];
   const degrees = findDegrees(text);
   if (degrees.length > 0) return degrees;
   return findRanges(text, UNSPECIFIED_DEGREE)

@@ -1,7 +1,7 @@
 import { formatCount, joinNames } from "@stepwell/rules/text.js";
 import { getImportance } from "../importance.js";
 import { compilePhrases } from "../phrases.js";
-import { isQualification } from "../statements.js";
+import { isQualification } from "../statements/statements.js";
 import { findYearSpans } from "../years.js";
 
 const MAX_NAMED_SKILL_COUNT = 2;

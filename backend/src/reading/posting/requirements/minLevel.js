@@ -1,7 +1,7 @@
 import { IMPORTANCE, LEVELS } from "@stepwell/rules/levels.js";
 import { compilePhrases } from "../phrases.js";
 import { findRanges, overlapsAny, sortRanges } from "../ranges.js";
-import { isQualification } from "../statements.js";
+import { isQualification } from "../statements/statements.js";
 import { findYearSpans } from "../years.js";
 
 const LEVEL_CUES = [

@@ -2,7 +2,7 @@ import { IMPORTANCE } from "@stepwell/rules/levels.js";
 import { buildEvidence } from "../../evidence.js";
 import { groupAlternatives, introducesChoice, introducesExamples } from "../alternatives.js";
 import { getImportance } from "../importance.js";
-import { isQualification } from "../statements.js";
+import { isQualification } from "../statements/statements.js";
 import { foldCategories } from "./categories.js";
 import { mergeCandidates, mergeOptions } from "./merging.js";
 import { findLevelCues, findStatedLevel, getDefaultLevel } from "./minLevel.js";
@@ -48,10 +48,11 @@ function findCandidates(statement) {
       statement,
       range,
       options: mergeOptions(
-        terms.map(({ key, name, skill, start, end }) => ({
+        terms.map(({ key, name, skill, matchType, start, end }) => ({
           key,
           name,
           skill,
+          matchType,
           matched: [text.slice(start, end)],
         })),
       ),

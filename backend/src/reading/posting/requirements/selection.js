@@ -1,9 +1,11 @@
 import {
   buildDocumentProfile,
   countDomainSkills,
+  countLinkedSkills,
   getDomain,
 } from "../../skills/documentProfile.js";
 import { getImpliedSkillIds } from "../../skills/taxonomy.js";
+import { createWordSet } from "../../skills/wordSet.js";
 
 /** Skills from duties fill the chart up to this many rows. Stated qualifications always count. */
 const TARGET_ROW_COUNT = 16;
@@ -12,7 +14,11 @@ const MIN_RELEVANCE = 3;
 const MIN_DOMAIN_SKILL_COUNT = 3;
 const MIN_DOMAIN_SHARE = 0.2;
 const SMALL_POSTING_SKILL_COUNT = 12;
+const MIN_PROFILE_SKILL_COUNT = 6;
 const GENERAL_FIELD = "general";
+const CROSS_INDUSTRY_FIELDS = createWordSet(
+  "general management administration customer-service languages",
+);
 
 /** Keeps the stated qualifications, and those skills of the duties that are central to the job. */
 export function selectRequirements(rows, role, taxonomy) {
@@ -22,11 +28,12 @@ export function selectRequirements(rows, role, taxonomy) {
     profile: buildDocumentProfile(skills, taxonomy),
     impliedIds: new Set([...skills].flatMap(({ id }) => getImpliedSkillIds(id, taxonomy))),
   };
-  const certainRows = rows
+  const plausibleRows = rows.filter((row) => !isLikelyMisread(row, context));
+  const certainRows = plausibleRows
     .filter(isCertain)
     .sort((left, right) => right.importance - left.importance)
     .slice(0, MAX_ROW_COUNT);
-  const dutyRows = rows
+  const dutyRows = plausibleRows
     .filter((row) => !isCertain(row))
     .map((row) => ({ row, relevance: rateRelevance(row, context) }))
     .filter(({ relevance }) => relevance >= MIN_RELEVANCE)
@@ -55,6 +62,24 @@ function isInJobField(skill, { role, profile }) {
   if (role && getDomain(role, profile.taxonomy) === getDomain(skill, profile.taxonomy)) return true;
   const minCount = Math.max(MIN_DOMAIN_SKILL_COUNT, profile.skillIds.size * MIN_DOMAIN_SHARE);
   return countDomainSkills(profile, skill) >= minCount;
+}
+
+// In a robotics job "telemetry" is not cardiac monitoring, and a nurse who must "develop a
+// database on patients" needs no database design.
+function isLikelyMisread(row, { role, profile }) {
+  const [skill] = listSkills(row);
+  if (!skill || row.options.length > 1 || row.mentionCount > 1 || hasProperName(skill))
+    return false;
+  const isIsolated =
+    profile.skillIds.size >= MIN_PROFILE_SKILL_COUNT &&
+    !CROSS_INDUSTRY_FIELDS.has(skill.field) &&
+    skill.field !== role?.field &&
+    countDomainSkills(profile, skill) === 1 &&
+    countLinkedSkills(profile, skill) === 1;
+  const [{ matchType, matched }] = row.options;
+  const isDoubtful =
+    matchType === "ambiguous" && matched[0].toLowerCase() !== skill.name.toLowerCase();
+  return isIsolated && (!row.isStated || isDoubtful);
 }
 
 function rateRelevance(row, context) {

@@ -4,7 +4,7 @@ import { findCertificationTerms } from "../credentials/certifications.js";
 import { findDegreeTerms } from "../credentials/degrees.js";
 import { findIndustryTerms } from "../credentials/industries.js";
 import { overlapsAny, sortRanges } from "../ranges.js";
-import { isQualification } from "../statements.js";
+import { isQualification } from "../statements/statements.js";
 import { isIncidentalMention } from "./incidentalMentions.js";
 import { findOtherTerms } from "./otherTerms.js";
 
@@ -42,7 +42,7 @@ function findTerms(statement, mentionTerms, { employer, profile }) {
     : [];
   const allTerms = [...mentionTerms, ...otherTerms];
   const knownTerms = allTerms.filter((term) => term.skill);
-  const credentialTerms = findCredentialTerms(statement, knownTerms, profile.taxonomy);
+  const credentialTerms = findCredentialTerms(statement, knownTerms, profile);
   const terms = allTerms.filter(
     (term) =>
       !statement.isCredentialOnly &&
@@ -69,8 +69,8 @@ function repeatsOtherMention(term, mentionTerms) {
   );
 }
 
-function findCredentialTerms(statement, mentionTerms, taxonomy) {
-  const certifications = findCertificationTerms(statement, mentionTerms, taxonomy);
+function findCredentialTerms(statement, mentionTerms, profile) {
+  const certifications = findCertificationTerms(statement, mentionTerms, profile);
   if (!isQualification(statement)) return certifications;
   const formalTerms = [...certifications, ...findDegreeTerms(statement.text, certifications)];
   const industries = findIndustryTerms(statement, mentionTerms);

@@ -1,6 +1,6 @@
 import { buildAlternation, compilePhrases, compilePrefixes, compileSuffixes } from "../phrases.js";
 import { getTextAfter, getTextBefore } from "../ranges.js";
-import { isQualification } from "../statements.js";
+import { isQualification } from "../statements/statements.js";
 import { KNOWLEDGE_CUE } from "./cuedLists.js";
 
 const DEPARTMENT = new RegExp(

@@ -55,7 +55,8 @@ function findModifier(text, cue) {
   return { name, start: cue.start - name.length, end: cue.start };
 }
 
-function isPlausibleName(name) {
+/** Whether `name` is specific enough, and no place or job title, to be a row of the chart. */
+export function isPlausibleName(name) {
   const isExcludedWord = (word) =>
     isFunctionWord(word) || VAGUE_WORDS.has(word) || NON_SKILL_NAMES.has(word);
   return (

@@ -3,8 +3,9 @@ import { findSkillByName, normalizeSkillName } from "../../skills/names.js";
 import { findUnknownTerms } from "../../skills/unknownTerms.js";
 import { compilePhrases } from "../phrases.js";
 import { overlapsAny } from "../ranges.js";
+import { QUALIFICATION_WORD } from "../vocabulary/statements.js";
 import { findCuedLists, findOtherLists } from "./cuedLists.js";
-import { findNamedSubjects } from "./namedSubjects.js";
+import { findNamedSubjects, isPlausibleName } from "./namedSubjects.js";
 
 const NEGATION = compilePhrases("no, not, don't, without");
 
@@ -25,7 +26,7 @@ export function findOtherTerms(statement, mentionTerms, profile) {
       : [];
   });
   const unknownTerms = [
-    ...findUnknownTerms(statement, mentionTerms, taxonomy),
+    ...findEnumeratedTerms(statement, mentionTerms, taxonomy),
     ...findNamedSubjects(text, lists, mentionTerms).filter(
       ({ name }) => !findSkillByName(name, taxonomy),
     ),
@@ -39,15 +40,27 @@ export function findOtherTerms(statement, mentionTerms, profile) {
   return terms;
 }
 
+// Any short line counts as a list, which alone is too little evidence for an unknown name.
+function findEnumeratedTerms(statement, mentionTerms, taxonomy) {
+  const { text, leadIn } = statement;
+  const isAnnounced = leadIn !== undefined && QUALIFICATION_WORD.test(leadIn.text);
+  const hasTool = mentionTerms.some(({ skill }) => skill.type === "tool");
+  if (!isAnnounced && !hasTool && !(mentionTerms.length > 0 && QUALIFICATION_WORD.test(text)))
+    return [];
+  return findUnknownTerms(statement, mentionTerms, taxonomy).filter(({ name }) =>
+    isPlausibleName(name),
+  );
+}
+
 // A product or an alias can be another field's: a therapist's "DBT", an engineer's "telemetry".
 function isSettled({ name }, skill, profile) {
   const isOwnName = normalizeSkillName(name) === normalizeSkillName(skill.name);
-  if (skill.type === "language") return /^\p{Lu}/u.test(name);
+  if ((skill.type === "language" || skill.type === "tool") && !/\p{Lu}/u.test(name)) return false;
   return (isOwnName && skill.type !== "tool") || isSupportedByProfile(profile, skill);
 }
 
-function isDenied(text, { start, end }) {
-  const before = text.slice(0, start).replace(/not limited to/gi, "");
+function isDenied(text, { end }) {
+  const before = text.slice(0, end).replace(/not limited to/gi, "");
   return NEGATION.test(before) || /^(?: experience)?(?: is| are)? not\b/.test(text.slice(end));
 }
 

@@ -7,14 +7,15 @@ const MIN_LONG_WORD_LENGTH = 7;
 const MIN_SECTION_NAME_LENGTH = 6;
 
 const INLINE_BULLET =
-  /[•●▪■◦‣⁃►➢➤✓✔]|(?<!\d)·|(?<=\S) ?\*(?= ?\p{Lu})|(?<=[.:\p{Ll}])-(?= \p{Lu})/gu;
+  /[•●▪■◦‣⁃►➢➤✓✔\uf0b7]|(?<!\d)·|[§Ø](?= \p{Lu})|(?<=\S) ?\*(?= ?\p{Lu})|(?<=\p{Ll})-(?= \p{Lu})|(?<=[a-z][.:])-(?= ?\p{Lu})/gu;
 const DOTTED_NAME_END = "(?:Net|Js|Pro|Com|Io)\\b";
 const PUNCTUATION_BOUNDARY = new RegExp(
   `(?:(?<=[\\p{L}\\d)]{2})(?<!www)[.!?](?!${DOTTED_NAME_END})|(?<=\\p{L}):|\\))` +
     "(?=\\p{Lu}[\\p{Ll} ]|\\p{Lu}{4})",
   "gu",
 );
-const YEARS_BOUNDARY = /(?<=\p{L}{3}[.:)]?)\d{1,2}(?:\+|-\d{1,2}\+?)? years?\b/gu;
+const NUMBER_BOUNDARY =
+  /(?=\d)(?<=[a-z]{3}[.:)]?)(?:\d{1,2}(?:\+|-\d{1,2}\+?)? years?\b|401\(?k)/gi;
 const MIXED_CASE_WORD = /\b[A-Za-z\d][a-z\d]{0,40}[A-Z][A-Za-z\d]{0,80}/g;
 const CASE_BOUNDARY =
   /(?<=[\p{Ll}\d])(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2}|(?:At|We|As|In)$)/u;
@@ -27,7 +28,7 @@ const CASE_BOUNDARY =
 export function splitGluedLine(line, isKnownName) {
   const splitWords = (text, isBoundary) =>
     text.replace(MIXED_CASE_WORD, (word) => splitWord(word, isBoundary, isKnownName));
-  const punctuated = line.replace(PUNCTUATION_BOUNDARY, "$&\n").replace(YEARS_BOUNDARY, "\n$&");
+  const punctuated = line.replace(PUNCTUATION_BOUNDARY, "$&\n").replace(NUMBER_BOUNDARY, "\n$&");
   const restored = splitWords(punctuated, isCertainBoundary);
   // "ServiceDetail" could be a product, so it is split only in a line that lost other breaks.
   const text = restored === line ? line : splitWords(restored, isLikelyBoundary);

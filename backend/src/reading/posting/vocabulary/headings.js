@@ -17,7 +17,9 @@ const SECTION_PHRASES = [
       recommended jobs, people also viewed, this role isn't, this role is not, this is not for,
       this isn't for, this job is not, you're not a, you are not a, you may not, you might not,
       you may struggle, you're unlikely, why you shouldn't, why this might not, what you won't,
-      what this role is not, who you are not, about the interview, about your application`,
+      what this role is not, who you are not, about the interview, about your application,
+      what we're not, what we are not, this role may not, you probably shouldn't, don't apply, please don't,
+      what we can bring, benefits you, us benefits, growth opportunities, when you join`,
     keywords: `benefit*, perks, compensation, rewards, remuneration, package,
       offer, equal opportunity, equal opportunities, equal employment, eeo, eeoc, eoe, diversity,
       inclusion, accommodation*, privacy notice, privacy policy, disclaimer*, disclosures, notice*,
@@ -26,6 +28,7 @@ const SECTION_PHRASES = [
       physical, working conditions, work environment, work authorization, citizenship, visa,
       sponsorship, itar, e verify, background check, time off, contact information`,
   },
+  { kind: "unknown", keywords: "salary, pay, wage*" },
   {
     kind: "preferred",
     idioms: `nice to have*, good to have*, great to have, bonus point*, bonus if, extra credit,
@@ -35,7 +38,9 @@ const SECTION_PHRASES = [
       what will make you stand out, what makes you stand out, what would make you stand out,
       you'll stand out, you will stand out, how to stand out, stand out, we also value, we'd love it,
       we prefer, we'll be most excited, you might also have, you may also have, ideally you,
-      icing on the cake, cherry on top, added bonus, what will make us love you`,
+      icing on the cake, cherry on top, added bonus, what will make us love you,
+      set yourself apart, while not required, not required but, strong candidates may also, extra signal,
+      you could also, beyond the basics`,
     keywords: `preferred, preferable, preferences, desired, desirable, bonus, bonuses, plus, pluses,
       nice to have*, optional, advantageous, assets, additional considerations`,
   },
@@ -60,7 +65,9 @@ const SECTION_PHRASES = [
       is this you, we'd love to hear from you if, the ideal candidate, ideal candidate*, our ideal,
       the right candidate, the successful candidate, to be successful, to succeed, to qualify,
       how to be successful, what will help you, skills you, experience you, person specification,
-      you belong here if`,
+      you belong here if, we're looking for, we are looking for, who should apply, you need,
+      you likely have, you also have, what we'd love to see, what we'd like, what we're searching for,
+      what makes a good, an ideal candidate, successful candidates`,
     keywords: `requirement*, required, qualification*, must have*, prerequisites, criteria,
       essentials`,
   },
@@ -73,7 +80,7 @@ const SECTION_PHRASES = [
       your first, the impact you, how you'll contribute, how you will contribute, how you'll make,
       how you will make, a day in the life, a typical day, day to day, what success looks like,
       projects you'll, what does this role involve, what the job involves, scope of work,
-      what to expect, first 30, first 60, first 90, first month, within 30, within 90`,
+      what to expect, things you'll do, example projects, sample projects, how success, key outcomes, first 30, first 60, first 90, first month, within 30, within 90`,
     keywords:
       "responsibilit*, duties, functions, tasks, accountabilities, activities, deliverables",
   },
@@ -102,7 +109,8 @@ const SECTION_PHRASES = [
   {
     // One-line details, after which a posting often goes on without a new heading.
     kind: "unknown",
-    keywords: "location*, schedule, hours, shift*, salary, pay, wage*",
+    keywords:
+      "location*, schedule, hours, shift*, additional information, other information, notes",
   },
   {
     kind: "summary",
@@ -127,9 +135,9 @@ export const HEADING_MODIFIERS = createWordSet(`
   will may include includes including limited follows key core main major primary
   principal general basic minimum additional other specific special mandatory
   technical professional personal soft hard work working educational relevant ideal
-  candidate daily typical examples supervisory information details statement range level
-  demands employee employer employment total equity training certificates registrations
-  computer language necessary needed highly points success glance type rate transparency`);
+  candidate daily typical examples information details statement range level
+  demands employee employer employment total equity training certificates registrations language tech necessary needed highly points success glance type rate transparency
+  process stages steps policy philosophy offered`);
 
 /** Headings to cut out of a posting whose line breaks became spaces. */
 export const EMBEDDED_HEADINGS = `

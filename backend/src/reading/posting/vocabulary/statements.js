@@ -44,6 +44,9 @@ export const REQUIREMENT_CUE = compilePhrases(`
   do you have, someone with, someone who, candidate* with, individual* with, who has, who knows,
   with experience, with a background, with expertise, with knowledge, with strong, with proven`);
 
+export const QUALIFICATION_WORD = compilePhrases(`experience*, knowledge, background, understanding,
+  skills, proficien*, familiar*, expertise, exposure, degree, certifi*, licen*`);
+
 export const HIRING_CUE =
   compilePhrases(`looking for, looking to hire, looking to add, seeking, seeks,
   we seek, searching for, in search of, is hiring, are hiring, we're hiring, now hiring,

@@ -17,7 +17,7 @@ export const VAGUE_WORDS = createWordSet(`
   experience extensive fast full general good great hands high industry internal key knowledge large
   latest least local major modern more multiple new no one other overall personal plus practical
   preferred previous prior professional proper proven recent related relevant required several
-  significant similar skills solid standard state strong successful technical technology terminology methodology complete detailed federal county digital strategic additional substantial progressive progressively varied directly equivalent
+  significant similar skills solid standard state strong successful technical technology terminology methodology complete detailed federal county digital strategic additional substantial progressive progressively varied directly etc goals options builder first senior
   understanding various work working year years`);
 
 /** Proper names that follow "experience in" without being skills. */
