@@ -4,9 +4,9 @@ import { computePairMarginals, Label, sumOutPreviousLabel } from "./crf.js";
 import { extractFeatures } from "./features.js";
 import { getShippedModel } from "./modelFile.js";
 
-const MIN_TOKEN_PROBABILITY = 0.35;
-const MIN_BEGIN_PROBABILITY = 0.38;
-const MIN_SPAN_PROBABILITY = 0.45;
+const MIN_TOKEN_PROBABILITY = 0.3;
+const MIN_BEGIN_PROBABILITY = 0.34;
+const MIN_SPAN_PROBABILITY = 0.38;
 
 /**
  * Estimates for each token the probability that it is part of a skill (`skill`), and that it is a
@@ -21,9 +21,10 @@ export function tagTokens(tokens, mentions, taxonomy, model = getShippedModel())
 /**
  * Finds every skill or personal quality in a line of `text`, whether or not the taxonomy has it.
  *
+ * @param {Map} [model] defaults to the shipped model
  * @returns {{ start: number, end: number, probability: number }[]}
  */
-export function findSkillSpans(text, taxonomy, model = getShippedModel()) {
+export function findSkillSpans(text, taxonomy, model) {
   const tokens = tokenizeText(text);
   const [mentions] = findSkillMentions([{ text }], taxonomy);
   const spans = [];

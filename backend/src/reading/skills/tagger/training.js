@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import { findSkillMentions } from "../mentions.js";
 import { tokenizeText } from "../tokens.js";
 import {
@@ -13,6 +12,8 @@ import { extractFeatures } from "./features.js";
 const EPOCH_COUNT = 6;
 const LEARNING_RATE = 0.05;
 const INITIAL_SQUARED_GRADIENT = 0.1;
+const DROPOUT_RATE = 0.3;
+const RANDOM_SEED = 1;
 const MIN_FEATURE_COUNT = 3;
 const MAX_FEATURE_COUNT = 36_000;
 const WEIGHT_DECIMALS = 2;
@@ -46,13 +47,37 @@ function listFrequentFeatures(examples) {
   return [...counts.keys()].filter((feature) => counts.get(feature) >= MIN_FEATURE_COUNT);
 }
 
-function shuffleExamples(examples, seed) {
-  const hashIndex = (index) =>
-    createHash("sha256").update(`${seed}:${index}`).digest().readUInt32BE();
+/** The Park-Miller generator. Math.random takes no seed. */
+function createRandomGenerator(seed) {
+  const [multiplier, modulus] = [48_271, 2 ** 31 - 1];
+  let state = seed;
+  return () => {
+    state = (state * multiplier) % modulus;
+    return state / modulus;
+  };
+}
+
+function shuffleExamples(examples, getRandom) {
   return examples
-    .map((example, index) => ({ example, sortKey: hashIndex(index) }))
+    .map((example) => ({ example, sortKey: getRandom() }))
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ example }) => example);
+}
+
+/** Hides features at random, so that the model cannot rely on having seen the word before. */
+function applyDropout({ tokenFeatures, labels }, getRandom) {
+  const isKept = () => getRandom() >= DROPOUT_RATE;
+  return { labels, tokenFeatures: tokenFeatures.map((features) => features.filter(isKept)) };
+}
+
+/** At inference every feature is present, so those that were subject to dropout weigh less. */
+function rescaleForDropout(model) {
+  return new Map(
+    [...model].map(([feature, weights]) => {
+      const scale = TRANSITION_FEATURES.includes(feature) ? 1 : 1 - DROPOUT_RATE;
+      return [feature, weights.map((weight) => weight * scale)];
+    }),
+  );
 }
 
 /** Returns a function that applies one AdaGrad step to a feature's weights in `model`. */
@@ -112,10 +137,11 @@ export function trainModel(sentences, taxonomy) {
   const features = [...TRANSITION_FEATURES, ...listFrequentFeatures(examples)];
   const model = new Map(features.map((feature) => [feature, LABELS.map(() => 0)]));
   const applyGradient = createOptimizer(model);
+  const getRandom = createRandomGenerator(RANDOM_SEED);
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
-    for (const example of shuffleExamples(examples, epoch)) {
-      trainOnExample(model, applyGradient, example);
+    for (const example of shuffleExamples(examples, getRandom)) {
+      trainOnExample(model, applyGradient, applyDropout(example, getRandom));
     }
   }
-  return pruneModel(model);
+  return pruneModel(rescaleForDropout(model));
 }
