@@ -22,6 +22,7 @@ const DUTY_WORDS = createWordSet(`
   responsible perform performed performing handle handled handling oversee oversaw overseeing manage
   managed managing conduct conducted conducting assist assisted including specialized specializing`);
 const NAME_SUFFIXES = createWordSet("based speaking powered driven certified");
+const VERSION_NUMBER = /^v?\d{1,4}$/;
 const YEAR = /^(?:19|20)\d\d$/;
 const SEASONS = createWordSet("spring summer fall autumn winter");
 
@@ -73,12 +74,11 @@ export function hasProficiencyCue(tokens, { firstIndex, lastIndex }) {
   return REQUIREMENT_WORDS.has(tokens[index]?.key);
 }
 
-/** "written in Go", "Swift developer" */
+/** "written in Go", "Swift developer", "Outlook 2016" */
 export function hasUsageCue(tokens, { firstIndex, lastIndex }) {
-  return (
-    USAGE_WORDS.has(getPreviousWord(tokens, firstIndex)?.key) ||
-    PRODUCT_NOUNS.has(getNextWord(tokens, lastIndex)?.key)
-  );
+  if (USAGE_WORDS.has(getPreviousWord(tokens, firstIndex)?.key)) return true;
+  const nextKey = getNextWord(tokens, lastIndex)?.key ?? "";
+  return PRODUCT_NOUNS.has(nextKey) || VERSION_NUMBER.test(nextKey);
 }
 
 export function hasDistinctiveCasing(tokens, index) {

@@ -24,6 +24,8 @@ const ABBREVIATIONS = new Map(
 const PART_SEPARATOR = /[,;:|()–—]| - |- | \/ |(?<=[a-z]{3})\/| (?:at|in) /;
 // In "Assistant to the Controller" only the first part is the person's own role.
 const OTHER_PARTY = / (?:to|for) .*/i;
+// "Clinical Manager - RN" ends in a credential, not in a second title.
+const TRAILING_CREDENTIAL = /(?:,| [-–]) [A-Z]{2,3}$/;
 const MAX_TITLE_LENGTH = 200;
 
 function listTitleWords(title) {
@@ -64,7 +66,8 @@ function listSuffixKeys(words) {
 /** Returns the role record that the job `title` names, or null. */
 export function matchRole(title, taxonomy) {
   if (!title || title.length > MAX_TITLE_LENGTH) return null;
-  const parts = title.replace(OTHER_PARTY, "").split(PART_SEPARATOR).map(listTitleWords);
+  const ownTitle = title.replace(OTHER_PARTY, "").replace(TRAILING_CREDENTIAL, "");
+  const parts = ownTitle.split(PART_SEPARATOR).map(listTitleWords);
   const keys = [
     ...listExactKeys(listTitleWords(title)),
     ...listExactKeys(parts.slice(0, 2).flat()),

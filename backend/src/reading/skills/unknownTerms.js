@@ -16,7 +16,7 @@ import {
 import { Casing, tokenizeText } from "./tokens.js";
 
 // How sure the span tagger must be of a candidate, by how much other evidence there is.
-const MIN_PROBABILITY = { strongEvidence: 0, someEvidence: 0.35, weakEvidence: 0.75 };
+const MIN_PROBABILITY = { strongEvidence: 0, someEvidence: 0.35, weakEvidence: 0.7 };
 
 /** Lists the known skills that stand directly before and after the item at `index`. */
 function listAdjacentSkills(items, index, { tokens, taxonomy }) {
