@@ -8,11 +8,25 @@ import { FieldFrame } from "./FieldFrame";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** The system's picker for one of `options`, each `{ value, label }`. */
-export function Select({ label, options, value, onChange, hint, error, disabled = false, style }) {
+/**
+ * The system's picker for one of `options`, each `{ value, label }`.
+ *
+ * @param props.hideLabel Leaves `label` to screen readers, where the layout shows its own.
+ */
+export function Select({
+  label,
+  hideLabel = false,
+  options,
+  value,
+  onChange,
+  hint,
+  error,
+  disabled = false,
+  style,
+}) {
   const Control = Platform.OS === "ios" ? CollapsibleWheel : Dropdown;
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame label={hideLabel ? null : label} hint={hint} error={error} style={style}>
       <View style={[styles.box, Boolean(error) && styles.invalid]}>
         <Control
           label={label}

@@ -1,0 +1,39 @@
+import { formatCoursePrice, formatMoney } from "@stepwell/rules/coursePrices.js";
+import { COURSE_KIND_LABELS } from "@stepwell/rules/courses.js";
+import { formatCount } from "@stepwell/rules/text.js";
+import { formatUnbrokenHours, joinFacts } from "../courses/courseText";
+
+const ACTIVITIES = {
+  project: { label: "Project", source: "Your own work" },
+  practice: { label: "Practice", source: "At work or on your own" },
+  supervised: { label: "Supervised", source: "Employer or training program" },
+};
+
+export function getStepLabel({ kind, activity }) {
+  return ACTIVITIES[activity]?.label ?? COURSE_KIND_LABELS[kind];
+}
+
+/** "Course · Weeks 1–6" */
+export function formatStepHeading(step) {
+  const { startWeek, endWeek } = step;
+  const weeks = startWeek === endWeek ? `Week ${startWeek}` : `Weeks ${startWeek}–${endWeek}`;
+  return joinFacts([getStepLabel(step), weeks]);
+}
+
+function formatStepCost({ course, cost, billedMonths }) {
+  if (!course) return null;
+  if (cost === null || billedMonths === null) return formatCoursePrice(course);
+  if (billedMonths === 0) return "In a month already counted";
+  const amount = `${course.costMax ? "from " : ""}${formatMoney(cost)}`;
+  return `${amount} (${formatCount(billedMonths, "month")})`.replaceAll(" ", "\u00a0");
+}
+
+/** "Coursera · 54 h · $98 (2 months)" */
+export function formatStepFacts(step) {
+  const { course, hours, activity = "project" } = step;
+  return joinFacts([
+    course ? course.provider : ACTIVITIES[activity].source,
+    formatUnbrokenHours({ hours, isHoursEstimated: course ? course.isHoursEstimated : true }),
+    formatStepCost(step),
+  ]);
+}
