@@ -41,7 +41,7 @@ test("acceptance 7: a test is submitted after 15 minutes and its score sets the 
   backend.clock.advanceBy({ minutes: 15 });
   await page.clock.fastForward("15:00");
 
-  await page.getByText("Your level went up from 0 to 40").waitFor();
+  await page.getByText("Level up from 0 to 40").waitFor();
   await page.getByText("Time ran out").waitFor();
   await expectAccessible(page);
   expect(await findInventoryEntry(api, "sql")).toMatchObject({ level: 40, source: "assessment" });

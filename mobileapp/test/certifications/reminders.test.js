@@ -1,12 +1,10 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { createApp } from "../../src/createApp";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { CertificationList } from "../../src/screens/certifications/CertificationList";
 import { useRenewalReminders } from "../../src/screens/certifications/useRenewalReminders";
 import { deviceStore } from "../../src/services/localStores";
 import { formatIsoDate } from "../../src/utils/format";
-import { installFakeApi } from "../support/fakeApi";
-import { createFakeServices, TEST_USER } from "../support/fakeServices";
-import { renderWithApp } from "../support/renderWithApp";
+import { createFakeServices } from "../support/fakeServices";
+import { launchApp, renderWithApp } from "../support/renderWithApp";
 
 const CERTIFICATION = {
   id: "certification-1",
@@ -79,16 +77,14 @@ test("with the permission denied, the banner opens the system's settings", async
 });
 
 test("a press that launches the app opens the certification", async () => {
-  installFakeApi({
-    "GET /me": TEST_USER,
-    "GET /certifications": { items: [CERTIFICATION], suggestions: [] },
-  });
-  const services = createFakeServices({ token: "test-token" });
-  services.reminders.subscribeToPresses.mockImplementationOnce((onPress) => {
+  const { reminders } = createFakeServices();
+  reminders.subscribeToPresses.mockImplementationOnce((onPress) => {
     onPress(CERTIFICATION.id);
     return () => {};
   });
-  const App = createApp(services);
-  render(<App />);
+  await launchApp({
+    api: { "GET /certifications": { items: [CERTIFICATION], suggestions: [] } },
+    services: { reminders },
+  });
   expect(await screen.findByRole("heading", { name: "BLS" })).toBeOnTheScreen();
 });

@@ -36,6 +36,18 @@ test("a certification from the resume is saved with its details and skills", asy
   );
 });
 
+test("choosing a known name adds its skills to those already linked", async () => {
+  const { api } = await renderFormFromResume();
+  api.handlers["GET /certifications/known"] = {
+    items: [{ name: "First aid certificate", skills: [{ id: "first-aid", name: "First aid" }] }],
+  };
+  fireEvent.changeText(screen.getByLabelText("Name"), "first");
+  fireEvent.press(await screen.findByRole("button", { name: "First aid certificate" }));
+  expect(await screen.findAllByRole("button", { name: /^Remove (CPR|First aid)$/ })).toHaveLength(
+    2,
+  );
+});
+
 test("an expiry before the issue date is refused", async () => {
   const { saveButton } = await renderFormFromResume();
   fireEvent.changeText(screen.getByLabelText("Expiry date (optional)"), "20 May 2023");

@@ -41,6 +41,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// jest-expo poses as Expo Go, where expo-notifications logs a warning as it loads.
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   createURL: (path) => `stepwell://${path.replace(/^\//, "")}`,

@@ -27,8 +27,8 @@ import { formatDate } from "../../utils/format";
 import { AnswerReview } from "./AnswerReview";
 
 function describeLevelChange({ previousLevel, score }) {
-  if (score === previousLevel) return `Your level stayed at ${score}`;
-  return `Your level went ${score > previousLevel ? "up" : "down"} from ${previousLevel} to ${score}`;
+  if (score === previousLevel) return `Level unchanged at ${score}`;
+  return `Level ${score > previousLevel ? "up" : "down"} from ${previousLevel} to ${score}`;
 }
 
 export function AssessmentResult({ assessment }) {

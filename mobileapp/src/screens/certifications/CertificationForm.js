@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import {
   certificationFieldsSchema,
   MAX_CERTIFICATION_TEXT_LENGTH,
+  MAX_LINKED_SKILL_COUNT,
 } from "@stepwell/rules/schemas/certifications.js";
 import Link from "lucide-react-native/icons/link";
+import { useState } from "react";
 import { z } from "zod";
 import { Button, ControlledField, DateField, Screen } from "../../components";
 import { useSaveCertification } from "../../hooks/useCertifications";
@@ -31,15 +33,24 @@ function buildDefaultValues({ name, issuer, issuedOn, expiresOn, verifyUrl, skil
 export function CertificationForm({ title, initialValues = {}, draftKey }) {
   const navigation = useNavigation();
   const saveCertification = useSaveCertification();
-  const { control, formState, setValue, handleSubmit, clearDraft } = useZodForm(formSchema, {
-    defaultValues: buildDefaultValues(initialValues),
-    draftKey,
-  });
+  const [suggestedSkills, setSuggestedSkills] = useState([]);
+  const { control, formState, getValues, setValue, handleSubmit, clearDraft } = useZodForm(
+    formSchema,
+    {
+      defaultValues: buildDefaultValues(initialValues),
+      draftKey,
+    },
+  );
 
   function applyKnownCertification({ name, issuer, skills }) {
     setValue("name", name, { shouldValidate: true });
     if (issuer) setValue("issuer", issuer, { shouldValidate: true });
-    if (skills.length > 0) setValue("skills", skills);
+
+    // The skills of an earlier choice are replaced; those that the user linked stay.
+    const replacedIds = [...suggestedSkills, ...skills].map((skill) => skill.id);
+    const keptSkills = getValues("skills").filter((skill) => !replacedIds.includes(skill.id));
+    setValue("skills", [...keptSkills, ...skills].slice(0, MAX_LINKED_SKILL_COUNT));
+    setSuggestedSkills(skills);
   }
 
   function closeForm() {

@@ -49,7 +49,7 @@ function RecordedCertifications({ certifications }) {
       <EmptyState
         icon={Award}
         title="Keep your certifications here"
-        message={`They count toward the jobs you aim for, and we remind you ${REMINDER_LEAD_DAYS} days before one expires. Licenses too.`}
+        message={`Certifications and licenses count toward the jobs you aim for, and we remind you ${REMINDER_LEAD_DAYS} days before one expires.`}
         action={addAction}
       />
     );

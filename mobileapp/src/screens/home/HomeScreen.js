@@ -2,6 +2,8 @@ import Settings from "lucide-react-native/icons/settings";
 import { EaseIn, IconButton, QueryView, Screen, Skeleton } from "../../components";
 import { useAnalyses, useAnalysis } from "../../hooks/useAnalyses";
 import { useMe } from "../../hooks/useMe";
+import { useProgressTotals } from "../../hooks/useProgress";
+import { ProgressStats } from "../achievements/ProgressStats";
 import { GettingStarted } from "./GettingStarted";
 import { getGreeting } from "./greeting";
 import { TargetCard } from "./TargetCard";
@@ -14,6 +16,8 @@ export function HomeScreen({ navigation }) {
   const isNewUser = analyses?.length === 0;
   // Loaded ahead, so that the target's chart opens at once and offline.
   useAnalysis(activeId);
+  const totals = useProgressTotals();
+  const stats = <ProgressStats {...totals} onPress={() => navigation.navigate("Achievements")} />;
 
   return (
     <Screen
@@ -31,7 +35,12 @@ export function HomeScreen({ navigation }) {
         query={analysesQuery}
         loading={<Skeleton hero />}
         isEmpty={() => isNewUser}
-        empty={<GettingStarted />}
+        empty={
+          <>
+            <GettingStarted />
+            {totals.badgeCount > 0 && stats}
+          </>
+        }
       >
         {() => (
           <EaseIn>
@@ -39,6 +48,7 @@ export function HomeScreen({ navigation }) {
               analysis={activeAnalysis}
               onPress={() => navigation.navigate("Analysis", { analysisId: activeId })}
             />
+            {stats}
           </EaseIn>
         )}
       </QueryView>
