@@ -44,6 +44,13 @@ jest.mock(
 // jest-expo poses as Expo Go, where expo-notifications logs a warning as it loads.
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 
+// jest-expo has no mocks of these Android modules, which expo-notifications requires as it loads.
+globalThis.expo.modules = {
+  ...globalThis.expo.modules,
+  ExpoNotificationChannelManager: {},
+  ExpoNotificationChannelGroupManager: {},
+};
+
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   createURL: (path) => `stepwell://${path.replace(/^\//, "")}`,
