@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@gorhom",
+  "@iconify-icons",
   "@shopify",
   "lucide-react-native",
 ];

@@ -1,4 +1,5 @@
 import { showToast } from "@stepwell/mobileapp/src/services/toasts";
+import { maybeCompleteAuthSession } from "expo-web-browser";
 import { enableScreens } from "react-native-screens";
 import { browserReminders } from "./browserReminders";
 
@@ -6,6 +7,9 @@ const TOKEN_KEY = "stepwell.token";
 
 // Off by default in a browser, which leaves inactive tabs reachable with the Tab key.
 enableScreens();
+
+// In the popup of a provider sign-in, hands the response to the window that opened it.
+maybeCompleteAuthSession();
 
 const tokenStore = {
   read: async () => localStorage.getItem(TOKEN_KEY),

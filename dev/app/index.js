@@ -3,6 +3,8 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { getApiUrl } from "./apiUrl";
 import { DevSignInTools } from "./DevSignInTools";
+import { createLocalAuthSession } from "./localAuthSession";
+import { createLocalBilling } from "./localBilling";
 
 // Required lazily: some of the phone's native modules throw when a browser loads them.
 const deviceServices =
@@ -10,10 +12,14 @@ const deviceServices =
     ? require("./browser").browserServices
     : require("@stepwell/mobileapp/src/services/phone").phoneServices;
 
+const apiUrl = getApiUrl();
+
 registerRootComponent(
   createApp({
     ...deviceServices,
-    apiUrl: getApiUrl(),
+    apiUrl,
+    authSession: createLocalAuthSession(apiUrl),
+    billing: createLocalBilling(apiUrl),
     SignInAccessory: DevSignInTools,
   }),
 );

@@ -15,6 +15,12 @@ const VARIANTS = {
   gradient: { color: COLORS.onDark, backgroundColor: COLORS.primary, boxShadow: SHADOWS.button },
   tonal: { color: COLORS.primary, backgroundColor: COLORS.primaryTint },
   light: { color: COLORS.primary, backgroundColor: COLORS.card },
+  outlined: {
+    color: COLORS.text,
+    backgroundColor: COLORS.card,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+  },
   plain: { color: COLORS.primary },
   danger: { color: COLORS.danger, backgroundColor: TONES.danger.tint },
 };
@@ -25,7 +31,7 @@ function getAppearance(variant, isDisabled) {
 }
 
 /**
- * @param props.variant `gradient`, `tonal`, `plain`, `danger`, or `light` on a HeroCard.
+ * @param props.variant `gradient`, `tonal`, `outlined`, `plain`, `danger`, or `light` on a HeroCard.
  * @param props.loading Shows a spinner and ignores presses, so that nothing is sent twice.
  * @param props.requiresNetwork Disables the button and labels it "Offline" while offline.
  */

@@ -2,6 +2,7 @@ import { hasPremiumAccess } from "@stepwell/rules/plans.js";
 import { useQueryClient } from "@tanstack/react-query";
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { useMe } from "../hooks/useMe";
+import { ME_QUERY_KEY } from "../services/accountApi";
 
 const UpgradeContext = createContext(null);
 
@@ -14,6 +15,9 @@ export function UpgradeProvider({ children }) {
     () =>
       queryClient.getMutationCache().subscribe(({ action }) => {
         if (action?.type !== "error" || action.error.status !== 402) return;
+        // The plan may have ended since the account was last fetched.
+        queryClient.setQueryData(ME_QUERY_KEY, (me) => me && { ...me, plan: "free" });
+        queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY });
         setUpgradeReason({ feature: action.error.feature, message: action.error.message });
       }),
     [queryClient],

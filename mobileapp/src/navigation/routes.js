@@ -4,6 +4,7 @@ import { certificationRoutes } from "../screens/certifications/routes";
 import { courseRoutes } from "../screens/courses/routes";
 import { analysisRoutes } from "../screens/analysis/routes";
 import { resumeRoutes } from "../screens/resumes/routes";
+import { settingsRoutes } from "../screens/settings/routes";
 import { signInRoutes } from "../screens/signIn/routes";
 import { targetJobRoutes } from "../screens/targetJob/routes";
 
@@ -23,4 +24,5 @@ export const SIGNED_IN_ROUTES = [
   ...analysisRoutes,
   ...resumeRoutes,
   ...targetJobRoutes,
+  ...settingsRoutes,
 ];

@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import * as BackgroundTask from "expo-background-task";
 import * as SecureStore from "expo-secure-store";
 import * as TaskManager from "expo-task-manager";
+import { authSession } from "./authSession";
 import { Share } from "react-native";
 import { phoneReminders } from "./phoneReminders";
 
@@ -46,6 +47,7 @@ const backgroundSync = {
 export const phoneServices = {
   shareText: (message) => Share.share({ message }),
   tokenStore,
+  authSession,
   connectivity,
   backgroundSync,
   reminders: phoneReminders,

@@ -6,6 +6,7 @@ import { Button, ControlledField, EaseIn, Screen } from "../../components";
 import { useServices } from "../../context/ServicesContext";
 import { useRequestSignInCode } from "../../hooks/useSignIn";
 import { useZodForm } from "../../hooks/useZodForm";
+import { ProviderButtons } from "./ProviderButtons";
 import { SignInError } from "./SignInError";
 import { SignInHeading } from "./SignInHeading";
 
@@ -52,6 +53,7 @@ export function SignInScreen({ navigation }) {
           onPress={submitForm}
         />
       </EaseIn>
+      <ProviderButtons />
       <View style={styles.spacer} />
       {SignInAccessory && <SignInAccessory onSelectEmail={fillEmail} />}
     </Screen>
