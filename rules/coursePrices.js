@@ -2,7 +2,7 @@ export const CATALOG_CURRENCY = "USD";
 
 export const PRICING_LABELS = {
   free: "Free",
-  "audit-free": "Free, with a paid certificate",
+  "audit-free": "Free, paid certificate",
   "one-time": "Pay once",
   subscription: "Subscription",
 };

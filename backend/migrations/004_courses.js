@@ -56,6 +56,7 @@ export function up(database) {
     CREATE UNIQUE INDEX ON ranked_courses (rank);
     CREATE INDEX ON ranked_courses (provider_id, rank);
     CREATE INDEX ON ranked_courses (kind, rank);
+    CREATE INDEX ON ranked_courses (main_skill_id, rank);
     CREATE INDEX ON ranked_courses USING gin (search_vector);
 
     CREATE MATERIALIZED VIEW course_counts AS

@@ -1,7 +1,18 @@
 import { parseDateCandidates } from "./cellDates.js";
 import { parseNumberCandidates } from "./cellNumbers.js";
 
-const MISSING_VALUES = new Set(["-", "–", "—", "n/a", "na", "#n/a", "null", "none", "unknown"]);
+const MISSING_VALUES = new Set([
+  "-",
+  "–",
+  "—",
+  "n/a",
+  "na",
+  "nan",
+  "#n/a",
+  "null",
+  "none",
+  "unknown",
+]);
 const BOOLEANS = new Map([
   ...["true", "yes", "y", "1"].map((text) => [text, true]),
   ...["false", "no", "n", "0"].map((text) => [text, false]),

@@ -103,6 +103,17 @@ describe("importing", () => {
   });
 });
 
+test("a search with hundreds of matches caps its total and still reaches the last one", async () => {
+  await importListings(
+    Array.from({ length: 510 }, (_value, index) => buildListing("open", `Payroll ${index}`)),
+  );
+  expect((await api.get("/courses?q=payroll")).body).toMatchObject({
+    total: 500,
+    isTotalCapped: true,
+  });
+  expect(await listTitles(api, "q=payroll&offset=500")).toHaveLength(10);
+});
+
 describe("loading the content", () => {
   test("reprices imported courses when their provider's price changes", async () => {
     await importListings([PAYROLL]);

@@ -42,6 +42,7 @@ const withNullDefault = (schema) => schema.nullable().default(null);
 
 const textSchema = z
   .string({ error: ({ input }) => (input === undefined ? "missing" : "expected text") })
+  .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, " ").toWellFormed())
   .trim()
   .min(1, "missing");
 

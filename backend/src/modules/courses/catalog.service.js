@@ -3,7 +3,7 @@ import { runInTransaction } from "../../config/database.js";
 import { writeInBatches } from "../../content/batches.js";
 import { diffRecords } from "../../content/changeReport.js";
 import * as model from "./catalog.model.js";
-import { buildCourseRow, getListingKey } from "./courseRows.js";
+import { buildCourseRow, getListingKey, normalizeLink } from "./courseRows.js";
 import * as providersModel from "./providers.model.js";
 
 export { getListingKey };
@@ -74,10 +74,9 @@ export async function storeImportedCourses(context, entries, options) {
   const { shouldRetire, isDryRun, onProgress } = options;
   await model.lockCatalog(context.database);
   const storedCourses = await model.listListedCourses(context.database);
-  const curatedKeys = new Set(
-    storedCourses.filter(({ isCurated }) => isCurated).map(({ key }) => key),
-  );
-  const isCuratedEntry = ({ record }) => curatedKeys.has(getListingKey(record));
+  const curatedCourses = storedCourses.filter(({ isCurated }) => isCurated);
+  const curatedLinks = new Set(curatedCourses.map(({ listing }) => normalizeLink(listing.url)));
+  const isCuratedEntry = ({ record }) => curatedLinks.has(normalizeLink(record.url));
 
   const report = diffRecords(
     storedCourses.filter(({ isCurated }) => !isCurated).map(toListing),

@@ -5,11 +5,15 @@ import { listSearchTerms } from "./searchTerms.js";
 
 const LOCALE_PREFIX = /^\/en-us(?=\/)/i;
 
-/** Identifies a listing by its link. One page can describe several credentials. */
-export function getListingKey({ url, certification }) {
+export function normalizeLink(url) {
   const { host, pathname, search, hash } = new URL(url);
   const path = pathname.replace(LOCALE_PREFIX, "").replace(/\/$/, "");
-  const link = `${host.replace(/^www\./, "")}${path}${search}${hash}`;
+  return `${host.replace(/^www\./, "")}${path}${search}${hash}`;
+}
+
+/** Identifies a listing by its link. One page can describe several credentials. */
+export function getListingKey({ url, certification }) {
+  const link = normalizeLink(url);
   return certification ? `${link} ${certification}` : link;
 }
 

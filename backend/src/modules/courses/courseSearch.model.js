@@ -1,6 +1,7 @@
 import { selectCourses } from "./courses.model.js";
 
 const MAX_RANK = 1_000_000_000;
+const MAX_COUNTED_MATCHES = 500;
 
 /**
  * Restricts a query on any of the catalog's views.
@@ -69,24 +70,54 @@ export function listCoursesBySkill(database, { skillIds, ...filters }, { limit, 
   return loadPage(database, pageQuery, database.from(matches.as("matches")).count("* as total"));
 }
 
+function selectTextMatches(database, { textQuery, skillIds, ...filters }, tsquerySql) {
+  const matches = database("rankedCourses")
+    .modify(applyFilters, filters)
+    .whereRaw(`search_vector @@ ${tsquerySql}`, [textQuery]);
+  if (!skillIds) return matches;
+  return matches.whereIn(
+    "rank",
+    database("skillCourses").whereIn("skillId", skillIds).select("rank"),
+  );
+}
+
 /**
+ * Counting stops MAX_COUNTED_MATCHES past `offset`, and then `isTotalCapped` is true.
+ *
  * @param search.textQuery a tsquery
  * @param search.namedSkillId the skill that the text names, if any; courses about it come first
  */
-export function searchCoursesByText(database, search, { limit, offset }) {
-  const { textQuery, namedSkillId, skillIds, ...filters } = search;
-  const matches = database("rankedCourses")
-    .modify(applyFilters, filters)
-    .whereRaw("search_vector @@ ?::tsquery", [textQuery]);
-  if (skillIds) {
-    matches.whereIn("rank", database("skillCourses").whereIn("skillId", skillIds).select("rank"));
-  }
-  const position = database.raw(
-    "CASE WHEN main_skill_id = ? THEN rank ELSE rank + ? END AS position",
-    [namedSkillId, MAX_RANK],
+export async function searchCoursesByText(database, search, { limit, offset }) {
+  const { namedSkillId } = search;
+  const selectBest = (rankOffset) =>
+    selectTextMatches(database, search, "?::tsquery")
+      .select("courseId", database.raw("rank + ? AS position", [rankOffset]))
+      .orderBy("rank")
+      .limit(offset + limit);
+  const groups = namedSkillId
+    ? [
+        selectBest(0).where({ mainSkillId: namedSkillId }),
+        selectBest(MAX_RANK).whereRaw("main_skill_id IS DISTINCT FROM ?", [namedSkillId]),
+      ]
+    : [selectBest(0)];
+  // PostgreSQL appends limited subqueries in order, and skips the second once the page is full.
+  const pageQuery = database
+    .from(database.unionAll(groups, true).as("best"))
+    .limit(limit)
+    .offset(offset);
+
+  // The subselect hides the tsquery from the planner, which under a LIMIT would scan the table for
+  // a common word, several times slower than the GIN index.
+  const maxTotal = offset + MAX_COUNTED_MATCHES;
+  const matches = selectTextMatches(database, search, "(SELECT ?::tsquery)")
+    .select("rank")
+    .limit(maxTotal);
+  const page = await loadPage(
+    database,
+    pageQuery,
+    database.from(matches.as("matches")).count("* as total"),
   );
-  const pageQuery = matches.clone().select("courseId", position).orderBy("position");
-  return loadPage(database, pageQuery.limit(limit).offset(offset), matches.count("* as total"));
+  return { ...page, isTotalCapped: page.total === maxTotal };
 }
 
 /**

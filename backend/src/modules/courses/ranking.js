@@ -4,7 +4,8 @@ import { COURSE_LEVEL_LABELS, getLevelFit } from "@stepwell/rules/courses.js";
 const COURSE_POINTS = {
   curated: 400,
   recentLink: 50,
-  free: 60,
+  // Free providers publish no ratings, so this also offsets the points of a well-rated course.
+  free: 100,
   statedHours: 20,
   practicalLength: 50,
   perRatingStar: 80,

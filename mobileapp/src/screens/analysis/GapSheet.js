@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isGap } from "@stepwell/rules/analysis.js";
 import { useState } from "react";
 import {
   Button,
@@ -11,6 +12,7 @@ import {
   StatusPill,
 } from "../../components";
 import { useSetLevels } from "../../hooks/useInventory";
+import { GapCourses } from "../courses/GapCourses";
 import { GapReasons } from "./GapReasons";
 
 /** One row of the chart in full, with the ways to correct it and to close it. */
@@ -60,6 +62,14 @@ export function GapSheet({ item, isFrozen, onClose }) {
       onClose={onClose}
     >
       {!isEditing && <GapReasons item={item} />}
+      {!isEditing && isGap(item) && (
+        <GapCourses
+          skillIds={item.anyOf.map((skill) => skill.skillId)}
+          level={item.level}
+          name={item.name}
+          onNavigate={onClose}
+        />
+      )}
       {item.anyOf.length > 1 && !isFrozen && (
         <SkillChoice skills={item.anyOf} value={skillId} onChange={setSkillId} />
       )}

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatCount } from "@stepwell/rules/text.js";
 import SearchX from "lucide-react-native/icons/search-x";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useState } from "react";
@@ -16,7 +15,7 @@ import {
 import { CourseFilterSheet } from "./CourseFilterSheet";
 import { PagedCourseList } from "./CourseList";
 import { CourseSearchBar } from "./CourseSearchBar";
-import { formatPreferenceLimits } from "./courseText";
+import { formatPreferenceLimits, formatResultCount } from "./courseText";
 
 /** The list starts on the user's gaps, but a typed search covers everything unless they chose one. */
 function resolveFilters(chosenFilters, gaps, searchText) {
@@ -51,7 +50,7 @@ export function CourseBrowser({ skillIds }) {
       />
       <PagedCourseList
         query={query}
-        renderHeader={(results) => <ResultsHeader {...results} />}
+        renderHeader={(results) => <ResultsHeader results={results} />}
         ListEmptyComponent={
           <NoResults
             hasFilters={hasActiveFilters(filters)}
@@ -63,7 +62,7 @@ export function CourseBrowser({ skillIds }) {
         <CourseFilterSheet
           {...filterProps}
           isProvidersOnly={openSheet === "providers"}
-          resultCount={query.data?.total}
+          results={query.data}
           onClose={() => setOpenSheet(null)}
         />
       )}
@@ -71,11 +70,11 @@ export function CourseBrowser({ skillIds }) {
   );
 }
 
-function ResultsHeader({ total, correctedQuery }) {
+function ResultsHeader({ results }) {
   const navigation = useNavigation();
   const { data: preferences } = useCoursePreferences();
   const limits = preferences && formatPreferenceLimits(preferences);
-  const count = formatCount(total, "result");
+  const count = formatResultCount(results);
   return (
     <>
       {Boolean(limits) && (
@@ -88,7 +87,7 @@ function ResultsHeader({ total, correctedQuery }) {
       <SectionLabel
         action={{ label: "All providers", onPress: () => navigation.navigate("Providers") }}
       >
-        {correctedQuery ? `${count} for ${correctedQuery}` : count}
+        {results.correctedQuery ? `${count} for ${results.correctedQuery}` : count}
       </SectionLabel>
     </>
   );

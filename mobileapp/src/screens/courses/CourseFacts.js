@@ -11,7 +11,7 @@ const PRICE_NOTES = {
   free: "Nothing to pay",
   "audit-free": "A certificate costs extra",
   "one-time": "Paid once",
-  subscription: "Paid for each month you study",
+  subscription: "Until you finish",
   unknown: "Check the price on the provider's page",
 };
 
@@ -55,7 +55,7 @@ export function CourseFacts({ course, onOpenProvider }) {
       <ListRow
         leading={<ProviderTile initials={course.providerInitials} color={course.providerColor} />}
         title={course.provider}
-        subtitle="How it charges, and what else it offers"
+        subtitle="About this provider"
         onPress={onOpenProvider}
       />
     </ListCard>

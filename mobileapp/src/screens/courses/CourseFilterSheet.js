@@ -3,10 +3,10 @@ import {
   COURSE_LENGTHS,
   COURSE_LEVEL_LABELS,
 } from "@stepwell/rules/courses.js";
-import { formatCount } from "@stepwell/rules/text.js";
-import { View } from "react-native";
-import { Button, ButtonPair, Chip, ChipGroup, SectionLabel, Sheet } from "../../components";
+import { StyleSheet, View } from "react-native";
+import { Button, Chip, ChipGroup, Row, SectionLabel, Sheet } from "../../components";
 import { ALL_GAPS, EMPTY_FILTERS } from "./courseFilters";
+import { formatResultCount } from "./courseText";
 import { ProviderChips } from "./ProviderChips";
 
 const toOptions = (values, labels) => values.map((value) => ({ value, label: labels[value] }));
@@ -38,26 +38,20 @@ function listChoices(gaps) {
 }
 
 /** Filters apply as they are chosen. `onChange` receives the changed filters only. */
-export function CourseFilterSheet({
-  isProvidersOnly,
-  filters,
-  gaps,
-  resultCount,
-  onChange,
-  onClose,
-}) {
+export function CourseFilterSheet({ isProvidersOnly, filters, gaps, results, onChange, onClose }) {
   const footer = (
-    <ButtonPair>
+    <Row>
       <Button
         variant="tonal"
         label="Clear"
         onPress={() => onChange(isProvidersOnly ? { providerIds: [] } : EMPTY_FILTERS)}
       />
       <Button
-        label={resultCount === undefined ? "Done" : `Show ${formatCount(resultCount, "result")}`}
+        label={results ? `Show ${formatResultCount(results)}` : "Done"}
         onPress={onClose}
+        style={styles.mainButton}
       />
-    </ButtonPair>
+    </Row>
   );
   const choices = isProvidersOnly ? [] : listChoices(gaps);
   return (
@@ -100,3 +94,7 @@ function OptionalChoice({ label, options, value, onChange }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  mainButton: { flex: 1 },
+});

@@ -40,7 +40,7 @@ function PreferenceFields({ preferences, onChange }) {
       />
       <ProviderChoice
         label="Providers I prefer"
-        hint="Favored when we suggest courses for a gap or a path."
+        hint="Favored for your gaps and your path."
         value={preferredProviderIds}
         onChange={(ids) =>
           onChange({

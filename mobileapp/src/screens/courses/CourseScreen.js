@@ -74,11 +74,11 @@ function CourseDetails({ course, navigation }) {
           {course.title}
         </Text>
       </HeroCard>
+      <CoveredGaps course={course} />
       <CourseFacts
         course={course}
         onOpenProvider={() => navigation.push("Provider", { providerId: course.providerId })}
       />
-      <CoveredGaps course={course} />
       {skills.length > 0 && (
         <>
           <SectionLabel>

@@ -37,6 +37,7 @@ export function CourseSearchBar({
       <Row>
         <SearchField
           label="Skill, course or provider"
+          placeholder="Skill, course, provider"
           value={text}
           onChange={onTextChange}
           style={styles.field}

@@ -31,3 +31,8 @@ export function formatPreferenceLimits({ isFreeOnly, budget, excludedProviderIds
 export function formatOfferCount({ type, courseCount }) {
   return formatCount(courseCount, type === "issuer" ? "credential" : "course");
 }
+
+/** "12 results", or "500+ results" when the server stopped counting. */
+export function formatResultCount({ total, isTotalCapped }) {
+  return isTotalCapped ? `${total}+ results` : formatCount(total, "result");
+}

@@ -1,3 +1,5 @@
+import { normalizeLabel } from "../../spreadsheet.js";
+
 /** The export writes a list as Python does: `['A', 'B']`. */
 function parsePythonList(text = "") {
   return [...text.matchAll(/'([^']*)'|"([^"]*)"/g)].map((match) => match[1] ?? match[2]);
@@ -21,7 +23,10 @@ export const edxImporter = {
     weeks: row.weeksToComplete || null,
     topics: parsePythonList(row.skill),
     // Only a single course can be audited for free.
-    ...(row.product?.toLowerCase() !== "course" && { pricing: "one-time", format: "program" }),
+    ...(normalizeLabel(row.product ?? "") !== "course" && {
+      pricing: "one-time",
+      format: "program",
+    }),
   }),
   getLanguage: (row) => parsePythonList(row.language)[0],
 };

@@ -14,7 +14,7 @@ export const microsoftLearnImporter = {
     level: item.levels?.length > 1 ? "all" : item.levels?.[0]?.id,
     hours: item.durationInMinutes ? item.durationInMinutes / MINUTES_PER_HOUR : null,
     topics: listTopics(item),
-    asOf: item.updatedAt && String(item.updatedAt).split("T")[0],
+    asOf: item.updatedAt && String(item.updatedAt).split(/[T ]/)[0],
   }),
   getLanguage: (item) => item.locale,
   getSkipReason: (item) =>
