@@ -55,7 +55,7 @@ export function useRestorePurchases() {
     mutationFn: () => restorePurchases(billing),
     onSuccess(me) {
       queryClient.setQueryData(ME_QUERY_KEY, me);
-      showToast("Your Premium plan is restored.");
+      showToast("We found your purchase. Premium is on.");
     },
   });
 }

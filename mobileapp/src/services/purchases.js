@@ -7,8 +7,7 @@ import { ApiError, isTransientError } from "./apiError";
 
 const FAILURE_MESSAGES = {
   store_failed: "The store couldn't complete that. Please try again.",
-  purchase_unconfirmed:
-    "Your purchase went through, but we couldn't confirm it yet. Tap Restore purchases in a moment.",
+  purchase_unconfirmed: "Your purchase went through, but we couldn't confirm it yet.",
   nothing_to_restore: "We found no active subscription on this store account.",
 };
 

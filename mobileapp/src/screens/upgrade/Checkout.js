@@ -3,6 +3,7 @@ import { Banner, Button, Text } from "../../components";
 import { usePurchaseOffer } from "../../hooks/useBilling";
 import { getErrorMessage } from "../../services/apiError";
 import { showToast } from "../../services/toasts";
+import { RestoreButton } from "./RestoreButton";
 
 const WELCOME_MESSAGES_BY_PLAN = {
   trial: "Your free trial has started.",
@@ -12,7 +13,7 @@ const WELCOME_MESSAGES_BY_PLAN = {
 function describeTerms({ hasTrial, priceText, period }) {
   const price = `${priceText} a ${period}`;
   return hasTrial
-    ? `${TRIAL_DAYS} days free, then ${price} until you cancel. Cancel in your app store a day before the trial ends and pay nothing.`
+    ? `${TRIAL_DAYS} days free, then ${price} until you cancel. To pay nothing, cancel in your app store by day ${TRIAL_DAYS - 1}.`
     : `${price}, starting today. It renews until you cancel in your app store.`;
 }
 
@@ -27,6 +28,16 @@ export function Checkout({ offer, onPurchased }) {
     onPurchased();
   }
 
+  // The store has taken the order, so the user must not be offered it again.
+  if (purchase.error?.code === "purchase_unconfirmed") {
+    return (
+      <>
+        <Banner tone="warning" message={purchase.error.message} />
+        <RestoreButton label="Confirm my purchase" onRestored={onPurchased} />
+      </>
+    );
+  }
+
   return (
     <>
       {purchase.error && <Banner tone="danger" message={getErrorMessage(purchase.error)} />}
@@ -34,7 +45,6 @@ export function Checkout({ offer, onPurchased }) {
         requiresNetwork
         label={offer.hasTrial ? `Start my ${TRIAL_DAYS}-day free trial` : "Subscribe"}
         loading={purchase.isPending}
-        disabled={purchase.error?.code === "purchase_unconfirmed"}
         onPress={() => purchase.mutate(offer.id, { onSuccess: finishPurchase })}
       />
       <Text centered variant="caption" color="muted">

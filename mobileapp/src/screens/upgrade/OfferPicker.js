@@ -2,7 +2,7 @@ import { getYearlySavingPercent } from "@stepwell/rules/offers.js";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { StyleSheet } from "react-native";
-import { Pill, Row, Text, Touchable } from "../../components";
+import { Row, Text, Touchable } from "../../components";
 import { COLORS, RADIUS, SPACING } from "../../constants/theme";
 
 const LABELS_BY_PERIOD = { month: "Monthly", year: "Yearly" };
@@ -37,10 +37,16 @@ function OfferCard({ offer, savingPercent, isSelected, onPress }) {
         <Text variant="bodyStrong">{LABELS_BY_PERIOD[offer.period]}</Text>
         <SelectionIcon size={20} color={isSelected ? COLORS.primary : COLORS.muted} />
       </Row>
-      <Row wrap style={styles.price}>
-        <Text variant="title">{offer.priceText}</Text>
-        {savingPercent > 0 && <Pill tone="success" label={`Save ${savingPercent}%`} />}
-      </Row>
+      <Text variant="title">{offer.priceText}</Text>
+      {savingPercent > 0 ? (
+        <Text variant="captionStrong" color="success">
+          Save {savingPercent}%
+        </Text>
+      ) : (
+        <Text variant="caption" color="muted">
+          Every {offer.period}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -49,12 +55,11 @@ const styles = StyleSheet.create({
   offers: { alignItems: "stretch" },
   offer: {
     flex: 1,
-    gap: SPACING.xxs,
+    gap: 2,
     padding: SPACING.sm,
     borderRadius: RADIUS.button,
     borderWidth: 2,
     borderColor: COLORS.border,
   },
   selectedOffer: { borderColor: COLORS.primary, backgroundColor: COLORS.page },
-  price: { columnGap: 6, rowGap: 2 },
 });

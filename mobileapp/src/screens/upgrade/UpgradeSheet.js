@@ -4,15 +4,11 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useState } from "react";
 import { Banner, Button, Sheet, Text } from "../../components";
 import { useUpgrade } from "../../context/UpgradeContext";
-import {
-  useCanPurchase,
-  useOffers,
-  useRestorePurchases,
-  useSubscriptionSync,
-} from "../../hooks/useBilling";
+import { useCanPurchase, useOffers, useSubscriptionSync } from "../../hooks/useBilling";
 import { Checkout } from "./Checkout";
 import { OfferPicker } from "./OfferPicker";
 import { PremiumBenefits } from "./PremiumBenefits";
+import { RestoreButton } from "./RestoreButton";
 
 /** Mounted once, above the navigator, so that closing it leaves the user's screen as it was. */
 export function UpgradeSheet() {
@@ -51,7 +47,7 @@ function OpenUpgradeSheet({ limitMessage, onClose }) {
         />
       )}
       <PremiumBenefits />
-      {canPurchase && <RestoreButton onRestored={onClose} />}
+      {canPurchase && <RestoreButton compact variant="plain" onRestored={onClose} />}
     </Sheet>
   );
 }
@@ -77,19 +73,5 @@ function UnavailableNotice({ onClose }) {
       </Text>
       <Button variant="tonal" label="Not now" onPress={onClose} />
     </>
-  );
-}
-
-function RestoreButton({ onRestored }) {
-  const restoration = useRestorePurchases();
-  return (
-    <Button
-      compact
-      requiresNetwork
-      variant="plain"
-      label="Restore purchases"
-      loading={restoration.isPending}
-      onPress={() => restoration.mutate(undefined, { onSuccess: onRestored })}
-    />
   );
 }
