@@ -62,7 +62,7 @@ export async function buildPositionedPdf(pages) {
       page.drawText(text, { x: left, y: PAGE_HEIGHT - baseline, size: fontSize });
     }
   }
-  return Buffer.from(await pdf.save());
+  return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }
 
 async function embedFonts(pdf) {

@@ -41,7 +41,8 @@ async function readPages(pdf) {
 
 async function readFragments(page) {
   const viewport = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent();
+  // The reader normalises ligatures itself, for every format.
+  const { items } = await page.getTextContent({ disableNormalization: true });
   return items.flatMap(({ str: text, transform, width, fontName }, index) => {
     if (!text.trim()) return [];
     const [, , skewX, scaleY, originX, originY] = transform;

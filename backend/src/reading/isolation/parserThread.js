@@ -1,9 +1,12 @@
 // Entry of the worker thread: answers each request with `{ resume }`, `{ refusal }` or `{ failure }`.
 import { parentPort } from "node:worker_threads";
+import { getResolvedPDFJS } from "unpdf";
 import { extractDocument } from "../documents/extractDocument.js";
 import { ReadingError } from "../readingError.js";
 import { readResume } from "../resume/readResume.js";
 import { loadTaxonomy } from "../skills/taxonomy.js";
+
+const WARM_UP_TEXT = "Experience\nCashier, 2020 - 2021\nSkills\nExcel, Till balancing";
 
 const taxonomy = loadTaxonomy();
 
@@ -23,4 +26,7 @@ function describeError(error) {
 }
 
 parentPort.on("message", async (request) => parentPort.postMessage(await handleRequest(request)));
+// PDF.js and the taxonomy's indexes load on first use, which must not fall to the first upload.
+await getResolvedPDFJS();
+readResume({ format: "text", text: WARM_UP_TEXT }, taxonomy);
 parentPort.postMessage({ isReady: true });

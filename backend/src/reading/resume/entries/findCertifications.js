@@ -12,6 +12,7 @@ const OTHER_HOLDER_BEFORE =
 const OTHER_HOLDER_AFTER =
   /^(?:['’]s| (?:firms?|office|staff|students?|program|position|role|exam))\b/i;
 const ACHIEVEMENT_VERB = /^(?:obtained|earned|achieved|passed|hold|became|received|completed)\b/i;
+const NAME_WITH_LETTERS = /^[\p{L} .'’-]{5,40}, ?[A-Z]{3}/u;
 const EXPIRY_CUE = /\b(?:exp\w*|valid|until|through|thru|renew\w*)\b[^\d]{0,12}$/i;
 const SELF_DESCRIPTION_KINDS = new Set([
   "header",
@@ -56,12 +57,13 @@ export function findCertifications(sections, roles, taxonomy) {
   return [...recordsByKey.values()].flat();
 }
 
-function readOtherLine(line, { kind, kinds }, taxonomy) {
+function readOtherLine(line, { kind, kinds, lines }, taxonomy) {
   const label = findHeadingLabel(line.text);
   if (label?.kinds.includes("certifications") && label.strength !== "partial") {
     return readCertificationList([line], taxonomy);
   }
-  const isCredentialContext = kinds.includes("certifications");
+  const isNameLine = kind === "header" && line === lines[0] && NAME_WITH_LETTERS.test(line.text);
+  const isCredentialContext = isNameLine || kinds.includes("certifications");
   if (!isCredentialContext && !SELF_DESCRIPTION_KINDS.has(kind)) {
     return kind === "experience" &&
       ACHIEVEMENT_VERB.test(line.text) &&

@@ -21,7 +21,7 @@ export function findRoleHeaders(lines) {
   const runs = [[]];
   for (const line of lines) {
     if (ATTRIBUTE_LABEL.test(line.text) && !hasRange(line)) continue;
-    const isHeader = isHeaderLine(line, runs.at(-1));
+    const isHeader = isHeaderLine(line, runs.at(-1).slice(-MAX_LINES_BEFORE_DATE));
     if (isHeader && !line.isBullet) runs.at(-1).push(line);
     else runs.push(isHeader ? [line] : []);
   }
@@ -48,10 +48,7 @@ function isHeaderLine(line, run) {
   const hasProse = isSentenceLike(text) || fields.some(({ kind }) => kind === "prose");
   if (isBullet) return hasTitleField(line) && !hasProse && !/ [a-z]{4}/.test(text);
   // An employer's tagline or the role's description can follow the names on their line.
-  if (hasProse)
-    return (
-      fields[0]?.kind !== "prose" && fields.slice(0, 2).some(({ kind }) => kind === "organisation")
-    );
+  if (hasProse) return fields[0]?.kind !== "prose" && fields.slice(0, 2).some(isEmployerSign);
   if (hasTitleField(line) || periods.length > 0) return true;
   return !isIndentedUnderHeader(line, run) && (run.length > 0 || !isShortDuty(line));
 }
@@ -83,10 +80,12 @@ function isIndentedUnderHeader(line, run) {
   const titleLine = run.findLast(hasTitleField);
   if (!titleLine || !run.some(hasPeriod) || line.style !== "") return false;
   const hasDateRail = titleLine.periods[0]?.start === 0;
-  const hasEmployerSign = getFields(line).some(
-    ({ kind }) => kind === "organisation" || kind === "place",
-  );
+  const hasEmployerSign = getFields(line).some(isEmployerSign);
   return !hasDateRail && !hasEmployerSign && line.indent > titleLine.indent + 1;
+}
+
+function isEmployerSign({ kind }) {
+  return kind === "organisation" || kind === "place";
 }
 
 function hasPeriod(line) {

@@ -2,7 +2,8 @@ import iconv from "iconv-lite";
 import { TITLE_NOUNS } from "../entries/titleWords.js";
 import { HEADING_VOCABULARY } from "../sections/headings.js";
 
-const PRINTABLE_ASCII = /^[ -~]*$/;
+const UNUSUAL_CHARACTER = /[^\t -~•·–—‘’“”]/;
+const UNUSUAL_SPACING = /\t|\s\s| \S \S /;
 // UTF-8 that an earlier converter decoded as Windows-1252: "â€“" for a dash.
 const MOJIBAKE = /[ÂÃ][\u00a0-\u00bf]|(?:â[€—–ž]|ï[¼‚])[^ -~]?/g;
 const REPLACEMENTS = [
@@ -25,7 +26,8 @@ const MAX_RESTORED_WORD_LENGTH = 16;
 
 /** Repairs encoding artefacts and letter spacing, and turns a run of spaces into one tab. */
 export function cleanText(text) {
-  const repaired = PRINTABLE_ASCII.test(text) ? text : repairCharacters(text);
+  const repaired = UNUSUAL_CHARACTER.test(text) ? repairCharacters(text) : text;
+  if (!UNUSUAL_SPACING.test(repaired)) return repaired.trim();
   return repaired
     .split(/\t|\s{3,}/)
     .map((cell) => cell.trim().split(/\s\s/).map(collapseLetterSpacing).join(" "))

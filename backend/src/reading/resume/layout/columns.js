@@ -1,5 +1,7 @@
 const GUTTER_GRID_SIZE = 200;
 const MAX_SPLIT_DEPTH = 6;
+// More spans than this make a page a data table, on which the search for gutters is slow.
+const MAX_SPAN_COUNT = 1000;
 const MIN_COLUMN_SPAN_COUNT = 2;
 const MIN_UNTITLED_SPAN_COUNT = 4;
 const COLUMN_EDGE_TOLERANCE = 40;
@@ -16,7 +18,8 @@ const MIN_SIDEBAR_PAGE_SHARE = 0.5;
  */
 export function splitIntoBlocks(spans, depth = 0) {
   if (spans.length === 0) return [];
-  const region = depth < MAX_SPLIT_DEPTH && findColumnRegion(spans);
+  const region =
+    depth < MAX_SPLIT_DEPTH && spans.length <= MAX_SPAN_COUNT && findColumnRegion(spans);
   if (!region) return [{ spans, isSidebar: false }];
 
   const { start, end, left, right } = region;
@@ -69,7 +72,9 @@ function listGutters(spans) {
 // A band is a run of spans, none of which crosses `gutter`. Its weight is its smaller side's text.
 function findBands(spans, gutter) {
   const bands = [];
-  let [start, leftLength, rightLength] = [0, 0, 0];
+  let start = 0;
+  let leftLength = 0;
+  let rightLength = 0;
   for (let index = 0; index <= spans.length; index += 1) {
     const span = spans[index]?.isFullWidth ? undefined : spans[index];
     if (span?.right <= gutter) leftLength += span.text.length;
@@ -78,7 +83,9 @@ function findBands(spans, gutter) {
       const weight = Math.min(leftLength, rightLength);
       const isLongEnough = index - start >= 2 * MIN_COLUMN_SPAN_COUNT;
       if (weight > 0 && isLongEnough) bands.push({ gutter, start, end: index, weight });
-      [start, leftLength, rightLength] = [index + 1, 0, 0];
+      start = index + 1;
+      leftLength = 0;
+      rightLength = 0;
     }
   }
   return bands;

@@ -14,8 +14,8 @@ const MAX_STACKED_LENGTH = 24;
 const STACK_SEARCH_COUNT = 12;
 
 /**
- * Merges a page's fragments into spans, the runs of text that no wide gap interrupts. A span has
- * the fields of a fragment and `{ style, leadingRun, drawIndex }`. They are sorted top to bottom.
+ * Merges a page's fragments into spans, the runs of text that no wide gap interrupts.
+ * They are sorted top to bottom.
  */
 export function buildSpans(fragments) {
   const spans = [];
@@ -52,8 +52,24 @@ function getStyle({ fontName, fontSize }) {
   return `${fontName} ${Math.round(fontSize * 2) / 2}`;
 }
 
+// Every field is declared here, those of `annotateSpans` too, so that all spans share one shape.
 function createSpan(fragment, drawIndex) {
-  return { ...fragment, style: getStyle(fragment), leadingRun: "", drawIndex };
+  return {
+    text: fragment.text,
+    left: fragment.left,
+    right: fragment.right,
+    baseline: fragment.baseline,
+    fontSize: fragment.fontSize,
+    fontName: fragment.fontName,
+    style: getStyle(fragment),
+    leadingRun: "",
+    drawIndex,
+    headingKind: null,
+    isHeading: false,
+    isMainHeading: false,
+    isFullWidth: false,
+    isDate: false,
+  };
 }
 
 function isAdjacent(span, fragment) {

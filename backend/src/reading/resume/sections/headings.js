@@ -15,10 +15,10 @@ const headingsByPhrase = new Map([
   ...indexPhrases(WEAK_HEADING_PHRASES, "weak"),
 ]);
 
-export const HEADING_VOCABULARY = new Set([
-  ...HEADING_MODIFIERS,
-  ...HEADING_NOUNS.flatMap(({ strong, weak }) => [...strong, ...weak]),
-]);
+const UNKNOWN_WORDING = { kinds: ["other"], strength: "none" };
+const ALL_NOUNS = new Set(HEADING_NOUNS.flatMap(({ strong, weak }) => [...strong, ...weak]));
+
+export const HEADING_VOCABULARY = new Set([...HEADING_MODIFIERS, ...ALL_NOUNS]);
 
 /**
  * Classifies `text` as a section heading by its wording alone.
@@ -36,10 +36,10 @@ export function classifyHeading(text) {
   const knownPhrase = headingsByPhrase.get(words.join(" "));
   if (knownPhrase) return knownPhrase;
 
+  if (!words.some((word) => ALL_NOUNS.has(word))) return UNKNOWN_WORDING;
+
   const hasAny = (nouns) => words.some((word) => nouns.has(word));
   const groups = HEADING_NOUNS.filter(({ strong, weak }) => hasAny(strong) || hasAny(weak));
-  if (groups.length === 0) return { kinds: ["other"], strength: "none" };
-
   const kinds = groups.map(({ kind }) => kind);
   if (!words.every((word) => HEADING_VOCABULARY.has(word))) return { kinds, strength: "partial" };
   return { kinds, strength: groups.some(({ strong }) => hasAny(strong)) ? "strong" : "weak" };
