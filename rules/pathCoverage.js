@@ -2,12 +2,25 @@
 const MIN_COVERED_SHARE = 0.7;
 
 export function isStepForGap(step, gap) {
-  return gap.skillIds.some((skillId) => step.skillIds.includes(skillId));
+  return gap.anyOf.some(({ skillId }) => step.skillIds.includes(skillId));
 }
 
-/** A step that serves several of `gaps` divides its hours evenly among them. */
+/** Returns the member of `gap.anyOf` that `steps` teach, or else the user's best. */
+export function getPlannedSkill({ anyOf }, steps) {
+  const findSkill = (skillIds) => anyOf.find(({ skillId }) => skillIds.includes(skillId));
+  return (
+    findSkill(steps.map((step) => step.skillIds[0])) ??
+    findSkill(steps.flatMap((step) => step.skillIds)) ??
+    anyOf.reduce((best, skill) => (skill.level > best.level ? skill : best))
+  );
+}
+
+/** A step that serves several of `gaps` divides its hours among them by their size. */
 export function countPlannedHours(gap, gaps, steps) {
-  const getShare = (step) => step.hours / gaps.filter((other) => isStepForGap(step, other)).length;
+  function getShare(step) {
+    const servedGaps = gaps.filter((other) => isStepForGap(step, other));
+    return (step.hours * gap.estHours) / servedGaps.reduce((sum, other) => sum + other.estHours, 0);
+  }
   const gapSteps = steps.filter((step) => isStepForGap(step, gap));
   return Math.ceil(gapSteps.reduce((sum, step) => sum + getShare(step), 0));
 }
@@ -25,7 +38,7 @@ function getCoverageStatus(gap, plannedHours) {
  * Returns `gaps`, each with its `plannedHours`, its `coverage` (covered, partial or omitted) and
  * `isFinished`: whether it has steps and all of them are done.
  *
- * @param path.gaps `{ skillIds, estHours }`; `skillIds` are the alternatives that the job accepts
+ * @param path.gaps `{ anyOf: [{ skillId, name, level }], estHours }`, as the analysis gave them
  */
 export function computeCoverage({ gaps, steps }) {
   return gaps.map((gap) => {

@@ -98,3 +98,8 @@ export function computePathTotals({ steps, pace, intensity }) {
 export function findNextStep(steps) {
   return steps.find((step) => !step.done) ?? null;
 }
+
+/** Only a course or a practice step can give way to a course: none stands in for a credential. */
+export function isSwappable({ kind, activity, skillIds }) {
+  return (kind === "course" || activity === "practice") && skillIds.length > 0;
+}

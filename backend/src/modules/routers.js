@@ -5,6 +5,7 @@ import { certificationsRouter } from "./certifications/certifications.routes.js"
 import { coursesRouter, providersRouter } from "./courses/courses.routes.js";
 import { healthRouter } from "./health/health.routes.js";
 import { inventoryRouter } from "./inventory/inventory.routes.js";
+import { pathsRouter } from "./paths/paths.routes.js";
 import { achievementsRouter } from "./progress/progress.routes.js";
 import { purchasesRouter } from "./plans/purchases.routes.js";
 import { resumesRouter } from "./resumes/resumes.routes.js";
@@ -28,6 +29,7 @@ export const PROTECTED_ROUTERS = {
   "/courses": coursesRouter,
   "/inventory": inventoryRouter,
   "/me": usersRouter,
+  "/paths": pathsRouter,
   "/purchases": purchasesRouter,
   "/providers": providersRouter,
   "/resumes": resumesRouter,

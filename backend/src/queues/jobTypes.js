@@ -6,6 +6,7 @@ const { parsing, background } = QUEUE_NAMES;
 // A job type with `intervalMs` is scheduled; the others are added by services.
 export const PARSE_RESUME = { name: "parse-resume", queueName: parsing };
 export const READ_DOCUMENT_PART = { name: "read-document-part", queueName: background };
+export const WRITE_PATH_ADVICE = { name: "write-path-advice", queueName: background };
 export const REQUEUE_RESUMES = {
   name: "requeue-resumes",
   queueName: background,

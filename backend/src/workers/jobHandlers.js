@@ -1,5 +1,6 @@
 import * as grading from "../modules/assessments/grading.service.js";
 import * as auth from "../modules/auth/auth.service.js";
+import * as pathAdvice from "../modules/paths/pathAdvice.service.js";
 import * as resumeParsing from "../modules/resumes/resumeParsing.service.js";
 import * as suggestionReading from "../modules/suggestions/suggestionReading.service.js";
 import * as jobTypes from "../queues/jobTypes.js";
@@ -11,4 +12,5 @@ export const JOB_HANDLERS = [
   { ...jobTypes.PURGE_SIGN_INS, handle: auth.purgeExpiredSignIns },
   { ...jobTypes.READ_DOCUMENT_PART, handle: suggestionReading.readNextPart },
   { ...jobTypes.REQUEUE_RESUMES, handle: resumeParsing.requeueUnparsedResumes },
+  { ...jobTypes.WRITE_PATH_ADVICE, handle: pathAdvice.writeAdvice },
 ];
