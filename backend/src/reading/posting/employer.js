@@ -1,5 +1,7 @@
+import { findRegion } from "../regions.js";
 import { createWordSet } from "../skills/wordSet.js";
-import { splitWords } from "./phrases.js";
+import { classifyHeading } from "./headings.js";
+import { compilePhrases, splitWords } from "./phrases.js";
 import { hasRoleNoun } from "./vocabulary/titles.js";
 
 const NAME_WORD = "\\d?\\p{Ll}{0,3}\\p{Lu}[\\p{L}\\d&'’-]{0,30}(?:\\.\\p{L}{2,3}\\b)?";
@@ -19,6 +21,9 @@ const EMPLOYER_PATTERNS = [
   `^ABOUT ${NAME}:?$`,
 ].map((source) => new RegExp(source, "gmu"));
 
+const HEADER_NAME = new RegExp(`^${NAME}(?:, | [·|–—-] |(?<= \\S+)$)`, "u");
+const JOB_DETAIL = compilePhrases(`remote, hybrid, on site, onsite, full time, part time, contract,
+  permanent, apply, posted, job, department, level, united states, united kingdom`);
 const SECTION_NOUNS = createWordSet("team role position job");
 const GENERIC_WORDS = createWordSet(`
   a an the this that it there us you your me our we what who role job position team company client
@@ -32,7 +37,21 @@ export function findEmployer(lines) {
     const employer = names.find(isEmployerName);
     if (employer) return employer;
   }
-  return null;
+  return findEmployerInHeader(lines);
+}
+
+// Job boards put "Employer, City" or "Employer · City" under the title.
+function findEmployerInHeader([titleLine, nextLine]) {
+  if (!nextLine || nextLine.isBullet || !hasRoleNoun(titleLine.text)) return null;
+  const name = HEADER_NAME.exec(nextLine.text)?.[1];
+  if (!name || classifyHeading(nextLine.text) || JOB_DETAIL.test(name) || findRegion(name))
+    return null;
+  return isEmployerName(name) && !isCityAndState(nextLine.text) ? name : null;
+}
+
+function isCityAndState(text) {
+  const parts = text.split(", ");
+  return parts.length === 2 && !/ [·|–—-] /.test(parts[0]) && findRegion(text) !== null;
 }
 
 function isEmployerName(name) {

@@ -3,7 +3,8 @@ import { countWords } from "./phrases.js";
 
 const MAX_UNKNOWN_HEADING_WORDS = 8;
 export const JOB_SECTION_KINDS = new Set(["required", "preferred", "duties", "tools"]);
-const SECTION_LABEL = /responsibilities|duties|qualifications|requirements|^(?:what|about|who)\b/i;
+const SECTION_LABEL =
+  /responsibilities|duties|qualifications|requirements|^(?:what|about|who|you)\b/i;
 
 /**
  * Groups lines under their headings.
@@ -22,7 +23,8 @@ export function splitIntoSections(lines, title) {
 /** Adds `line` to `section`, or returns the sections that it opens. */
 function readLine(line, section) {
   const heading = findHeading(line);
-  if (heading) return [{ kind: resolveKind(heading, section), lines: [] }];
+  if (heading && !isListedBonus(line, section))
+    return [{ kind: resolveKind(heading, section), lines: [] }];
 
   const labelledSections = readLabelledLine(line, section);
   if (labelledSections) return labelledSections;
@@ -41,6 +43,11 @@ function findHeading({ text, isBullet, isMarkedHeading }) {
   return hasHeadingFormat(text) || SECTION_LABEL.test(text) || heading.kind === "preferred"
     ? heading
     : null;
+}
+
+// Among benefits, "Bonuses" is pay and not a heading for nice-to-haves.
+function isListedBonus({ text }, section) {
+  return section.kind === "excluded" && /^bonus(?:es)?$/i.test(text);
 }
 
 function resolveKind(heading, section) {

@@ -144,6 +144,10 @@ describe("experience", () => {
     },
   );
 
+  test("leaves the years of a tool to that tool's level", () => {
+    expect(readCredentials("2+ years using Python")).toEqual([]);
+  });
+
   test("ignores the employer's own years", () => {
     expect(readBody("The firm has over 15 years of experience in the region.").credentials).toEqual(
       [],

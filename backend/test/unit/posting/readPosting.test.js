@@ -48,6 +48,8 @@ describe("employer", () => {
     ["About Larkfield Foods", "Larkfield Foods"],
     ["Larkfield Foods, Inc. is hiring.", "Larkfield Foods"],
     ["At Larkfield, we make cheese.", "Larkfield"],
+    ["Larkfield Foods, Dayton, OH", "Larkfield Foods"],
+    ["San Diego, CA", null],
     ["About The Role", null],
   ])("in %j is %j", (line, employer) => {
     expect(readText(`Payroll Clerk\n${line}`).employer).toBe(employer);

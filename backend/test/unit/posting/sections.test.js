@@ -38,6 +38,7 @@ describe("text that asks for nothing", () => {
       ["Larkfield is an equal opportunity employer. This covers recruiting and payroll."],
     ],
     ["benefits without a heading", ["Health insurance and 401(k)", "Mentoring from senior staff"]],
+    ["benefits after a bonus", ["Benefits", "Bonuses", "Spanish lessons"]],
     ["the interview process", ["Interview process", "A Zoom call, then a Python exercise"]],
     ["reasons not to apply", ["This role is not for you if:", "You only want to write Java"]],
   ])("takes no skill from %s", (_name, lines) => {

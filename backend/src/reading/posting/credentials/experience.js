@@ -12,13 +12,15 @@ export function findExperienceTerms(statement) {
   const { text, skillTerms } = statement;
   if (!isQualification(statement) || SUBSTITUTION.test(text)) return [];
   const spans = findYearSpans(text).filter(({ years }) => years > 0);
-  return spans.map(({ years, start, end }, index) => {
+  return spans.flatMap(({ years, start, end }, index) => {
     const scopeStart = spans.length === 1 ? 0 : start;
     const scopeEnd = spans[index + 1]?.start ?? text.length;
     const skills = skillTerms
       .filter((term) => term.skill && term.start >= scopeStart && term.start < scopeEnd)
       .filter((term) => getImportance(statement, term) === getImportance(statement, { start }))
       .map((term) => term.skill);
+    // Years of using a tool only set that row's level.
+    if (skills.length > 0 && skills.every(({ type }) => type === "tool")) return [];
     const skillIds = [...new Set(skills.map(({ id }) => id))];
     const name = `${formatDuration(years)} of experience`;
     return {
