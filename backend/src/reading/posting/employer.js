@@ -35,7 +35,7 @@ export function findEmployer(lines) {
   for (const pattern of EMPLOYER_PATTERNS) {
     const names = Array.from(text.matchAll(pattern), ([, name]) => name);
     const employer = names.find(isEmployerName);
-    if (employer) return employer;
+    if (employer) return employer.replace(/ (?:Jobs|Careers)$/, "");
   }
   return findEmployerInHeader(lines);
 }

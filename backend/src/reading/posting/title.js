@@ -69,7 +69,9 @@ function findLabelledTitle(lines) {
     .map(({ text }) => splitLabel(text))
     .filter((parts) => parts && TITLE_LABEL.test(parts.label))
     .filter(({ label, content }) => /title/i.test(label) || hasRoleNoun(content))
-    .map(({ content }) => getTitleCandidate(content.replace(/ \p{Lu}\p{L}{1,20}(?: To)?:.*/u, "")))
+    .map(({ content }) =>
+      getTitleCandidate(content.replace(/ \p{Lu}\p{L}{1,20}(?: To| TO)?:.*/u, "")),
+    )
     .find(Boolean);
 }
 

@@ -90,8 +90,8 @@ function findNamedCredentials(text) {
   });
 }
 
-// "Basic Life Support (BLS)" names the credential twice.
-function listSpellings(words) {
+/** "Basic Life Support (BLS)" names a credential twice. */
+export function listSpellings(words) {
   const [, longForm, abbreviation] = /^(.+) \(([^()]+)\)$/.exec(words) ?? [];
   return abbreviation ? [longForm, abbreviation] : [words];
 }

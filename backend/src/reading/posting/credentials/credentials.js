@@ -136,7 +136,12 @@ function mergeCandidates(candidates) {
     const [fullest] = duplicates
       .filter(({ importance }) => importance === duplicates[0].importance)
       .sort((left, right) => right.options[0].name.length - left.options[0].name.length);
-    return { ...fullest, evidence: mergeEvidence([fullest, ...duplicates]) };
+    const ordered = [fullest, ...duplicates];
+    return {
+      ...fullest,
+      options: mergeOptions(ordered.flatMap(({ options }) => options)),
+      evidence: mergeEvidence(ordered),
+    };
   });
 }
 

@@ -2,6 +2,7 @@ import { joinNames } from "@stepwell/rules/text.js";
 import { findDegrees } from "../../degrees.js";
 import { compilePhrases, countWords } from "../phrases.js";
 import { findRanges, overlapsAny, sortRanges } from "../ranges.js";
+import { listSpellings } from "./certifications.js";
 
 const NAME_BY_LEVEL = {
   secondary: "High school diploma",
@@ -25,6 +26,8 @@ const MAX_NAMED_SUBJECT_COUNT = 3;
 
 /** "Engineering degree", "a relevant degree": postings often leave the level out. */
 const UNSPECIFIED_DEGREE = /\bdegree\b(?! of\b)/gi;
+/** Among qualifications a bare "JD" is the degree. */
+const LAW_DEGREE = /\bJuris Doctor(?:ate)?(?: \(J\.?D\.?\))?|\bJD\b|\b[Ll]aw degree/g;
 /** "MA" and "MD" are no degrees in "GA, MA, MD, NY, TX". */
 const STATE_CODE_LIST = /(?:\b[A-Z]{2}, ){4}/;
 const SUBJECT_INTRODUCTION =
@@ -70,8 +73,15 @@ export function findDegreeTerms(text, certifications) {
 
 function listDegrees(text) {
   if (STATE_CODE_LIST.test(text)) return [];
-  const degrees = findDegrees(text);
-  if (degrees.length > 0) return degrees;
+  const degrees = [
+    ...findRanges(text, LAW_DEGREE).map((range) => ({
+      ...range,
+      level: "doctorate",
+      subject: "Law",
+    })),
+    ...findDegrees(text),
+  ].filter((degree, index, all) => !overlapsAny(degree, all.slice(0, index)));
+  if (degrees.length > 0) return sortRanges(degrees);
   return findRanges(text, UNSPECIFIED_DEGREE)
     .filter(
       ({ start }) => !/(?:\d|high|some|no)[ -]$/i.test(text.slice(Math.max(0, start - 6), start)),
@@ -133,7 +143,7 @@ function buildTerm(degree, subjects) {
     key: level === "secondary" ? name : level,
     start,
     end,
-    option: { name, matched: [words], level, subjects },
+    option: { name, matched: listSpellings(words), level, subjects },
   };
 }
 

@@ -48,6 +48,10 @@ export function mergeCandidates(candidates) {
       keptRows.add(row);
       for (const { key } of newOptions) rowsByOptionKey.set(key, row);
     } else {
+      const sharedOptions = row.options.filter(
+        ({ key }) => rowsByOptionKey.get(key) === overlappingRow,
+      );
+      overlappingRow.options = mergeOptions([...overlappingRow.options, ...sharedOptions]);
       overlappingRow.mentionCount += row.mentionCount;
       overlappingRow.evidence = mergeEvidence([overlappingRow, row]);
     }

@@ -1,11 +1,14 @@
 import { MAX_SKILL_NAME_LENGTH } from "@stepwell/rules/limits.js";
 import { findRegion } from "../../regions.js";
+import { isSkillNounPhrase, isWellFormedName } from "../../skills/termShapes.js";
+import { tokenizeText } from "../../skills/tokens.js";
 import { isDictionaryWord, isFunctionWord } from "../../skills/vocabulary.js";
 import { countWords, splitWords } from "../phrases.js";
 import { findRanges, getTextBefore } from "../ranges.js";
 import { isDutyVerb } from "../vocabulary/openers.js";
 import {
   DISCIPLINE_NOUNS,
+  GENERIC_NOUNS,
   NON_SKILL_NAMES,
   SETTING_WORDS,
   VAGUE_WORDS,
@@ -26,13 +29,17 @@ const NOUN_ENDING = /(?:ment|tion|sion)$/;
  * @param {{ start, end, skill }[]} knownTerms the taxonomy's skills in `text`
  * @returns {{ name, start, end }[]}
  */
-export function findNamedSubjects(text, lists, knownTerms) {
+export function findNamedSubjects(text, lists, knownTerms, taxonomy) {
   const tools = knownTerms.filter(({ skill }) => skill.type === "tool");
   const toolLists = [...lists.cued, ...lists.other].filter((items) =>
     items.some((item) => tools.some((tool) => isSameRange(item, tool))),
   );
   return [
-    ...lists.cued.flat().filter(({ name }) => isCoinedName(name) || isDiscipline(name)),
+    ...lists.cued
+      .flat()
+      .filter(
+        ({ name }) => isCoinedName(name) || isDiscipline(name) || isSubjectMatter(name, taxonomy),
+      ),
     // A capital at the start of a statement says nothing.
     ...toolLists.flat().filter(({ name, start }) => start > 0 && isProperName(name)),
     ...findRanges(text, TRAILING_CUE).flatMap((cue) => findModifier(text, cue)),
@@ -89,8 +96,20 @@ function isProperName(name) {
 
 function isDiscipline(name) {
   const head = splitWords(name).at(-1) ?? "";
-  if (countWords(name) === 1) return /(?:ology|iatry|graphy)$/.test(head);
+  if (countWords(name) === 1) return /(?:ology|iatry|graphy|urgy)$/.test(head);
   return DISCIPLINE_NOUNS.has(head) && !startsWithVerb(name);
+}
+
+function isSubjectMatter(name, taxonomy) {
+  const tokens = tokenizeText(name);
+  return (
+    tokens.length > 1 &&
+    !GENERIC_NOUNS.has(tokens.at(-1).key) &&
+    !tokens.some(({ key }) => SETTING_WORDS.has(key)) &&
+    !tokens[0].lower.endsWith("ing") &&
+    isWellFormedName(name, tokens) &&
+    isSkillNounPhrase(tokens, taxonomy)
+  );
 }
 
 function startsWithVerb(name) {

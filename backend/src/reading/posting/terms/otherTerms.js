@@ -4,9 +4,10 @@ import { findUnknownTerms } from "../../skills/unknownTerms.js";
 import { compilePhrases } from "../phrases.js";
 import { overlapsAny } from "../ranges.js";
 import { QUALIFICATION_WORD } from "../vocabulary/statements.js";
-import { findCuedLists, findOtherLists } from "./cuedLists.js";
+import { findCuedLists, findNounPhrases, findOtherLists } from "./cuedLists.js";
 import { findNamedSubjects, isPlausibleName } from "./namedSubjects.js";
 
+const EVERYDAY_FIELDS = new Set(["general", "management"]);
 const NEGATION = compilePhrases("no, not, don't, without");
 
 /**
@@ -19,7 +20,10 @@ export function findOtherTerms(statement, mentionTerms, profile) {
   const { text } = statement;
   const { taxonomy } = profile;
   const lists = { cued: findCuedLists(text), other: findOtherLists(text) };
-  const settledTerms = [...lists.cued, ...lists.other].flat().flatMap((item) => {
+  const listItems = [...lists.cued, ...lists.other]
+    .flat()
+    .map((item) => ({ ...item, isListed: true }));
+  const settledTerms = [...listItems, ...findNounPhrases(text)].flatMap((item) => {
     const skill = findSkillByName(item.name, taxonomy);
     return skill && isSettled(item, skill, profile)
       ? { ...item, key: skill.id, name: skill.name, skill }
@@ -27,7 +31,7 @@ export function findOtherTerms(statement, mentionTerms, profile) {
   });
   const unknownTerms = [
     ...findEnumeratedTerms(statement, mentionTerms, taxonomy),
-    ...findNamedSubjects(text, lists, mentionTerms).filter(
+    ...findNamedSubjects(text, lists, mentionTerms, taxonomy).filter(
       ({ name }) => !findSkillByName(name, taxonomy),
     ),
   ].map(buildUnknownTerm);
@@ -53,10 +57,17 @@ function findEnumeratedTerms(statement, mentionTerms, taxonomy) {
 }
 
 // A product or an alias can be another field's: a therapist's "DBT", an engineer's "telemetry".
-function isSettled({ name }, skill, profile) {
+function isSettled({ name, isListed }, skill, profile) {
   const isOwnName = normalizeSkillName(name) === normalizeSkillName(skill.name);
   if ((skill.type === "language" || skill.type === "tool") && !/\p{Lu}/u.test(name)) return false;
-  return (isOwnName && skill.type !== "tool") || isSupportedByProfile(profile, skill);
+  // Outside a list these are everyday words: "in writing", "with leadership".
+  if (!isListed && EVERYDAY_FIELDS.has(skill.field)) return false;
+  const signals = [
+    isListed,
+    isOwnName && skill.type !== "tool",
+    isSupportedByProfile(profile, skill),
+  ];
+  return signals.filter(Boolean).length >= 2;
 }
 
 function isDenied(text, { end }) {

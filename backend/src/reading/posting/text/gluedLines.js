@@ -49,6 +49,7 @@ function splitWord(word, isBoundary, isKnownName) {
 
 function isCertainBoundary(left, right, followsName) {
   if (isSectionName(left) || (left.length > 3 && isCommonWord(left))) return true;
+  if (/^[A-Z]{5}/.test(right) && isCommonWord(right.toLowerCase())) return true;
   return followsName && right.length > 5 && startsListItem(right);
 }
 

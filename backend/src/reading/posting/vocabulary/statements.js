@@ -16,7 +16,7 @@ export const BOILERPLATE = compilePhrases(`
   benefits include, we offer, we also offer, competitive salary, competitive pay,
   competitive compensation, competitive benefits, commensurate with, internet connection,
   high speed internet, free from distractions,  extended periods, prolonged periods,
-  diverse workforce, keywords, scam*`);
+  diverse workforce, vaccination card, proof of vaccination, fully vaccinated, keywords, scam*`);
 
 /** Wording of benefits. An HR job has the same words among its duties, where they still count. */
 export const BENEFIT = compilePhrases(`

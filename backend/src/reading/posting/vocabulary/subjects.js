@@ -10,6 +10,13 @@ export const DISCIPLINE_NOUNS = createWordSet(`
   regulations repair reporting research security simulation surgery testing theory therapy tracking
   treatment tuning underwriting validation welding`);
 
+/** Nouns, in the singular, that end a phrase without making it a subject: "financial systems". */
+export const GENERIC_NOUNS = createWordSet(`
+  ai app application approach benefit capability card child copy course culture data element facility
+  flow format function guideline home information lab market matter media metric model operation
+  policy portal procedure process program requirement responsibility result room scene service
+  software standard strategy structure system template tooling volume workflow`);
+
 /** Words that make a phrase too general, or a matter of character, to be a row of the chart. */
 export const VAGUE_WORDS = createWordSet(`
   ability advanced applicable appropriate associated basic best both broad common complex core
