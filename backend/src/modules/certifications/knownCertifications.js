@@ -1,4 +1,5 @@
 import { findRegion } from "../../reading/regions.js";
+import { NOT_YET_HELD } from "../../reading/resume/entries/findCertifications.js";
 import { findCertificationMentions } from "../../reading/skills/certifications.js";
 import { memoizeIndex } from "../../reading/skills/indexCache.js";
 import { listTerms, normalizeSkillName } from "../../reading/skills/names.js";
@@ -6,8 +7,8 @@ import { searchCertifications } from "../../reading/skills/search.js";
 import { tokenizeText } from "../../reading/skills/tokens.js";
 import { createWordSet } from "../../reading/skills/wordSet.js";
 
-// "PMP exam prep" names a credential without being it.
-const PREPARATION_WORDS = createWordSet(`prep preparation review bootcamp candidate eligible`);
+// A course such as "CPA review" names a credential without being it.
+const COURSE_WORDS = createWordSet(`preparation review bootcamp`);
 
 const getCertificationsByTerm = memoizeIndex((taxonomy) => {
   const entries = [...taxonomy.certifications.values()].flatMap((known) =>
@@ -19,8 +20,9 @@ const getCertificationsByTerm = memoizeIndex((taxonomy) => {
 function findMentionedCertification(taxonomy, name) {
   const [mention] = findCertificationMentions(name, taxonomy, { isCredentialContext: true });
   if (!mention) return null;
-  const otherTokens = tokenizeText(`${name.slice(0, mention.start)} ${name.slice(mention.end)}`);
-  if (otherTokens.some((token) => PREPARATION_WORDS.has(token.key))) return null;
+  const otherText = `${name.slice(0, mention.start)} ${name.slice(mention.end)}`;
+  const isCourse = tokenizeText(otherText).some((token) => COURSE_WORDS.has(token.key));
+  if (isCourse || NOT_YET_HELD.test(otherText)) return null;
   return taxonomy.certifications.get(mention.certificationId);
 }
 

@@ -20,7 +20,8 @@ test.each([
   ["cpa", "cpa"],
   ["rn", "rn"],
   ["PMP Exam Prep", null],
-  ["CPA candidate", null],
+  ["CPA (in progress)", null],
+  ["CPA Review", null],
   ["Office fire warden", null],
 ])("%j is identified as %j", (name, expectedId) => {
   expect(findTaxonomyId(name)).toBe(expectedId);
