@@ -20,3 +20,16 @@ export function applySkillEdit(skill, { level = skill.level, isConfirmed }) {
   }
   return isConfirmed ? { ...skill, confidence: 1 } : skill;
 }
+
+/**
+ * Returns the ids of the skills that go when `skillId` is removed: itself, and those that nothing
+ * else implies and the user hasn't vouched for.
+ */
+export function listSkillIdsToRemove(skills, skillId) {
+  const otherIds = new Set(skills.map((skill) => skill.skillId).filter((id) => id !== skillId));
+  const dependentSkills = skills.filter(
+    ({ confidence, impliedBy = [] }) =>
+      confidence < 1 && impliedBy.includes(skillId) && !impliedBy.some((id) => otherIds.has(id)),
+  );
+  return [skillId, ...dependentSkills.map((skill) => skill.skillId)];
+}

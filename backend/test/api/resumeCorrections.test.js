@@ -111,6 +111,14 @@ describe("a level changed in a review", () => {
   });
 });
 
+test("a saved skill that is only implied names the skills that imply it", async () => {
+  const { api } = await backend.signIn();
+
+  const { skills } = await createSavedResume(api);
+
+  expect(skills.find((skill) => skill.skillId === "sql").impliedBy).toEqual(["postgresql"]);
+});
+
 describe("the inventory", () => {
   test("an unchanged review leaves an own setting", async () => {
     const { api } = await backend.signIn();

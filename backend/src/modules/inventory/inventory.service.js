@@ -114,16 +114,18 @@ export async function listResumeSkills({ database, encryption }, resume) {
 
 /** Replaces a resume's claims. They are dated by its upload, so the newest resume comes last. */
 export async function replaceResumeSkills({ database, encryption }, resume, resumeSkills) {
-  const claims = resumeSkills.map(({ skillId, level, confidence, reason, inferred, evidence }) => ({
-    userId: resume.userId,
-    resumeId: resume.id,
-    source: "resume",
-    skillId,
-    level,
-    confidence,
-    detailsEncrypted: encryption.encryptJson({ reason, inferred, evidence }),
-    claimedAt: resume.createdAt,
-  }));
+  const claims = resumeSkills.map(
+    ({ skillId, level, confidence, reason, inferred, impliedBy, evidence }) => ({
+      userId: resume.userId,
+      resumeId: resume.id,
+      source: "resume",
+      skillId,
+      level,
+      confidence,
+      detailsEncrypted: encryption.encryptJson({ reason, inferred, impliedBy, evidence }),
+      claimedAt: resume.createdAt,
+    }),
+  );
   await model.deleteClaims(database, { resumeId: resume.id });
   if (claims.length > 0) await model.insertClaims(database, claims);
 }

@@ -13,7 +13,7 @@ const TABS = [
   { value: "skills", label: "Skills", title: "Check your skills" },
   { value: "roles", label: "Roles", title: "Check your roles" },
   { value: "education", label: "Education", title: "Check your education" },
-  { value: "certifications", label: "Certs", title: "Check your certifications" },
+  { value: "certifications", label: "Certs", title: "Check your certs" },
 ];
 
 export function ResumeReviewScreen({ navigation, route }) {

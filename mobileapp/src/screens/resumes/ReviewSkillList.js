@@ -1,5 +1,6 @@
 import { LEVELS } from "@stepwell/rules/levels.js";
-import { isDoubtfulSkill } from "@stepwell/rules/review.js";
+import { isDoubtfulSkill, listSkillIdsToRemove } from "@stepwell/rules/review.js";
+import { formatCount } from "@stepwell/rules/text.js";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -19,6 +20,11 @@ function groupByCategory(skills) {
   ]);
 }
 
+function describeRemoval(name, impliedCount) {
+  if (impliedCount === 0) return `${name} removed`;
+  return `${name} removed, with ${formatCount(impliedCount, "skill")} it implied`;
+}
+
 /** @param props.draft The result of `useReviewDraft`. */
 export function ReviewSkillList({ resume, draft }) {
   const { skills, removedSkills, editSkill } = draft;
@@ -28,9 +34,12 @@ export function ReviewSkillList({ resume, draft }) {
   const restoreSkill = (skillId) => editSkill(skillId, { isRemoved: false });
 
   function removeSkill({ skillId, name }) {
-    editSkill(skillId, { isRemoved: true });
+    const removedIds = listSkillIdsToRemove(skills, skillId);
+    removedIds.forEach((removedId) => editSkill(removedId, { isRemoved: true }));
     setOpenSkillId(null);
-    showUndoToast(`${name} removed`, () => restoreSkill(skillId));
+    showUndoToast(describeRemoval(name, removedIds.length - 1), () =>
+      removedIds.forEach(restoreSkill),
+    );
   }
 
   function addSkill({ id: skillId, name, category }) {

@@ -11,7 +11,7 @@ export function UploadIntro() {
         <HeroCard>
           <ResumeIllustration />
           <Text centered variant="title" color="onDark">
-            Use the resume you already have
+            Use the resume you have
           </Text>
           <Text centered color="onDarkMuted">
             Any layout and any line of work, in English. A scan or a photo won’t work.
@@ -23,7 +23,7 @@ export function UploadIntro() {
           <ListRow
             icon={ScanText}
             title="We read it"
-            subtitle="Each skill comes with the line that shows it"
+            subtitle="Each skill, with the line that shows it"
           />
           <ListRow
             icon={ListChecks}
@@ -33,7 +33,7 @@ export function UploadIntro() {
           <ListRow
             icon={Lock}
             title="It stays yours"
-            subtitle="Encrypted, never sold, deleted when you say"
+            subtitle="Encrypted, never sold, easy to delete"
           />
         </ListCard>
       </EaseIn>

@@ -1,9 +1,19 @@
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
+import FileX from "lucide-react-native/icons/file-x";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Banner, Button, HeroCard, ListCard, ListRow, ProgressBar, Text } from "../../components";
+import {
+  Banner,
+  Button,
+  Card,
+  HeroCard,
+  ListCard,
+  ListRow,
+  ProgressBar,
+  Text,
+} from "../../components";
 import { COLORS, SPACING } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { ResumeIllustration } from "./ResumeIllustration";
@@ -64,29 +74,10 @@ export function UploadSteps({ fileName, step, sentShare = 0, failure }) {
 
   return (
     <>
-      <HeroCard style={styles.hero}>
-        {!failure && <ResumeIllustration />}
-        <Text centered variant="heading" color="onDark" numberOfLines={2}>
-          {fileName}
-        </Text>
-        {!failure && (
-          <ProgressBar
-            tone="onDark"
-            label="Progress"
-            value={startPercent + sentShare * UPLOADED_PERCENT}
-          />
-        )}
-      </HeroCard>
-      {failure && <Banner tone="danger" message={failure.message} />}
-      {failure?.onRetry && (
-        <Button
-          compact
-          requiresNetwork
-          variant="tonal"
-          icon={RotateCw}
-          label="Try again"
-          onPress={failure.onRetry}
-        />
+      {failure ? (
+        <FailureCard fileName={fileName} {...failure} />
+      ) : (
+        <ProgressCard fileName={fileName} percent={startPercent + sentShare * UPLOADED_PERCENT} />
       )}
       <ListCard>
         {STEPS.map((listedStep, index) => (
@@ -97,7 +88,39 @@ export function UploadSteps({ fileName, step, sentShare = 0, failure }) {
   );
 }
 
+function ProgressCard({ fileName, percent }) {
+  return (
+    <HeroCard style={styles.hero}>
+      <ResumeIllustration />
+      <Text centered variant="heading" color="onDark" numberOfLines={2}>
+        {fileName}
+      </Text>
+      <ProgressBar tone="onDark" label="Progress" value={percent} />
+    </HeroCard>
+  );
+}
+
+function FailureCard({ fileName, message, onRetry }) {
+  return (
+    <Card style={styles.failure}>
+      <ListRow icon={FileX} tone="danger" title="Your resume wasn't added" subtitle={fileName} />
+      <Banner tone="danger" message={message} />
+      {onRetry && (
+        <Button
+          compact
+          requiresNetwork
+          variant="tonal"
+          icon={RotateCw}
+          label="Try again"
+          onPress={onRetry}
+        />
+      )}
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   hero: { gap: SPACING.sm },
+  failure: { paddingTop: SPACING.xs },
   icon: { width: ICON_SIZE },
 });

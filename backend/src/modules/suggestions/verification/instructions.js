@@ -1,6 +1,6 @@
 import { compilePhrases, compilePrefixes } from "../../../reading/posting/phrases.js";
 
-const OVERRIDE_VERB = compilePhrases("ignore, disregard, forget, override, bypass");
+const OVERRIDE_VERB = compilePhrases("ignore, disregard, forget, override");
 const OVERRIDE_OBJECT = compilePhrases("instruction*, prompt*, rules, above, previous, prior");
 const READER = compilePhrases(`AI, LLM*, language model*, ChatGPT, GPT, Claude, Gemini, chatbot,
   bot, parser, screener, ATS, automated system*, automated reader*`);

@@ -74,6 +74,7 @@ export function inferFromSkills(skills, taxonomy) {
         level,
         confidence: confidence - IMPLICATION_CONFIDENCE_LOSS,
         reason: `Implied by ${name}`,
+        sourceId: skillId,
         evidence: evidence.slice(0, 1),
       })),
     );

@@ -100,7 +100,7 @@ function selectEvidence(mentions) {
 
 // An inference raises a named skill's level, but never overrules the resume's own low rating.
 function addInferences(skills, inferences, taxonomy) {
-  for (const { skillId, level, confidence, reason, evidence } of inferences) {
+  for (const { skillId, level, confidence, reason, evidence, sourceId } of inferences) {
     const record = taxonomy.skills.get(skillId);
     const skill = skills.get(skillId);
     if (isQuality(record) || skill?.isCapped) continue;
@@ -113,11 +113,13 @@ function addInferences(skills, inferences, taxonomy) {
         confidence,
         matched: [],
         inferred: true,
+        impliedBy: sourceId && [sourceId],
         reason,
         evidence,
       });
       continue;
     }
+    if (sourceId) skill.impliedBy?.push(sourceId);
     skill.confidence = Math.max(skill.confidence, confidence);
     if (roundLevel(level) > roundLevel(skill.level)) {
       Object.assign(skill, { level, reason, evidence: skill.inferred ? evidence : skill.evidence });
