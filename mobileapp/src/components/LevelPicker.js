@@ -19,7 +19,7 @@ export function LevelPicker({ value, onChange, label = "Your level" }) {
         step={SLIDER_STEP}
         onChange={onChange}
       />
-      <ChipGroup role="radiogroup" aria-label={label}>
+      <ChipGroup role="radiogroup" aria-label={label} style={styles.steps}>
         {LEVEL_STEPS.map((step) => (
           <Chip
             key={step.level}
@@ -39,6 +39,7 @@ export function LevelPicker({ value, onChange, label = "Your level" }) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, minWidth: "30%" },
+  steps: { justifyContent: "space-between" },
+  step: { minWidth: "31.5%" },
   description: { marginTop: SPACING.xxs },
 });
