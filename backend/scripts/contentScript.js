@@ -6,11 +6,16 @@ import { resolveArgumentPath } from "./argumentPath.js";
 import { runDatabaseScript } from "./databaseScript.js";
 
 const COMMON_OPTIONS = { "dry-run": { type: "boolean" }, verbose: { type: "boolean" } };
+const PROGRESS_INTERVAL_MS = 1000;
 const PARTIAL_SUCCESS_EXIT_CODE = 2;
 
 export const DRY_RUN_NOTICE = "Dry run: nothing was written.";
 
+let lastProgressTime = 0;
+
 export function printProgress(label, doneCount, totalCount) {
+  if (doneCount < totalCount && performance.now() - lastProgressTime < PROGRESS_INTERVAL_MS) return;
+  lastProgressTime = performance.now();
   const lineEnd = process.stderr.isTTY && doneCount < totalCount ? "\r" : "\n";
   process.stderr.write(`${label}: ${doneCount} of ${totalCount}${lineEnd}`);
 }

@@ -1,3 +1,5 @@
+// The npm script sets --heap-growing-percent: by default V8 lets garbage reach three times the live
+// data before it collects.
 import { importCourses } from "../src/content/courses/importCourses.js";
 import { IMPORTERS } from "../src/content/courses/importers/importers.js";
 import { runContentScript } from "./contentScript.js";

@@ -1,4 +1,5 @@
-const BATCH_SIZE = 1000;
+// Small enough for a batch to be garbage-collected young, which keeps peak memory low.
+const BATCH_SIZE = 100;
 
 /** Calls `writeBatch` on successive slices of `rows`, and `onProgress(label, done, total)` after each. */
 export async function writeInBatches(rows, writeBatch, onProgress) {

@@ -7,7 +7,6 @@ import { DEFAULT_FORMAT, IMPORTERS } from "./importers/importers.js";
 import { tagSkills } from "./tagSkills.js";
 
 const ENGLISH_LANGUAGE = /^en(?:glish)?(?![a-z])/i;
-const PROGRESS_INTERVAL = 2000;
 
 function getImporter(format) {
   if (IMPORTERS.has(format)) return IMPORTERS.get(format);
@@ -45,10 +44,7 @@ function tagListings(entries, taxonomy, onProgress) {
   for (const [index, { record: listing }] of entries.entries()) {
     if (listing.skills.length === 0) listing.skills = tagSkills(listing, taxonomy);
     delete listing.topics;
-    const doneCount = index + 1;
-    if (doneCount % PROGRESS_INTERVAL === 0 || doneCount === entries.length) {
-      onProgress?.("Tagging skills", doneCount, entries.length);
-    }
+    onProgress?.("Tagging skills", index + 1, entries.length);
   }
 }
 
