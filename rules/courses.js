@@ -35,6 +35,12 @@ export const DEFAULT_HOURS_BY_FORMAT = {
 const DEFAULT_FORMATS_BY_KIND = { course: "course", certification: "exam", project: "project" };
 const STUDY_HOURS_PER_WEEK = 3;
 
+const TITLE_WORDS_BY_LEVEL = {
+  beginner: ["introduction", "intro", "beginner", "beginners", "basics", "fundamentals"],
+  intermediate: ["intermediate"],
+  advanced: ["advanced"],
+};
+
 const LEVEL_FITS = [
   { fromLevel: LEVELS.none, beginner: 1, all: 0.8, intermediate: 0.4, advanced: 0 },
   { fromLevel: LEVELS.basic, beginner: 0.4, all: 0.7, intermediate: 1, advanced: 0.5 },
@@ -49,6 +55,16 @@ export function resolveCourseHours({ kind, hours, weeks, format }, provider) {
   const providerFormat = kind === "course" ? provider.courseFormat : null;
   const resolvedFormat = format ?? providerFormat ?? DEFAULT_FORMATS_BY_KIND[kind];
   return { hours: DEFAULT_HOURS_BY_FORMAT[resolvedFormat], isHoursEstimated: true };
+}
+
+/** Returns the listed level, else the one that a course's title states, else null. */
+export function resolveCourseLevel({ kind, level, title }) {
+  if (level || kind !== "course") return level ?? null;
+  const titleWords = title.toLowerCase().split(/\W+/);
+  const levels = Object.keys(TITLE_WORDS_BY_LEVEL).filter((candidate) =>
+    TITLE_WORDS_BY_LEVEL[candidate].some((word) => titleWords.includes(word)),
+  );
+  return levels.length > 1 ? "all" : (levels[0] ?? null);
 }
 
 export function getCourseLength(hours) {

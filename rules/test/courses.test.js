@@ -1,7 +1,12 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { formatCoursePrice, resolveCoursePrice } from "../coursePrices.js";
-import { findCoveredGaps, formatCourseHours, resolveCourseHours } from "../courses.js";
+import {
+  findCoveredGaps,
+  formatCourseHours,
+  resolveCourseHours,
+  resolveCourseLevel,
+} from "../courses.js";
 import { typedBudgetSchema } from "../schemas/courses.js";
 
 const FREE = { pricing: "free" };
@@ -63,6 +68,15 @@ test.each([
   expect(formatCourseHours(resolveCourseHours(listing, { courseFormat: "semester" }))).toBe(
     expected,
   );
+});
+
+test.each([
+  [{ title: "Advanced SQL" }, "advanced"],
+  [{ title: "Advanced SQL", level: "intermediate" }, "intermediate"],
+  [{ title: "SQL: beginner to advanced" }, "all"],
+  [{ title: "SQL" }, null],
+])("the level of %j is %s", (listing, expected) => {
+  expect(resolveCourseLevel({ kind: "course", ...listing })).toBe(expected);
 });
 
 test("a course covers a gap through any alternative, but not a skill that the user has", () => {

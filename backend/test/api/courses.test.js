@@ -48,6 +48,7 @@ describe("search", () => {
     ["kind=certification", ["The PMP exam"]],
     ["q=c%2B%2B", ["Modern C++"]],
     ["q=java", []],
+    ["q=project manager", ["PMP exam prep", "The PMP exam"]],
     ["q=k8s", ["Running clusters"]],
     ["q=kubernets", ["Running clusters"]],
     ["q=window func", ["Window functions"]],

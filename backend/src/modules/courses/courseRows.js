@@ -1,5 +1,9 @@
 import { CATALOG_CURRENCY, resolveCoursePrice } from "@stepwell/rules/coursePrices.js";
-import { getCourseLength, resolveCourseHours } from "@stepwell/rules/courses.js";
+import {
+  getCourseLength,
+  resolveCourseHours,
+  resolveCourseLevel,
+} from "@stepwell/rules/courses.js";
 import { scoreCourse } from "./ranking.js";
 import { listSearchTerms } from "./searchTerms.js";
 
@@ -31,7 +35,7 @@ export function buildCourseRow({ listing, isCurated }, { providersById, taxonomy
     kind: listing.kind,
     title: listing.title,
     url: listing.url,
-    level: listing.level,
+    level: resolveCourseLevel(listing),
     ...duration,
     length: getCourseLength(duration.hours),
     ...price,

@@ -50,7 +50,8 @@ async function searchByText({ database, taxonomy }, text, filters, page) {
 
   // The taxonomy's search forgives typos.
   const [skill] = searchSkills(text, taxonomy, 1);
-  return skill ? { ...(await runSearch(skill.name)), correctedQuery: skill.name } : result;
+  const correctedResult = skill && (await runSearch(skill.name));
+  return correctedResult?.total ? { ...correctedResult, correctedQuery: skill.name } : result;
 }
 
 function findPage(context, { q: text, limit, offset }, filters) {

@@ -13,7 +13,7 @@ const COURSE_POINTS = {
 };
 
 /** Points for how a course suits one user's gap, added when candidates are looked up. */
-export const MATCH_POINTS = { mainSkill: 200, level: 200, preferredProvider: 150 };
+export const MATCH_POINTS = { mainSkill: 200, level: 300, preferredProvider: 150 };
 
 const MIN_RECENT_LINK_DATE = "2025";
 const PRACTICAL_HOURS = { min: 4, max: 60 };

@@ -1,4 +1,5 @@
 import { findSkillByName } from "../../reading/skills/names.js";
+import { matchRole } from "../../reading/skills/roles.js";
 import { tokenizeText } from "../../reading/skills/tokens.js";
 import { createWordSet } from "../../reading/skills/wordSet.js";
 
@@ -21,9 +22,21 @@ export function listSearchTerms(listing, provider, taxonomy) {
   return [...new Set([...words, ...listing.skills.map(toSkillTerm)])];
 }
 
+/** "nurse" and "project manager" name a role; "python developer" says more than its role does. */
+function listRoleSkillIds(text, taxonomy) {
+  const role = matchRole(text, taxonomy);
+  if (!role) return [];
+  const roleKeys = tokenizeText(role.name).map(({ key }) => key);
+  const words = tokenizeText(text);
+  return words.length === 1 || words.every(({ key }) => roleKeys.includes(key))
+    ? role.coreSkills
+    : [];
+}
+
 /**
  * Builds the tsquery for a user's `text`. Every word must match, the last one as a prefix. A text
  * that names a skill matches that skill's courses, and no prefix: "java" is not "javascript".
+ * One that names a role also matches the courses of its core skills.
  */
 export function buildTextSearch(text, taxonomy) {
   const skill = findSkillByName(text, taxonomy);
@@ -35,6 +48,7 @@ export function buildTextSearch(text, taxonomy) {
     const isPrefix = !skill && index === words.length - 1 && lower.length >= MIN_PREFIX_LENGTH;
     return isPrefix ? `(${quoteLexeme(key)} | ${quoteLexeme(lower)}:*)` : quoteLexeme(key);
   });
-  const alternatives = [wordQueries.join(" & "), skill && quoteLexeme(toSkillTerm(skill.id))];
-  return { textQuery: alternatives.filter(Boolean).join(" | "), namedSkillId: skill?.id ?? null };
+  const skillIds = skill ? [skill.id] : listRoleSkillIds(text, taxonomy);
+  const alternatives = [wordQueries.join(" & "), ...skillIds.map(toSkillTerm).map(quoteLexeme)];
+  return { textQuery: alternatives.filter(Boolean).join(" | "), namedSkillId: skillIds[0] ?? null };
 }
