@@ -22,3 +22,18 @@ export function waitUntilQueryBlocked(database) {
       .first("pid");
   return vi.waitUntil(findBlockedQuery, { timeout: 30_000, interval: 10 });
 }
+
+/** Returns the rows, as sorted text, of every table in the catalog but `excludedTableNames`. */
+export async function dumpTables(database, excludedTableNames) {
+  const tableNames = await database("pg_tables")
+    .where({ schemaname: "public" })
+    .whereNotIn("tablename", excludedTableNames)
+    .pluck("tablename");
+
+  const rowsByTable = {};
+  for (const tableName of tableNames) {
+    const { rows } = await database.raw("SELECT entry::text FROM ?? entry ORDER BY 1", [tableName]);
+    rowsByTable[tableName] = rows.map(({ entry }) => entry);
+  }
+  return rowsByTable;
+}
