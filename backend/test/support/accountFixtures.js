@@ -1,5 +1,6 @@
 // What accessControl.test.js and deleteAccount.test.js walk over. A new feature adds its records to
 // `createFullAccount`, and each of its routes that takes an id to `listRequestsWithIds`.
+import { formatISO } from "date-fns/formatISO";
 import { expect, vi } from "vitest";
 import {
   buildCertification,
@@ -40,15 +41,14 @@ async function readBody(request) {
   return body;
 }
 
-function waitForSuggestion(api, path) {
-  return vi.waitFor(
-    async () => {
-      const { status, items } = await readBody(api.get(path));
-      expect(status).not.toBe("pending");
-      return items[0];
-    },
-    { timeout: 30_000 },
-  );
+/** Returns the record at `url` once its background job has finished. */
+function waitUntilSettled(api, url, statusKey = "status") {
+  async function readSettledRecord() {
+    const record = await readBody(api.get(url));
+    expect(record[statusKey]).not.toBe("pending");
+    return record;
+  }
+  return vi.waitFor(readSettledRecord, { timeout: 30_000 });
 }
 
 async function createAccountRecords(backend, { api, user: { email } }) {
@@ -71,8 +71,8 @@ async function createMainJobRecords(api) {
     analysis,
     job,
     ownSkill,
-    resumeSuggestion: await waitForSuggestion(api, `/suggestions/resumes/${resume.id}`),
-    jobSuggestion: await waitForSuggestion(api, `/suggestions/target-jobs/${job.id}`),
+    resumeSuggestions: await waitUntilSettled(api, `/suggestions/resumes/${resume.id}`),
+    jobSuggestions: await waitUntilSettled(api, `/suggestions/target-jobs/${job.id}`),
   };
 }
 
@@ -88,16 +88,25 @@ async function createLearningRecords(api) {
   };
 }
 
+async function createPathRecords(api, { analysis }) {
+  const { id } = await readBody(api.post("/paths").send({ analysisId: analysis.id }));
+  const path = await waitUntilSettled(api, `/paths/${id}`, "adviceStatus");
+  const courseStep = path.steps.find(({ kind }) => kind === "course");
+  const alternatives = await readBody(api.get(`/paths/${id}/steps/${courseStep.id}/alternatives`));
+  return { path, courseStep, alternativeCourses: alternatives.items };
+}
+
 /** Creates a premium account with a row in every table of user data, and returns its records. */
 export async function createFullAccount(backend) {
   const session = await backend.signIn();
   await createAccountRecords(backend, session);
   const mainJobRecords = await createMainJobRecords(session.api);
   const learningRecords = await createLearningRecords(session.api);
-  return { ...session, ...mainJobRecords, ...learningRecords };
+  const pathRecords = await createPathRecords(session.api, mainJobRecords);
+  return { ...session, ...mainJobRecords, ...learningRecords, ...pathRecords };
 }
 
-function listResumeRequests({ resume, resumeSuggestion }) {
+function listResumeRequests({ resume, resumeSuggestions }) {
   const url = `/resumes/${resume.id}`;
   const entryRequests = ["roles", "education", "certifications"].flatMap((section) => {
     const [entry] = resume[section];
@@ -113,20 +122,20 @@ function listResumeRequests({ resume, resumeSuggestion }) {
     ["POST", `${url}/retry`],
     ["PUT", `${url}/skills`, { skills: resume.skills }],
     ...entryRequests,
-    ...listSuggestionRequests(url, resumeSuggestion),
+    ...listSuggestionRequests(url, resumeSuggestions),
   ];
 }
 
-function listSuggestionRequests(documentUrl, suggestion) {
+function listSuggestionRequests(documentUrl, suggestions) {
   const url = `/suggestions${documentUrl}`;
   return [
     ["GET", url],
     ["POST", `${url}/retry`],
-    ["PUT", `${url}/items/${suggestion.id}`, { isAccepted: false }],
+    ["PUT", `${url}/items/${suggestions.items[0].id}`, { isAccepted: false }],
   ];
 }
 
-function listJobRequests({ job, jobSuggestion }) {
+function listJobRequests({ job, jobSuggestions }) {
   const url = `/target-jobs/${job.id}`;
   const requirementUrl = `${url}/requirements/${job.requiredSkills[0].id}`;
   return [
@@ -135,7 +144,7 @@ function listJobRequests({ job, jobSuggestion }) {
     ["POST", `${url}/requirements`, { skillId: "jira" }],
     ["PATCH", requirementUrl, { minLevel: 90 }],
     ["DELETE", requirementUrl],
-    ...listSuggestionRequests(url, jobSuggestion),
+    ...listSuggestionRequests(url, jobSuggestions),
   ];
 }
 
@@ -183,6 +192,26 @@ function listCertificationRequests({ certification, attestedSkill }) {
   ];
 }
 
+function listPathRequests({ analysis, path, courseStep, alternativeCourses }) {
+  const url = `/paths/${path.id}`;
+  const courseStepUrl = `${url}/steps/${courseStep.id}`;
+  const lastStepUrl = `${url}/steps/${path.steps.at(-1).id}`;
+  const localDate = formatISO(new Date(), { representation: "date" });
+  return [
+    ["GET", url],
+    ["DELETE", url],
+    ["PATCH", url, { pace: 12 }],
+    ["POST", `${url}/steps`, { courseId: alternativeCourses[0].id }],
+    ["GET", `${courseStepUrl}/alternatives`],
+    ["PUT", `${courseStepUrl}/course`, { courseId: alternativeCourses[1].id }],
+    ["PATCH", lastStepUrl, { done: true, localDate }],
+    ["DELETE", lastStepUrl],
+    ["POST", `${url}/advice`],
+    ["POST", `${url}/rebuild`],
+    ["POST", "/paths", { analysisId: analysis.id }],
+  ];
+}
+
 /**
  * Lists valid requests that name the records of `account`, in a URL or a body. Each is
  * `[method, url, body, statusForOthers = 404]`. DELETEs run last, in reverse order, so list a
@@ -196,5 +225,6 @@ export function listRequestsWithIds(account) {
     listInventoryRequests,
     listAssessmentRequests,
     listCertificationRequests,
+    listPathRequests,
   ].flatMap((listRequests) => listRequests(account));
 }
