@@ -35,20 +35,22 @@ function getCoverageStatus(gap, plannedHours) {
 }
 
 /**
- * Returns `gaps`, each with its `plannedHours`, its `coverage` (covered, partial or omitted) and
- * `isFinished`: whether it has steps and all of them are done.
+ * Returns `gaps`, each with its `plannedHours` and its `coverage`: covered, partial or omitted.
  *
- * @param path.gaps `{ anyOf: [{ skillId, name, level }], estHours }`, as the analysis gave them
+ * @param path.gaps `{ anyOf: [{ skillId, name, level }], estHours }`, as they were when planned
  */
 export function computeCoverage({ gaps, steps }) {
   return gaps.map((gap) => {
     const plannedHours = countPlannedHours(gap, gaps, steps);
+    return { ...gap, plannedHours, coverage: getCoverageStatus(gap, plannedHours) };
+  });
+}
+
+/** Lists the planned skill of each gap whose steps are all done, with the `lastStepId` of those. */
+export function listFinishedSkills({ gaps, steps }) {
+  return gaps.flatMap((gap) => {
     const gapSteps = steps.filter((step) => isStepForGap(step, gap));
-    return {
-      ...gap,
-      plannedHours,
-      coverage: getCoverageStatus(gap, plannedHours),
-      isFinished: gapSteps.length > 0 && gapSteps.every((step) => step.done),
-    };
+    if (gapSteps.length === 0 || gapSteps.some((step) => !step.done)) return [];
+    return { ...getPlannedSkill(gap, steps), lastStepId: gapSteps.at(-1).id };
   });
 }

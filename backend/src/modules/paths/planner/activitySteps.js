@@ -9,7 +9,8 @@ import {
   PROJECT_TEMPLATES,
 } from "./projectTemplates.js";
 import { explainMissingCourse, formatSkillName, formatSkillNames } from "./reasons.js";
-import { findByScope, findSupervision, SUPERVISED_WORK } from "./supervision.js";
+import { isInScope } from "./skillScopes.js";
+import { findSupervision, SUPERVISED_WORK } from "./supervision.js";
 
 const HOURS_PER_SKILL = { practice: 15, project: 15, supervised: 24 };
 const OFFICE_TOOL_HOURS = 5;
@@ -80,19 +81,19 @@ export function addSupervisedSteps(steps, request) {
   );
   const supervisedSteps = SUPERVISED_WORK.flatMap((work) => {
     const plannedGaps = openGaps
-      .filter(({ skill }) => findSupervision(skill.skillId, request.taxonomy) === work)
+      .filter(({ skill }) => findSupervision(skill.skillId, request) === work)
       .slice(0, MAX_SUPERVISED_SKILL_COUNT);
     return plannedGaps.length > 0 ? [buildSupervisedStep(work, plannedGaps, request)] : [];
   });
   return [...steps, ...supervisedSteps];
 }
 
-function isProjectGap({ skill, gapSteps }, taxonomy) {
+function isProjectGap({ skill, gapSteps }, request) {
   return (
     gapSteps.length > 0 &&
     !gapSteps.some((step) => step.activity === "project") &&
-    !findSupervision(skill.skillId, taxonomy) &&
-    taxonomy.skills.get(skill.skillId)?.type !== "language"
+    !findSupervision(skill.skillId, request) &&
+    request.taxonomy.skills.get(skill.skillId)?.type !== "language"
   );
 }
 
@@ -102,8 +103,9 @@ function isProjectGap({ skill, gapSteps }, taxonomy) {
  */
 export function addProject(steps, request) {
   const { taxonomy, job } = request;
-  const projectGaps = listPlannedGaps(steps, request).filter((gap) => isProjectGap(gap, taxonomy));
-  const findTemplate = ({ skill }) => findByScope(PROJECT_TEMPLATES, skill.skillId, taxonomy);
+  const projectGaps = listPlannedGaps(steps, request).filter((gap) => isProjectGap(gap, request));
+  const findTemplate = ({ skill }) =>
+    PROJECT_TEMPLATES.find(({ scopes }) => isInScope(skill.skillId, scopes, taxonomy));
   const ownFieldGaps = projectGaps.filter(
     ({ skill }) => taxonomy.skills.get(skill.skillId)?.field === job.mainField,
   );
@@ -114,8 +116,9 @@ export function addProject(steps, request) {
   if (!leadingGap) return steps;
 
   const template = findTemplate(leadingGap);
+  const isTool = ({ skill }) => isInScope(skill.skillId, template?.toolScopes ?? [], taxonomy);
   const plannedGaps = projectGaps
-    .filter((gap) => findTemplate(gap) === template)
+    .filter((gap) => findTemplate(gap) === template || isTool(gap))
     .sort((first, second) => hasCourse(second) - hasCourse(first))
     .slice(0, MAX_PROJECT_SKILL_COUNT);
   const skills = plannedGaps.map((gap) => gap.skill);

@@ -25,7 +25,7 @@ function isTaught(gap, steps) {
 function isRepetition({ course, skill }, steps) {
   return steps.filter(isTaughtStep).some((step) => {
     const hasSameSubject =
-      step.skillIds[0] === skill.skillId || step.course.skillIds[0] === course.skillIds[0];
+      step.skillIds.includes(skill.skillId) || step.course.skillIds[0] === course.skillIds[0];
     return hasSameSubject && getLevelRank(course) <= getLevelRank(step.course);
   });
 }
@@ -67,15 +67,14 @@ function addPrerequisiteCourses(skill, plannedSteps, request) {
 }
 
 function addGapSteps(gap, steps, request) {
-  const { taxonomy } = request;
   const isPractised = steps.some((step) => step.activity === "practice" && isStepForGap(step, gap));
   if (isPractised || isTaught(gap, steps)) return steps;
 
   const options = listCourseSteps(gap, steps, request, (skill) =>
-    explainCourse(gap, skill, taxonomy),
+    explainCourse(gap, skill, request),
   );
   // What needs supervision is never practised alone: `addSupervisedSteps` covers it.
-  const isSupervised = findSupervision(getPlannedSkill(gap, steps).skillId, taxonomy);
+  const isSupervised = findSupervision(getPlannedSkill(gap, steps).skillId, request);
   if (!isSupervised) options.push(buildPracticeStep(gap, request));
 
   const newSteps = addAffordableStep(options, steps, request);
@@ -99,7 +98,7 @@ function listFollowUpSteps(gap, steps, request) {
   if (!isTaught(gap, steps) || isGapCovered(gap, plannedHours)) return [];
 
   const skill = getPlannedSkill(gap, steps);
-  if (findSupervision(skill.skillId, request.taxonomy)) return [];
+  if (findSupervision(skill.skillId, request)) return [];
 
   const remainingGap = {
     anyOf: [{ ...skill, level: Math.max(skill.level, LEVELS.basic) }],

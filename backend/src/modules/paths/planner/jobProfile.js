@@ -22,7 +22,9 @@ export function buildJobProfile({ title, items }, taxonomy) {
   const [mostFrequentField = null] = fields.toSorted(
     (first, second) => countOccurrences(fields, second) - countOccurrences(fields, first),
   );
-  return { skillIds, roleId: role?.id ?? null, mainField: role?.field ?? mostFrequentField };
+  // A title such as "Director" says less about the field than the skills do.
+  const mainField = role && !SHARED_FIELDS.includes(role.field) ? role.field : mostFrequentField;
+  return { skillIds, roleId: role?.id ?? null, mainField };
 }
 
 export function listJobFields(job, taxonomy) {

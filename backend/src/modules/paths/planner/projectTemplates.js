@@ -1,27 +1,37 @@
-/** A piece of work that suits each field. `scopes` are as in SUPERVISED_WORK; the first match wins. */
+const SPREADSHEET_SKILL_IDS = ["excel", "advanced-excel", "spreadsheets"];
+
+/**
+ * A piece of work that suits each field. `scopes` are as `isInScope` takes them. Skills in
+ * `toolScopes` can be used in the project, but never select it.
+ */
 export const PROJECT_TEMPLATES = [
   {
     scopes: ["software"],
+    toolScopes: ["cloud", "sql"],
     title: "Build and publish a small project",
     task: "Solve one small, real problem from start to finish. Publish the code with tests and a short note on the choices you made.",
   },
   {
     scopes: ["data"],
+    toolScopes: ["python", ...SPREADSHEET_SKILL_IDS],
     title: "Answer a real question with public data",
     task: "Pick a public data set from the employer's industry and a question that a manager there would ask. Share your method and a one-page recommendation.",
   },
   {
     scopes: ["cloud", "it", "security"],
+    toolScopes: ["software"],
     title: "Build and document a home lab",
     task: "Set up a small system on machines or accounts of your own, make it fail, and restore it. Publish a diagram and a runbook, and shut down anything that bills you.",
   },
   {
     scopes: ["accounting"],
+    toolScopes: SPREADSHEET_SKILL_IDS,
     title: "Prepare workpapers for a practice company",
     task: "Take a month of transactions from a textbook case or a sample company, never a client's. Prepare the workpapers and a short memo, and ask an accountant to review them.",
   },
   {
     scopes: ["finance"],
+    toolScopes: ["data", ...SPREADSHEET_SKILL_IDS],
     title: "Analyze a public company",
     task: "Work from the annual reports of a company in the employer's industry. State your assumptions, and sum up what you would advise on one page.",
   },

@@ -27,9 +27,10 @@ export function formatSkillNames(skills, taxonomy, conjunction = "and") {
   return joinNames(names, conjunction);
 }
 
-export function explainCourse(gap, skill, taxonomy) {
+export function explainCourse(gap, skill, request) {
+  const { taxonomy } = request;
   const subject = `${formatSkillName(skill, taxonomy)}, ${IMPORTANCE_PHRASES[gap.importance]}`;
-  if (findSupervision(skill.skillId, taxonomy)) {
+  if (findSupervision(skill.skillId, request)) {
     return `Background for ${subject}. A course alone doesn't qualify you to do the work.`;
   }
   if (taxonomy.skills.get(skill.skillId)?.type === "language") {

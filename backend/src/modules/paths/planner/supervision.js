@@ -1,16 +1,20 @@
+import { isInScope } from "./skillScopes.js";
+
 /**
- * Work that nobody should practise alone. `scopes` are taxonomy fields, "field/category" pairs or
- * skill ids.
+ * Work that nobody should practise alone. `scopes` are as `isInScope` takes them. In a job of one
+ * of the `jobFields`, a skill outside the taxonomy counts too.
  */
 export const SUPERVISED_WORK = [
   {
     scopes: ["nursing", "allied-health"],
+    jobFields: ["nursing", "allied-health"],
     title: "Arrange supervised clinical practice",
     advice:
       "Ask your manager or clinical educator for shadow shifts, simulation time or a preceptor, and have each skill signed off. Stay within your scope of practice. If you don't work in health care yet, this comes through an approved training program.",
   },
   {
     scopes: ["social-care"],
+    jobFields: ["social-care"],
     title: "Arrange a supervised placement",
     advice:
       "Ask an agency or your employer for a placement with a qualified supervisor, and keep a log of your hours. Don't take on clients of your own.",
@@ -47,6 +51,7 @@ export const SUPERVISED_WORK = [
       "tree-felling",
       "pesticide-application",
     ],
+    jobFields: ["trades"],
     title: "Train beside a qualified tradesperson",
     advice:
       "Look for an apprenticeship, a trade school workshop or a helper's job, or ask your foreman to pair you with someone qualified. Keep a signed log of your hours. Don't try this work alone: it can be dangerous, and some of it needs a license.",
@@ -71,6 +76,7 @@ export const SUPERVISED_WORK = [
       "fitness/Beauty and personal care",
       "science/Laboratory",
     ],
+    jobFields: ["public-safety"],
     title: "Arrange supervised training",
     advice:
       "Ask an employer or an approved school for hands-on training with an instructor, and keep a record of what you were signed off on. Check whether your state requires a license for the work.",
@@ -84,6 +90,7 @@ export const THEORY_SKILL_IDS = [
   "evidence-based-practice",
   "medical-ethics",
   "medical-terminology",
+  "motivational-interviewing",
   "national-electrical-code",
   "pathophysiology",
   "pharmacology",
@@ -92,16 +99,11 @@ export const THEORY_SKILL_IDS = [
   "tape-measure-reading",
 ];
 
-/** Returns the first of `entries` whose `scopes` include the skill, or undefined. */
-export function findByScope(entries, skillId, taxonomy) {
-  const skill = taxonomy.skills.get(skillId);
-  if (!skill) return undefined;
-  const skillScopes = [skill.id, skill.field, `${skill.field}/${skill.category}`];
-  return entries.find(({ scopes }) => scopes.some((scope) => skillScopes.includes(scope)));
-}
-
 /** Returns the skill's entry in SUPERVISED_WORK, or undefined if it is safe to practise alone. */
-export function findSupervision(skillId, taxonomy) {
+export function findSupervision(skillId, { taxonomy, job }) {
+  if (!taxonomy.skills.has(skillId)) {
+    return SUPERVISED_WORK.find(({ jobFields }) => jobFields?.includes(job.mainField));
+  }
   if (THEORY_SKILL_IDS.includes(skillId)) return undefined;
-  return findByScope(SUPERVISED_WORK, skillId, taxonomy);
+  return SUPERVISED_WORK.find(({ scopes }) => isInScope(skillId, scopes, taxonomy));
 }
