@@ -11,6 +11,7 @@ import { View } from "react-native";
 import { ConfirmDialog, IconButton, ListRow, Row, Sheet } from "../../components";
 import { useServices } from "../../context/ServicesContext";
 import { useActivateAnalysis, useAnalyses, useDeleteAnalysis } from "../../hooks/useAnalyses";
+import { useAnalysisPath } from "../../hooks/usePaths";
 import { openLink } from "../../services/links";
 import { showToast } from "../../services/toasts";
 import { RenameJobSheet } from "../targetJob/RenameJobSheet";
@@ -96,10 +97,11 @@ function ActionMenu({ analysis, onEditJob, onRename, onDelete, onClose }) {
 function DeleteAnalysisDialog({ analysis, onClose }) {
   const navigation = useNavigation();
   const deleteAnalysis = useDeleteAnalysis();
+  const hasPath = Boolean(useAnalysisPath(analysis.id));
   return (
     <ConfirmDialog
       title="Delete this analysis?"
-      message={`“${analysis.title}” and its history will be deleted. Your skills stay as they are.`}
+      message={`“${analysis.title}” and its history will be deleted. Your skills ${hasPath ? "and your learning path " : ""}stay as they are.`}
       confirmLabel="Delete"
       destructive
       requiresNetwork

@@ -1,7 +1,9 @@
+import { isGap } from "@stepwell/rules/analysis.js";
 import { NO_REQUIREMENTS_MESSAGE } from "@stepwell/rules/limits.js";
 import Target from "lucide-react-native/icons/target";
 import { EmptyState, QueryView, Screen } from "../../components";
 import { useAnalysis } from "../../hooks/useAnalyses";
+import { BuildPathButton } from "../paths/BuildPathButton";
 import { AnalysisActions } from "./AnalysisActions";
 import { AnalysisReport } from "./AnalysisReport";
 import { formatJobOrigin } from "./analysisText";
@@ -16,6 +18,7 @@ export function AnalysisScreen({ route, navigation }) {
       title={analysis?.title ?? "Gap analysis"}
       subtitle={analysis && formatJobOrigin(analysis)}
       action={analysis && <AnalysisActions analysis={analysis} onEditJob={editJob} />}
+      footer={analysis?.items.some(isGap) && <BuildPathButton analysisId={analysis.id} />}
     >
       <QueryView
         query={analysisQuery}

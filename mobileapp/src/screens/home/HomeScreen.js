@@ -4,6 +4,7 @@ import { useAnalyses, useAnalysis } from "../../hooks/useAnalyses";
 import { useMe } from "../../hooks/useMe";
 import { useProgressTotals } from "../../hooks/useProgress";
 import { ProgressStats } from "../achievements/ProgressStats";
+import { NextStepSection } from "../paths/NextStepSection";
 import { GettingStarted } from "./GettingStarted";
 import { getGreeting } from "./greeting";
 import { TargetCard } from "./TargetCard";
@@ -52,6 +53,7 @@ export function HomeScreen({ navigation }) {
           </EaseIn>
         )}
       </QueryView>
+      <NextStepSection analysis={activeAnalysis} />
     </Screen>
   );
 }

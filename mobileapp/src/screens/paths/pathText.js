@@ -9,7 +9,7 @@ const ACTIVITIES = {
   supervised: { label: "Supervised", source: "Employer or training program" },
 };
 
-export function getStepLabel({ kind, activity }) {
+function getStepLabel({ kind, activity }) {
   return ACTIVITIES[activity]?.label ?? COURSE_KIND_LABELS[kind];
 }
 
@@ -36,4 +36,20 @@ export function formatStepFacts(step) {
     formatUnbrokenHours({ hours, isHoursEstimated: course ? course.isHoursEstimated : true }),
     formatStepCost(step),
   ]);
+}
+
+/** Says how sure the total is. Empty for a path that is free. */
+export function formatCostNote({ steps, totalCost }) {
+  const unknownCount = steps.filter((step) => step.cost === null).length;
+  const sentences = [
+    totalCost > 0 && "Prices are typical ones, so check before you pay.",
+    steps.some((step) => step.billedMonths > 0) &&
+      "A subscription counts only for the months you need it: cancel in between.",
+    steps.some((step) => step.cost > 0 && step.course.costMax) &&
+      "A price range counts at its low end.",
+    unknownCount > 0 && `The total leaves out ${formatCount(unknownCount, "unknown price")}.`,
+    steps.some((step) => step.activity === "supervised") &&
+      "Supervised training may have fees of its own.",
+  ];
+  return sentences.filter(Boolean).join(" ");
 }
