@@ -6,7 +6,8 @@ import { ReadingError } from "../readingError.js";
 import { readResume } from "../resume/readResume.js";
 import { loadTaxonomy } from "../skills/taxonomy.js";
 
-const WARM_UP_TEXT = "Experience\nCashier, 2020 - 2021\nSkills\nExcel, Till balancing";
+const WARM_UP_TEXT =
+  "Experience\nCashier, 2020 - 2021\nBuilt charts with Tableau, Chartwise and SQL";
 
 const taxonomy = loadTaxonomy();
 

@@ -8,7 +8,8 @@ const POSTING_PHRASES = createPhraseSet(`we are looking for, we're looking for, 
   join us, job description, job type, job summary, minimum qualifications, preferred qualifications,
   required qualifications, must have, must be, nice to have, is required, is preferred, a plus,
   paid time off, competitive salary, this role, this position, our team, or equivalent,
-  or related field, will be responsible`);
+  or related field, will be responsible, looking to hire, essential functions, position type,
+  your resume, our client`);
 const POSTING_CUE = new RegExp(
   `\\b${buildAlternation(POSTING_PHRASES)}\\b|^(?:requirements|benefits|responsibilities):?$| (?:required|preferred)(?=\\.?$)`,
   "gm",

@@ -15,6 +15,10 @@ export function splitWords(text) {
   return text.toLowerCase().match(WORD) ?? [];
 }
 
+export function getFirstWord(text) {
+  return text.split(" ", 1)[0];
+}
+
 export function isUpperCase(text) {
   return text === text.toUpperCase() && text !== text.toLowerCase();
 }

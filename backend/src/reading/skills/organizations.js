@@ -12,7 +12,7 @@ const ORGANIZATION_NOUNS = createWordSet(`
   customers clients companies investors brands firms organizations organisations startups
   enterprises businesses leaders giants names`);
 const EXAMPLE_CUES = createWordSet("like such as including include");
-const ENDORSEMENT_VERBS = createWordSet("backed trusted acquired funded founded owned");
+const ENDORSEMENT_VERBS = createWordSet("backed trusted acquired funded founded owned used adopted");
 
 /** Tests whether `span` is a capitalised part of an organisation's name. */
 export function isInOrganizationName(tokens, { firstIndex, lastIndex }) {
@@ -23,8 +23,10 @@ export function isInOrganizationName(tokens, { firstIndex, lastIndex }) {
   return followsOf && NAME_PREFIXES.has(tokens[firstIndex - 2]?.lower);
 }
 
-function isListIntroduction(token, nextToken) {
-  if (ENDORSEMENT_VERBS.has(token.lower)) return nextToken.lower === "by";
+function isListIntroduction(previousToken, token, nextToken) {
+  // An adverb may stand in between: "used daily by".
+  const verb = token.lower.endsWith("ly") ? previousToken : token;
+  if (ENDORSEMENT_VERBS.has(verb?.lower)) return nextToken.lower === "by";
   return ORGANIZATION_NOUNS.has(token.lower) && EXAMPLE_CUES.has(nextToken.lower);
 }
 
@@ -37,7 +39,7 @@ function isListContinuation(token) {
 export function findOrganizationListIndexes(tokens) {
   const indexes = new Set();
   for (let index = 0; index < tokens.length - 1; index += 1) {
-    if (!isListIntroduction(tokens[index], tokens[index + 1])) continue;
+    if (!isListIntroduction(tokens[index - 1], tokens[index], tokens[index + 1])) continue;
     do {
       index += 1;
       indexes.add(index);

@@ -9,6 +9,7 @@ const TOKEN_PATTERNS = [
   /(?:[A-Z]\.){1,5}[A-Z](?![\p{L}\p{N}])/u, // R.N.
   /\.(?:NET|Net|net)(?!\p{L})/u,
   /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['’]\p{L}{1,2}(?!\p{L}))?(?:\+\+|[+#](?![\p{L}\p{N}]))?/u, // C++
+  /°[CF](?!\p{L})/u,
   /&/u,
 ];
 const TOKEN = new RegExp(TOKEN_PATTERNS.map((pattern) => pattern.source).join("|"), "gu");

@@ -59,3 +59,17 @@ test("does not take another vendor's abbreviation for a known credential", () =>
     { certificationId: null },
   ]);
 });
+
+test("prefers the listing of a credential to its mention in the summary", () => {
+  const certifications = readCertifications(
+    "Summary",
+    "Caring RN",
+    "Education and Licenses",
+    "RN License | Ohio",
+  );
+  expect(certifications).toMatchObject([{ certificationId: "rn", region: "US-OH" }]);
+});
+
+test("takes no credential from a skill about licences", () => {
+  expect(readCertifications("Skills", "Software license management")).toEqual([]);
+});

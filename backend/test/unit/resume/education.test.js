@@ -46,3 +46,15 @@ test("finds a degree without a heading", () => {
   const { education } = readLines("Jo Reed", "B.S. Accounting, Elm University, 2018");
   expect(education).toMatchObject([{ degree: "B.S. Accounting", institution: "Elm University" }]);
 });
+
+test("does not give the next degree to an entry that names only a subject", () => {
+  const education = readEducation(
+    "Civil Engineering\nElm University\n2013 - 2017",
+    "GED\nOak School\n2012",
+  );
+  expect(education).toMatchObject([{ subject: "Civil Engineering" }, { degree: "GED" }]);
+});
+
+test("takes no degree from other people's studies", () => {
+  expect(readLines("Summary", "Advised PhD students.", "Skills", "Excel").education).toEqual([]);
+});

@@ -50,6 +50,8 @@ describe("text repair", () => {
     ["a ligature", "Ran the ofﬁce", "Ran the office"],
     ["a mismapped ligature", "Led markeƟng", "Led marketing"],
     ["twice-decoded UTF-8", "Ran a cafÃ©", "Ran a café"],
+    ["a space before a hyphen", "Wrote Objective -c", "Wrote Objective-c"],
+    ["terminal colour codes", "Ran the \u001b[32moffice\u001b[0m", "Ran the office"],
     ["letter spacing", "S T O R E M A N A G E R", "STORE MANAGER"],
     [
       "a wrapped bullet",

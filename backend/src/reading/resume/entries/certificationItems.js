@@ -11,9 +11,9 @@ export const CREDENTIAL_WORD =
 
 const CELL = /[^|;•·▪*\t]+/g;
 const DETAIL =
-  /^(?:(?:licen[cs]e|cert\w*|credential|registration)\.? ?(?:id\b|no\b|number|#|\d|$)|active$|awarded|completed$|current|date|earned|exp\b|expir|expected|id\b|in (?:progress|good)|issue|obtained|renew|score|status|valid (?:thr|un|t)|verif)|\bdate$/i;
-const GENERIC_AWARD =
-  /^certificates? of (?:achievement|appreciation|excellence|merit|recognition|completion$)/i;
+  /^(?:(?:lic|licen[cs]e|cert\w*|credential|registration)\.? ?(?:id\b|no\b|number|#|\d|$)|active$|awarded|completed$|current|date|earned|exp\b|expir|expected|id\b|in (?:progress|good)|issue|obtained|renew|score|status|valid (?:thr|un|t)|verif)|\bdate$/i;
+const GENERIC_NAME =
+  /^certificates? of (?:achievement|appreciation|excellence|merit|recognition|completion$)|\bcertifications$/i;
 const ISSUER_SUFFIX = / (?:issued |offered )?(?:by|from|through) (.*)/;
 const COURSE_PROVIDERS = createPhraseSet(`codecademy, coursera, datacamp, edx, freecodecamp,
   linkedin, linkedin learning, pluralsight, red cross, udacity, udemy`);
@@ -148,7 +148,7 @@ function startsListItem(field, previous, names) {
 }
 
 function isPlausibleName(name) {
-  if (name.length <= 2 || name.length > MAX_NAME_LENGTH || GENERIC_AWARD.test(name)) return false;
+  if (name.length <= 2 || name.length > MAX_NAME_LENGTH || GENERIC_NAME.test(name)) return false;
   return findDegrees(name).every(({ level }) => level === "certificate");
 }
 
@@ -171,7 +171,7 @@ function continuesName(previous, { line, name, start, certificationId }) {
 // The issuer often follows in a cell or a line of its own, in a plainer style or before the date.
 function isIssuerOf(previous, item, nextLine, taxonomy) {
   if (getIssuerNames(taxonomy).has(item.name.toLowerCase())) return true;
-  if (item.certificationId || CREDENTIAL_WORD.test(item.name)) return false;
+  if (item.certificationId || item.issuer || CREDENTIAL_WORD.test(item.name)) return false;
   if (item.kind === "organisation") return true;
 
   const { line } = item;

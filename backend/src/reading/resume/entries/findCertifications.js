@@ -1,6 +1,8 @@
 import { findRegion } from "../../regions.js";
 import { findCertificationMentions } from "../../skills/certifications.js";
+import { createWordSet } from "../../skills/wordSet.js";
 import { findPeriods } from "../dates.js";
+import { removeDuplicates } from "../grouping.js";
 import { findHeadingLabel } from "../sections/splitIntoSections.js";
 import { splitWords } from "../words.js";
 import { CREDENTIAL_WORD, readCertificationList } from "./certificationItems.js";
@@ -14,17 +16,11 @@ const OTHER_HOLDER_AFTER =
 const ACHIEVEMENT_VERB = /^(?:obtained|earned|achieved|passed|hold|became|received|completed)\b/i;
 const NAME_WITH_LETTERS = /^[\p{L} .'’-]{5,40}, ?[A-Z]{3}/u;
 const EXPIRY_CUE = /\b(?:exp\w*|valid|until|through|thru|renew\w*)\b[^\d]{0,12}$/i;
-const SELF_DESCRIPTION_KINDS = new Set([
-  "header",
-  "summary",
-  "highlights",
-  "skills",
-  "education",
-  "courses",
-  "achievements",
-  "honours",
-  "other",
-]);
+const CREDENTIAL_AS_TOPIC =
+  /\b(?:certifi\w+|licen[cs]e|credential) (?:administration|agreements?|authority|compliance|mail|management|payroll|process\w*|renewals?|testing|tracking|verification)$/i;
+const LIST_SECTION_KINDS = createWordSet(
+  "highlights skills education courses achievements honours other",
+);
 const MAX_ADDED_WORD_COUNT = 4;
 const CUE_DISTANCE = 30;
 
@@ -33,50 +29,66 @@ const CUE_DISTANCE = 30;
  * region, issuedOn, expiresOn }`, with the position of the name as `origin`.
  */
 export function findCertifications(sections, roles, taxonomy) {
-  const listedItems = sections
+  const listedRecords = sections
     .filter(({ kind }) => kind === "certifications")
-    .flatMap(({ lines }) => readCertificationList(lines, taxonomy));
+    .flatMap(({ lines }) => createRecords(readCertificationList(lines, taxonomy), taxonomy));
   const otherItems = sections
     .filter(({ kind }) => kind !== "certifications")
+    .sort((first, second) => isMixedSection(second) - isMixedSection(first))
     .flatMap((section) => section.lines.flatMap((line) => readOtherLine(line, section, taxonomy)));
-  const items = [
-    ...listedItems,
-    ...otherItems,
-    ...roles.flatMap((role) => readTitle(role, taxonomy)),
-  ];
+  const titleItems = roles.flatMap((role) => readTitle(role, taxonomy));
 
-  const recordsByKey = new Map();
-  for (const item of items.filter(({ context }) => !NOT_YET_HELD.test(context))) {
-    const key = item.certificationId ?? item.name.toLowerCase();
-    const records = recordsByKey.get(key) ?? [];
-    const record = createCertificationRecord(item, taxonomy);
-    const isAnotherState =
-      record.region && records.every(({ region }) => region && region !== record.region);
-    if (records.length === 0 || isAnotherState) recordsByKey.set(key, [...records, record]);
-  }
-  return [...recordsByKey.values()].flat();
+  // A list can hold one credential in several forms or states; elsewhere a repeat adds nothing.
+  const listedIds = new Set(listedRecords.map(getIdentity));
+  const otherRecords = createRecords([...otherItems, ...titleItems], taxonomy).filter(
+    (record) => !listedIds.has(getIdentity(record)),
+  );
+  return [
+    ...removeDuplicates(listedRecords, ({ name, region }) => `${name} ${region}`),
+    ...removeDuplicates(otherRecords, getIdentity),
+  ];
 }
 
-function readOtherLine(line, { kind, kinds, lines }, taxonomy) {
+function isMixedSection({ kinds }) {
+  return kinds.includes("certifications");
+}
+
+function getIdentity({ certificationId, name }) {
+  return certificationId ?? name.toLowerCase();
+}
+
+function createRecords(items, taxonomy) {
+  return items
+    .filter(({ context }) => !NOT_YET_HELD.test(context))
+    .map((item) => createCertificationRecord(item, taxonomy));
+}
+
+function readOtherLine(line, section, taxonomy) {
+  const { kind, lines } = section;
   const label = findHeadingLabel(line.text);
   if (label?.kinds.includes("certifications") && label.strength !== "partial") {
     return readCertificationList([line], taxonomy);
   }
-  const isNameLine = kind === "header" && line === lines[0] && NAME_WITH_LETTERS.test(line.text);
-  const isCredentialContext = isNameLine || kinds.includes("certifications");
-  if (!isCredentialContext && !SELF_DESCRIPTION_KINDS.has(kind)) {
-    return kind === "experience" &&
-      ACHIEVEMENT_VERB.test(line.text) &&
-      CREDENTIAL_WORD.test(line.text)
-      ? readMentions(line, taxonomy, false)
-      : [];
+  if (kind === "header" || kind === "summary") {
+    const isNameLine = line === lines[0] && NAME_WITH_LETTERS.test(line.text);
+    return readMentions(line, taxonomy, isNameLine);
   }
+  if (isMixedSection(section) || LIST_SECTION_KINDS.has(kind)) {
+    return [
+      ...readNamedItems(line, taxonomy),
+      ...readMentions(line, taxonomy, isMixedSection(section)),
+    ];
+  }
+  const isAchievement = ACHIEVEMENT_VERB.test(line.text) && CREDENTIAL_WORD.test(line.text);
+  return kind === "experience" && isAchievement ? readMentions(line, taxonomy, false) : [];
+}
 
-  const namedItems =
-    CREDENTIAL_WORD.test(line.text) && kind !== "summary" && kind !== "header"
-      ? readCertificationList([line], taxonomy).filter(({ name }) => CREDENTIAL_WORD.test(name))
-      : [];
-  return [...namedItems, ...readMentions(line, taxonomy, isCredentialContext)];
+// Among other things, an item must call itself a credential: "license management" is a skill.
+function readNamedItems(line, taxonomy) {
+  if (!CREDENTIAL_WORD.test(line.text)) return [];
+  return readCertificationList([line], taxonomy).filter(
+    ({ name }) => CREDENTIAL_WORD.test(name) && !CREDENTIAL_AS_TOPIC.test(name),
+  );
 }
 
 function readMentions(line, taxonomy, isCredentialContext) {
@@ -85,8 +97,8 @@ function readMentions(line, taxonomy, isCredentialContext) {
     const name = text.slice(mention.start, mention.end);
     const before = text.slice(Math.max(0, mention.start - CUE_DISTANCE), mention.start);
     const after = text.slice(mention.end, mention.end + CUE_DISTANCE);
-    if (OTHER_HOLDER_BEFORE.test(before) || OTHER_HOLDER_AFTER.test(after) || /[A-Z]s$/.test(name))
-      return [];
+    const isPlural = /[A-Z]s$/.test(name);
+    if (isPlural || OTHER_HOLDER_BEFORE.test(before) || OTHER_HOLDER_AFTER.test(after)) return [];
     const context = before.split(/[.;] /).at(-1) + name + after.split(/[.;] | seeking /)[0];
     return { ...mention, name, line, context };
   });

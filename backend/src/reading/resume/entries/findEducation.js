@@ -1,34 +1,15 @@
-import { findDegrees } from "../../degrees.js";
-import { maskRanges, splitWords } from "../words.js";
-import { findFontChange, getFields } from "./fields.js";
-import { isPlaceName } from "./places.js";
-import { isProse } from "./prose.js";
-import { SCHOOL_NOUNS } from "./titleWords.js";
+import { createWordSet } from "../../skills/wordSet.js";
+import { removeDuplicates } from "../grouping.js";
+import { isDetailLine, parseEducationLine } from "./educationLines.js";
 
-const DETAIL_LINE =
-  /^(?:(?:relevant|related|selected|key|overall|cumulative) )?(?:activities|advisor|awards?|c?gpa|course ?work|courses|dean|dissertation|grade|hono(?:u)?rs|member|minor|modules|supervisor|thesis)\b/i;
-const TABLE_HEADER =
-  /^(?:course|degree|examination|qualification|year)[^\t\d]{0,20}\t[^\t\d]+\t\D+$/i;
 const MAJOR = /^(?:major|field of study) ?(?::| in) ([\p{L} &]{3,60})/iu;
 const FACULTY = /\b(?:school|college|faculty) of\b/i;
-const DETAIL_FIELD =
-  /\d|\b(?:c?gpa|graduat\w+|expected|anticipated|laude|hono(?:u)?rs|major|minor|degree|class of|enrolled|completed)\b/i;
 export const IN_PROGRESS =
   /\b(?:expected|anticipated|in progress|pursuing|candidate|currently enrolled|ongoing)\b/i;
 const SECONDARY_SCHOOL = /\b(?:high|secondary|grammar) school\b/i;
-const FALLBACK_SECTION_KINDS = new Set([
-  "header",
-  "summary",
-  "highlights",
-  "certifications",
-  "courses",
-  "skills",
-  "other",
-  "experience",
-]);
-// "Bachelor of Arts - BA" names one degree.
-const MAX_SYNONYM_GAP = 3;
-const MAX_LINE_LENGTH = 400;
+const FALLBACK_SECTION_KINDS = createWordSet(
+  "header summary highlights certifications courses skills other experience",
+);
 
 /**
  * Returns degrees and schools as `{ degree, institution, level, subject, year, inProgress }`, with
@@ -42,11 +23,7 @@ export function findEducation(sections, now) {
   if (entries.length === 0) entries.push(...findEntriesWithoutHeading(sections));
 
   const records = entries.map((entry) => createRecord(entry, now));
-  return [
-    ...new Map(
-      records.map((record) => [`${record.degree} ${record.institution}`, record]),
-    ).values(),
-  ];
+  return removeDuplicates(records, ({ degree, institution }) => `${degree} ${institution}`);
 }
 
 function findEntriesWithoutHeading(sections) {
@@ -64,16 +41,8 @@ function groupIntoEntries(lines, isEducationContext) {
   const entries = [{ lines: [], names: [] }];
   for (const line of lines) {
     entries.at(-1).major ??= MAJOR.exec(line.text)?.[1];
-    if (
-      DETAIL_LINE.test(line.text) ||
-      TABLE_HEADER.test(line.text) ||
-      line.text.length > MAX_LINE_LENGTH
-    )
-      continue;
-    const { parts, names } = parseLine(
-      line,
-      isEducationContext || getFields(line).some(isSchoolField),
-    );
+    if (isDetailLine(line)) continue;
+    const { parts, names } = parseEducationLine(line, isEducationContext);
     if (startsNextEntry(parts, entries.at(-1))) entries.push(createNextEntry(entries.at(-1)));
     for (const { slot, field } of parts) {
       if (slot === "degree" && entries.at(-1).degree) entries.push({ lines: [], names: [] });
@@ -101,48 +70,17 @@ function createNextEntry(previous) {
 function startsNextEntry(parts, entry) {
   const isFaculty =
     parts.length === 1 && parts[0].slot === "institution" && FACULTY.test(parts[0].field.text);
-  if (isFaculty && !entry.degree) return false;
+  if (isFaculty && (!entry.degree || parts[0].field.text.search(FACULTY) === 0)) return false;
+  if (parts[0]?.slot === "degree" && isCompleteWithoutDegree(entry)) return true;
   return parts.some(
     ({ slot }) => entry[slot] && (slot !== "period" || entry.firstSlot === "period"),
   );
 }
 
-function parseLine(line, isEducationContext) {
-  // Two-letter states stay, since "MA" and "MS" are degrees too.
-  const places = getFields(line).filter(({ text }) => text.length > 2 && isPlaceName(text));
-  const degrees = findDegrees(maskRanges(line.text, [...places, ...findFontChange(line)], "\t"), {
-    isEducationContext,
-  })
-    .filter(({ start }) => !isEducationContext || !isProse(line.text.slice(0, start)))
-    .filter(
-      ({ level, start }, index, all) =>
-        level !== all[index - 1]?.level || start - all[index - 1].end > MAX_SYNONYM_GAP,
-    )
-    .map((degree) => ({ ...degree, line, text: line.text.slice(degree.start, degree.end) }));
-  const remainder =
-    degrees.length > 0 ? { ...line, text: maskRanges(line.text, degrees, "\t") } : line;
-  const fields = getFields(remainder).map((field) => ({ ...field, line }));
-  const isDescription = degrees.length === 0 && fields[0]?.kind === "prose";
-  if (isDescription) return { parts: [], names: [] };
-
-  const institutions = fields.filter(isSchoolField);
-  const parts = [
-    ...degrees.map((field) => ({ slot: "degree", field })),
-    ...institutions.map((field) => ({ slot: "institution", field })),
-    ...line.periods.map((field) => ({ slot: "period", field })),
-  ].sort((first, second) => first.field.start - second.field.start);
-  const names = fields.filter(
-    (field) =>
-      ["name", "organisation"].includes(field.kind) &&
-      !isSchoolField(field) &&
-      !DETAIL_FIELD.test(field.text),
-  );
-  return { parts, names: line.isBullet && parts.length === 0 ? [] : names };
-}
-
-function isSchoolField({ kind, text }) {
+// A subject, a school and dates, each on its own line.
+function isCompleteWithoutDegree({ lines, names, institution, period }) {
   return (
-    kind !== "prose" && kind !== "title" && splitWords(text).some((word) => SCHOOL_NOUNS.has(word))
+    Boolean(institution && period) && names[0]?.line === lines[0] && institution.line === lines[1]
   );
 }
 

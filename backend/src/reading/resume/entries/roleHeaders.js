@@ -46,7 +46,7 @@ function isHeaderLine(line, run) {
 
   const fields = getFields(line);
   const hasProse = isSentenceLike(text) || fields.some(({ kind }) => kind === "prose");
-  if (isBullet) return hasTitleField(line) && !hasProse && !/ [a-z]{4}/.test(text);
+  if (isBullet) return hasTitleField(line) && !hasProse && !/ [a-z]{4}|\.$/.test(text);
   // An employer's tagline or the role's description can follow the names on their line.
   if (hasProse) return fields[0]?.kind !== "prose" && fields.slice(0, 2).some(isEmployerSign);
   if (hasTitleField(line) || periods.length > 0) return true;

@@ -1,9 +1,11 @@
+import { stripVTControlCharacters } from "node:util";
 import iconv from "iconv-lite";
 import { TITLE_NOUNS } from "../entries/titleWords.js";
 import { HEADING_VOCABULARY } from "../sections/headings.js";
 
 const UNUSUAL_CHARACTER = /[^\t -~•·–—‘’“”]/;
-const UNUSUAL_SPACING = /\t|\s\s| \S \S /;
+const UNUSUAL_SPACING = /\t|\s\s| \S \S | -[a-z]/;
+const SPACE_BEFORE_HYPHEN = /(?<=[a-z]) -(?=[a-z])/g;
 // UTF-8 that an earlier converter decoded as Windows-1252: "â€“" for a dash.
 const MOJIBAKE = /[ÂÃ][\u00a0-\u00bf]|(?:â[€—–ž]|ï[¼‚])[^ -~]?/g;
 const REPLACEMENTS = [
@@ -29,6 +31,7 @@ export function cleanText(text) {
   const repaired = UNUSUAL_CHARACTER.test(text) ? repairCharacters(text) : text;
   if (!UNUSUAL_SPACING.test(repaired)) return repaired.trim();
   return repaired
+    .replace(SPACE_BEFORE_HYPHEN, "-")
     .split(/\t|\s{3,}/)
     .map((cell) => cell.trim().split(/\s\s/).map(collapseLetterSpacing).join(" "))
     .filter(Boolean)
@@ -36,7 +39,7 @@ export function cleanText(text) {
 }
 
 function repairCharacters(text) {
-  const decoded = text.replace(MOJIBAKE, (sequence) => {
+  const decoded = stripVTControlCharacters(text).replace(MOJIBAKE, (sequence) => {
     const character = iconv.encode(sequence, "windows-1252").toString();
     return character.includes("\ufffd") ? "-" : character;
   });

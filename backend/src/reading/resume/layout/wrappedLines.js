@@ -1,7 +1,7 @@
 import { createWordSet } from "../../skills/wordSet.js";
 import { isDutyOpener } from "../entries/prose.js";
 import { isStrongHeading } from "../sections/headings.js";
-import { buildAlternation } from "../words.js";
+import { buildAlternation, getFirstWord } from "../words.js";
 import { replaceLineText } from "./line.js";
 import { endsWrappedName } from "./wrappedNames.js";
 
@@ -9,12 +9,19 @@ const CONNECTIVES = createWordSet(
   "a an and as at by for from in including of on or the to using with",
 );
 const OPEN_ENDING = new RegExp(`(?:[,&/(]|\\p{L}-| ${buildAlternation(CONNECTIVES)})$`, "u");
+// First parts of compounds, whose hyphen is not an artefact of wrapping.
+const COMPOUND_PREFIXES =
+  createWordSet(`back client co cost cross customer data day decision detail e
+  end evidence fast front full hands high in large long low mid month multi non on open part patient
+  post problem real self short third time user well year`);
+const LOWER_CASE_START = /^\p{Ll}+(?:[ ,;)/-]|\.(?!\w)|$)/u;
 const LABEL = /^[^:,]{2,32}:/;
 const ENDING_LENGTH = 12;
 // Character widths are estimates, and a ragged margin hides the true one.
 const WIDTH_TOLERANCE = 4;
 const MIN_WRAPPED_LENGTH = 24;
 const MIN_PROSE_LENGTH = 60;
+const MIN_PROSE_SIGN_COUNT = 4;
 
 /** Joins each line that continues a sentence or a list to the line that started it. */
 export function joinWrappedLines(lines) {
@@ -32,37 +39,49 @@ export function joinWrappedLines(lines) {
 function isContinuation(line, group) {
   const [first, previous] = [group[0], group.at(-1)];
   if (line.isBullet || line.isFlowStart || line.text.includes("\t")) return false;
+  if (endsWithDates(previous)) return false;
+  if (endsWrappedName(line, previous)) return true;
+  return LOWER_CASE_START.test(line.text)
+    ? continuesInLowerCase(line, previous, first)
+    : continuesWithCapital(line, previous, first);
+}
 
-  const firstWordLength = line.text.search(/ |$/);
-  const isPreviousFull =
-    previous.text.length >= MIN_WRAPPED_LENGTH &&
-    previous.remainingWidth <= firstWordLength + WIDTH_TOLERANCE;
-  const isPreviousProse = isPreviousFull || previous.text.length >= MIN_PROSE_LENGTH;
-  const isPreviousOpen = OPEN_ENDING.test(previous.text.slice(-ENDING_LENGTH));
-  const isHanging = first.isBullet && line.indent > first.indent + 0.5 && !line.isAfterGap;
-  const followsDates = previous.periods.some(({ end }) => end >= previous.text.length - 1);
+function continuesInLowerCase(line, previous, first) {
+  if (hasOpenEnding(previous) || isUnderBullet(line, first)) return true;
+  if (isEntryStart(line) || (line.isAfterGap && isStrongHeading(line.text))) return false;
+  return isFullLine(previous, line) || previous.text.length >= MIN_PROSE_LENGTH;
+}
 
-  const hasNoRoom = previous.remainingWidth <= firstWordLength + 1 && !followsDates;
-  if (
-    hasNoRoom &&
-    !isStrongHeading(previous.text) &&
-    !line.isAfterGap &&
-    endsWrappedName(line, previous)
-  )
-    return true;
-  if (/^\p{Ll}+(?:[ ,;)/-]|\.(?!\w)|$)/u.test(line.text) && !followsDates) {
-    if (isPreviousOpen || isHanging) return true;
-    return (
-      isPreviousProse && !isEntryStart(line) && !(line.isAfterGap && isStrongHeading(line.text))
-    );
+function continuesWithCapital(line, previous, first) {
+  if (line.isAfterGap || isEntryStart(line)) return false;
+  if (isStrongHeading(line.text) || LABEL.test(line.text)) return false;
+  if (hasOpenEnding(previous)) return true;
+  if (/[.!?:]$/.test(previous.text)) return false;
+
+  const isFull = isFullLine(previous, line);
+  if (first.isBullet) {
+    const isLong = isFull || previous.text.length >= MIN_PROSE_LENGTH;
+    return isLong && isUnderBullet(line, first) && line.periods.length === 0;
   }
-  if (line.isAfterGap || isStrongHeading(line.text) || LABEL.test(line.text)) return false;
-  if (isEntryStart(line)) return false;
-  if (isPreviousOpen) return true;
-  if (followsDates || /[.!?:]$/.test(previous.text)) return false;
-  if (first.isBullet) return isHanging && isPreviousProse && line.periods.length === 0;
-  if (!isPreviousFull || isDutyOpener(line.text.slice(0, firstWordLength))) return false;
+  if (!isFull || isDutyOpener(getFirstWord(line.text))) return false;
   return line.style === "" && line.indent >= previous.indent - 1 && isRunningText(previous);
+}
+
+function endsWithDates({ text, periods }) {
+  return !text.endsWith(",") && periods.some(({ end }) => end >= text.length - 1);
+}
+
+function hasOpenEnding({ text }) {
+  return OPEN_ENDING.test(text.slice(-ENDING_LENGTH));
+}
+
+function isUnderBullet(line, first) {
+  return first.isBullet && !line.isAfterGap && Math.round(line.indent - first.indent) > 0;
+}
+
+function isFullLine({ text, remainingWidth }, nextLine) {
+  const requiredWidth = getFirstWord(nextLine.text).length + WIDTH_TOLERANCE;
+  return text.length >= MIN_WRAPPED_LENGTH && remainingWidth <= requiredWidth;
 }
 
 function isEntryStart(line) {
@@ -74,7 +93,7 @@ function isEntryStart(line) {
 // A full line of capitalised fields is an entry's header; a paragraph or a list is not.
 function isRunningText({ text, periods }) {
   if (periods.some((period) => period.isRange) || text.includes("@")) return false;
-  return (text.match(/ [a-z]|,/g)?.length ?? 0) >= 4;
+  return (text.match(/ [a-z]|,/g)?.length ?? 0) >= MIN_PROSE_SIGN_COUNT;
 }
 
 function getJoinedText({ text }, index, group) {
@@ -83,12 +102,6 @@ function getJoinedText({ text }, index, group) {
   if (!/\p{L}[-/]$/u.test(text.slice(-2))) return `${text} `;
   return isHyphenatedWord(text, next.text) ? text.slice(0, -1) : text;
 }
-
-// First parts of compounds, whose hyphen is not an artefact of wrapping.
-const COMPOUND_PREFIXES =
-  createWordSet(`back client co cost cross customer data day decision detail e
-  end evidence fast front full hands high in large long low mid month multi non on open part patient
-  post problem real self short third time user well year`);
 
 function isHyphenatedWord(text, nextText) {
   const prefix = /(\p{L}+)-$/u.exec(text.slice(-ENDING_LENGTH))?.[1];

@@ -2,7 +2,8 @@ import { findDegrees } from "../../degrees.js";
 import { SUBJECT_WORDS } from "../../degreeWords.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { ORGANISATION_NOUNS, TITLE_NOUNS } from "../entries/titleWords.js";
-import { splitWords } from "../words.js";
+import { isStrongHeading } from "../sections/headings.js";
+import { getFirstWord, splitWords } from "../words.js";
 
 const ENDING_WORDS = new Set([
   ...ORGANISATION_NOUNS,
@@ -17,6 +18,8 @@ const UNCLOSED_BRACKET = /\([^()]*$/;
  * field must consist of words that end a name and hardly ever make one up: "Community College".
  */
 export function endsWrappedName(line, previous) {
+  const hasRoom = previous.remainingWidth > getFirstWord(line.text).length + 1;
+  if (hasRoom || line.isAfterGap || isStrongHeading(previous.text)) return false;
   if (UNCLOSED_BRACKET.test(previous.text) && line.text.includes(")")) return true;
   if (line.style !== previous.style && !previous.leadingRun) return false;
 

@@ -8,10 +8,10 @@ import {
 } from "./tenure.js";
 
 const SENIOR_TITLE = /\b(?:senior|sr|lead|principal|chief|head|director|vp|president)\b/i;
-const TRAINEE_TITLE = /\b(?:intern|internship|trainee|apprentice|student)\b/i;
+export const TRAINEE_TITLE = /\b(?:intern|internship|trainee|apprentice|student)\b/i;
 const SUPPORTING_DUTY = /^(?:(?:assisted|helped) (?:with|in)|shadowed|learned)\b/i;
 const SENIORITY_ADJUSTMENT = 5;
-const MAX_LEVEL_FROM_USE = 85;
+export const MAX_LEVEL_FROM_USE = 85;
 // One line in one role does not show that a skill was used throughout the role.
 const MAX_SINGLE_MENTION_LEVEL = LEVELS.strong;
 const SUPPORTING_LEVEL = 50;
@@ -85,7 +85,10 @@ function rateUse(mentions, now) {
     mentions.length === 1 ? MAX_SINGLE_MENTION_LEVEL : MAX_LEVEL_FROM_USE,
     isSupporting ? SUPPORTING_LEVEL : Infinity,
   );
-  return { level: level * tenure.retention, reason: describeUse(mentions, tenure, isSupporting) };
+  return {
+    level: Math.max(level * tenure.retention, STUDY_LEVEL),
+    reason: describeUse(mentions, tenure, isSupporting),
+  };
 }
 
 function describeUse(mentions, tenure, isSupporting) {

@@ -4,6 +4,8 @@ import { findUnknownTerms } from "../../skills/unknownTerms.js";
 import { listPassages } from "./passages.js";
 import { findProficiency, hasProficiencyWord, parseRating } from "./proficiency.js";
 
+const EMPLOYER_NOUNS = ["company", "firm", "startup", "start-up"];
+
 /**
  * Returns each place where the resume claims a skill or a personal quality, as `{ key, skill, name,
  * matchType, proficiency, start, end, line, source, role }`. `skill` is the taxonomy's record, or
@@ -27,7 +29,9 @@ export function findMentions(sections, entries, taxonomy) {
       matchType: "unknown",
     }));
 
-    const mentions = [...knownMentions, ...unknownMentions];
+    const mentions = [...knownMentions, ...unknownMentions].filter(
+      (mention) => !namesOwnEmployer(mention, passage) && !describesEmployer(mention, passage),
+    );
     if (mentions.length === 0) return [];
     const isRated = source !== "study" && hasProficiencyWord(passage.text);
     const lineRating = findLineRating(passages, index);
@@ -36,6 +40,16 @@ export function findMentions(sections, entries, taxonomy) {
       return Object.assign(mention, { proficiency, line, source, role });
     });
   });
+}
+
+// In a role at Salesforce, "Salesforce" is the employer; "Salesforce Apex" is still a skill.
+function namesOwnEmployer({ start, end }, { text, role }) {
+  return text.slice(start, end).toLowerCase() === role?.employer?.toLowerCase();
+}
+
+// "Bookkeeper for a real estate company"
+function describesEmployer({ end }, { text, isList }) {
+  return !isList && EMPLOYER_NOUNS.some((noun) => text.startsWith(` ${noun}`, end));
 }
 
 // A sidebar puts the rating on a line of its own: under one skill, or above a list of them.

@@ -2,6 +2,7 @@ import { LEVELS } from "@stepwell/rules/levels.js";
 import { buildEvidence } from "../../evidence.js";
 import { findSkillMentions } from "../../skills/mentions.js";
 import { getImpliedSkillIds } from "../../skills/taxonomy.js";
+import { MAX_LEVEL_FROM_USE, TRAINEE_TITLE } from "./estimateLevel.js";
 import { measureTenure, MONTHS_PER_YEAR } from "./tenure.js";
 
 const CERTIFIED_LEVEL = 70;
@@ -24,10 +25,11 @@ export function inferFromRoles(roles, taxonomy, now) {
     const heldRoles = roles.filter((role) => role.roleId === roleId);
     const tenure = measureTenure(heldRoles, now);
     const isShort = tenure !== null && tenure.monthCount < MONTHS_PER_YEAR;
+    const isTrainee = heldRoles.every(({ title }) => TRAINEE_TITLE.test(title));
     const { name, coreSkills } = taxonomy.roles.get(roleId);
     return coreSkills.map((skillId) => ({
       skillId,
-      level: (isShort ? LEVELS.basic : LEVELS.working) * (tenure?.retention ?? 1),
+      level: (isShort || isTrainee ? LEVELS.basic : LEVELS.working) * (tenure?.retention ?? 1),
       confidence: CONFIDENCE.role,
       reason: `From your ${name} role`,
       evidence: quoteField(heldRoles[0].origin.title),
@@ -71,7 +73,7 @@ export function inferFromSkills(skills, taxonomy) {
     .flatMap(({ skillId, name, level, confidence, evidence }) =>
       [...getImpliedSkillIds(skillId, taxonomy)].map((impliedId) => ({
         skillId: impliedId,
-        level,
+        level: Math.min(level, MAX_LEVEL_FROM_USE),
         confidence: confidence - IMPLICATION_CONFIDENCE_LOSS,
         reason: `Implied by ${name}`,
         sourceId: skillId,

@@ -1,4 +1,5 @@
 import { getFields } from "../entries/fields.js";
+import { groupBy } from "../grouping.js";
 import { maskRanges } from "../words.js";
 
 const MASK = "|";
@@ -16,10 +17,11 @@ const ASPIRATION_CLAUSE =
  * hobbies and aspirations masked. Offsets are preserved.
  */
 export function createMasker({ roles, education }) {
-  const namesByLine = groupByLine([
+  const names = [
     ...roles.map((role) => role.origin.employer),
     ...education.map((entry) => entry.origin.institution),
-  ]);
+  ];
+  const namesByLine = groupBy(new Set(names.filter(Boolean)), (field) => field.line);
   const employers = roles.slice(0, MAX_EMPLOYER_COUNT).flatMap((role) => role.employer ?? []);
 
   return (line, source) => {
@@ -32,14 +34,6 @@ export function createMasker({ roles, education }) {
     const text = maskRanges(line.text, ranges, MASK);
     return source === "summary" ? maskClauses(text) : text;
   };
-}
-
-function groupByLine(fields) {
-  const fieldsByLine = new Map();
-  for (const field of new Set(fields.filter(Boolean))) {
-    fieldsByLine.set(field.line, [...(fieldsByLine.get(field.line) ?? []), field]);
-  }
-  return fieldsByLine;
 }
 
 function findOtherNames(line) {

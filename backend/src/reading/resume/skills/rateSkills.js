@@ -1,4 +1,5 @@
 import { buildEvidence } from "../../evidence.js";
+import { groupBy } from "../grouping.js";
 import { estimateLevel, getListedLevel } from "./estimateLevel.js";
 import {
   inferFromCertifications,
@@ -30,7 +31,8 @@ const EVIDENCE_ORDER = ["role", "list", "project", "summary", "study", "other"];
 export function rateSkills(mentions, { roles, education, certifications }, taxonomy, now) {
   const context = { listedLevel: getListedLevel(roles, now), now };
   const skills = new Map();
-  for (const [key, group] of groupByKey(mentions.filter((mention) => !isQuality(mention.skill)))) {
+  const skillMentions = mentions.filter((mention) => !isQuality(mention.skill));
+  for (const [key, group] of groupBy(skillMentions, (mention) => mention.key)) {
     skills.set(key, createNamedSkill(group, context));
   }
 
@@ -53,15 +55,6 @@ export function listQualities(mentions) {
 
 function isQuality(skill) {
   return skill?.type === "quality";
-}
-
-function groupByKey(mentions) {
-  const groups = new Map();
-  for (const mention of mentions) {
-    if (groups.has(mention.key)) groups.get(mention.key).push(mention);
-    else groups.set(mention.key, [mention]);
-  }
-  return groups;
 }
 
 function createNamedSkill(mentions, context) {
