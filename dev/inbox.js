@@ -2,8 +2,8 @@ import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-/** Starts an SMTP server on a free loopback port. It keeps mail in memory and delivers none. */
-export async function startInbox({ onMessage } = {}) {
+/** Starts an SMTP server on a loopback port. It keeps mail in memory and delivers none. */
+export async function startInbox({ port = 0, onMessage } = {}) {
   const messages = [];
 
   async function storeMessage(stream, session) {
@@ -19,7 +19,7 @@ export async function startInbox({ onMessage } = {}) {
     disableReverseLookup: true,
     onData: (stream, session, done) => storeMessage(stream, session).then(() => done(), done),
   });
-  const listener = server.listen(0, "127.0.0.1");
+  const listener = server.listen(port, "127.0.0.1");
   await once(listener, "listening");
 
   return {
