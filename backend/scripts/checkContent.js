@@ -1,6 +1,7 @@
 // Usage: npm run content:check [-- CONTENT_DIRECTORY]
 import { readCuratedCatalog } from "../src/content/courses/curatedCatalog.js";
 import { formatProblem } from "../src/content/jsonLines.js";
+import { readCuratedFigures } from "../src/content/market/readFigures.js";
 import { checkTaxonomy } from "../src/reading/skills/checkTaxonomy.js";
 import { CONTENT_DIRECTORY, loadTaxonomy } from "../src/reading/skills/taxonomy.js";
 import { resolveArgumentPath } from "./argumentPath.js";
@@ -21,11 +22,13 @@ const problems = checkTaxonomy(contentDirectory);
 if (problems.length === 0) {
   const taxonomy = loadTaxonomy(contentDirectory);
   const catalog = readCuratedCatalog(contentDirectory, taxonomy);
-  problems.push(...catalog.problems);
+  const figures = readCuratedFigures(contentDirectory, taxonomy);
+  problems.push(...catalog.problems, ...figures.problems);
   console.log(formatCounts(taxonomy));
   console.log(
     `${catalog.courseEntries.length} catalog entries from ${catalog.providerEntries.length} providers`,
   );
+  console.log(`${figures.entries.length} market figures`);
 }
 
 if (problems.length > 0) {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { contentIdSchema, createTextSchema, linkSchema } from "./common.js";
+import { contentIdSchema, createDateSchema, createTextSchema, linkSchema } from "./common.js";
 
 export const MAX_CERTIFICATION_TEXT_LENGTH = 160;
 export const MAX_LINKED_SKILL_COUNT = 30;
@@ -8,11 +8,6 @@ export const MAX_LINKED_SKILL_COUNT = 30;
 function createOptionalSchema(schema) {
   const isBlank = (value) => value == null || (typeof value === "string" && value.trim() === "");
   return z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable());
-}
-
-/** PostgreSQL has no year 0, which the ISO format allows. */
-function createDateSchema(message) {
-  return z.iso.date(message).refine((date) => !date.startsWith("0"), message);
 }
 
 export const certificationFieldsSchema = z

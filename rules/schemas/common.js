@@ -10,6 +10,11 @@ export function createTextSchema(label, maxLength) {
     .max(maxLength, `Use at most ${maxLength.toLocaleString("en-US")} characters`);
 }
 
+/** PostgreSQL has no year 0, which the ISO format allows. */
+export function createDateSchema(message) {
+  return z.iso.date(message).refine((date) => !date.startsWith("0"), message);
+}
+
 const LEVEL_MESSAGE = "A level is a whole number from 0 to 100";
 export const levelSchema = z.int(LEVEL_MESSAGE).min(0, LEVEL_MESSAGE).max(100, LEVEL_MESSAGE);
 

@@ -1,11 +1,13 @@
 import { runInTransaction } from "../config/database.js";
 import * as catalog from "../modules/courses/catalog.service.js";
+import * as figures from "../modules/market/figures.service.js";
 import * as skills from "../modules/skills/skills.service.js";
 import { checkTaxonomy } from "../reading/skills/checkTaxonomy.js";
 import { CONTENT_DIRECTORY, loadTaxonomy } from "../reading/skills/taxonomy.js";
 import { formatSummary } from "./changeReport.js";
 import { readCuratedCatalog } from "./courses/curatedCatalog.js";
 import { formatProblem } from "./jsonLines.js";
+import { readCuratedFigures } from "./market/readFigures.js";
 
 function assertNoProblems(problems) {
   if (problems.length > 0) {
@@ -22,7 +24,8 @@ export async function loadContent(database, contentDirectory = CONTENT_DIRECTORY
   assertNoProblems(checkTaxonomy(contentDirectory));
   const taxonomy = loadTaxonomy(contentDirectory);
   const curatedCatalog = readCuratedCatalog(contentDirectory, taxonomy);
-  assertNoProblems(curatedCatalog.problems);
+  const curatedFigures = readCuratedFigures(contentDirectory, taxonomy);
+  assertNoProblems([...curatedCatalog.problems, ...curatedFigures.problems]);
 
   return runInTransaction({ database, taxonomy }, async (transaction) => {
     const { totalCount, changedCount, retiredCount } =
@@ -31,10 +34,12 @@ export async function loadContent(database, contentDirectory = CONTENT_DIRECTORY
       transaction,
       curatedCatalog,
     );
+    const figureReport = await figures.storeCuratedFigures(transaction, curatedFigures.entries);
     return [
       `Skills: ${totalCount} (${changedCount} added or changed, ${retiredCount} retired)`,
       `Providers: ${formatSummary(providerReport)}`,
       `Courses: ${formatSummary(courseReport)}`,
+      `Market figures: ${formatSummary(figureReport)}`,
     ];
   });
 }

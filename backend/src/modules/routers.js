@@ -2,9 +2,12 @@ import { analysesRouter } from "./analyses/analyses.routes.js";
 import { assessmentsRouter } from "./assessments/assessments.routes.js";
 import { authRouter } from "./auth/auth.routes.js";
 import { certificationsRouter } from "./certifications/certifications.routes.js";
+import { coachRouter } from "./coach/coach.routes.js";
 import { coursesRouter, providersRouter } from "./courses/courses.routes.js";
+import { goalsRouter } from "./goals/goals.routes.js";
 import { healthRouter } from "./health/health.routes.js";
 import { inventoryRouter } from "./inventory/inventory.routes.js";
+import { marketRouter } from "./market/market.routes.js";
 import { pathsRouter } from "./paths/paths.routes.js";
 import { achievementsRouter } from "./progress/progress.routes.js";
 import { purchasesRouter } from "./plans/purchases.routes.js";
@@ -26,8 +29,11 @@ export const PROTECTED_ROUTERS = {
   "/analysis": analysesRouter,
   "/assessments": assessmentsRouter,
   "/certifications": certificationsRouter,
+  "/coach": coachRouter,
   "/courses": coursesRouter,
+  "/goals": goalsRouter,
   "/inventory": inventoryRouter,
+  "/market": marketRouter,
   "/me": usersRouter,
   "/paths": pathsRouter,
   "/purchases": purchasesRouter,

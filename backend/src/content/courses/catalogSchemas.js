@@ -6,6 +6,13 @@ import {
 } from "@stepwell/rules/courses.js";
 import { z } from "zod";
 import { findSkillByName } from "../../reading/skills/names.js";
+import {
+  createChoiceSchema,
+  createLookupSchema,
+  dateSchema,
+  textSchema,
+  withNullDefault,
+} from "../fieldSchemas.js";
 import { normalizeLabel } from "../spreadsheet.js";
 
 const LEVEL_ALIASES = {
@@ -38,36 +45,6 @@ export const LISTING_COLUMNS = {
   linkLastSeen: { type: "date" },
 };
 
-const withNullDefault = (schema) => schema.nullable().default(null);
-
-const textSchema = z
-  .string({ error: ({ input }) => (input === undefined ? "missing" : "expected text") })
-  .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, " ").toWellFormed())
-  .trim()
-  .min(1, "missing");
-
-/** Maps a text to a value with `findValue`, which returns undefined for an unknown text. */
-function createLookupSchema(findValue, expectation) {
-  return textSchema.transform((text, context) => {
-    const value = findValue(text);
-    if (value === undefined) context.addIssue(`"${text}" is not ${expectation}`);
-    return value;
-  });
-}
-
-/** An enum that ignores letter case and punctuation. */
-function createChoiceSchema(choices, aliases = {}) {
-  const names = Object.keys(choices);
-  const valuesByLabel = new Map([
-    ...names.map((name) => [normalizeLabel(name), name]),
-    ...Object.entries(aliases),
-  ]);
-  return createLookupSchema(
-    (text) => valuesByLabel.get(normalizeLabel(text)),
-    `one of ${names.join(", ")}`,
-  );
-}
-
 function removeTrackingParameters(link) {
   const url = new URL(link);
   const names = [...url.searchParams.keys()].filter((name) => TRACKING_PARAMETER.test(name));
@@ -77,10 +54,6 @@ function removeTrackingParameters(link) {
 
 const formatSchema = createChoiceSchema(DEFAULT_HOURS_BY_FORMAT);
 const priceSchema = z.number().min(0).max(100_000);
-const dateSchema = z.union(
-  [z.string().regex(/^\d{4}(?:-(?:0[1-9]|1[0-2]))?$/), z.iso.date()],
-  "expected YYYY, YYYY-MM or YYYY-MM-DD",
-);
 const urlSchema = textSchema
   .max(1000)
   .pipe(z.url({ protocol: /^https?$/, error: "expected an http or https link" }))

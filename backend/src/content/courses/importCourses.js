@@ -1,13 +1,6 @@
 import * as catalog from "../../modules/courses/catalog.service.js";
-import { formatProblem } from "../jsonLines.js";
+import { createRefusal } from "../importRefusal.js";
 import { readListings } from "./readListings.js";
-
-const MAX_QUOTED_PROBLEMS = 20;
-
-function createRefusal(reason, problems) {
-  const problemLines = problems.slice(0, MAX_QUOTED_PROBLEMS).map(formatProblem);
-  return new Error([...problemLines, `Nothing was imported: ${reason}.`].join("\n"));
-}
 
 /**
  * Imports listing files in the caller's transaction, and returns a report for `formatReport`.

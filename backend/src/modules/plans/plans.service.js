@@ -8,12 +8,12 @@ import { ApiError } from "../../apiError.js";
 import * as model from "./plans.model.js";
 import * as purchases from "./purchases.service.js";
 
-function createPlanLimitError(feature) {
+export function createPlanLimitError(feature) {
   return new ApiError(402, "upgrade_required", PLAN_LIMIT_MESSAGES[feature], { feature });
 }
 
 /** Usage is counted by calendar month in UTC, as "YYYY-MM". */
-function getUsageMonth(clock) {
+export function getUsageMonth(clock) {
   return clock.now().toISOString().slice(0, "YYYY-MM".length);
 }
 

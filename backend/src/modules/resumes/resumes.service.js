@@ -11,6 +11,8 @@ import * as targetJobs from "../targetJobs/targetJobs.service.js";
 import { enqueueParsing, resolveReadSkills } from "./resumeParsing.service.js";
 import * as model from "./resumes.model.js";
 
+export { summarizeProfile } from "./profileSummary.js";
+
 const EMPTY_PROFILE = { roles: [], education: [], certifications: [], qualities: [] };
 
 function describeResume(encryption, resume) {

@@ -1,3 +1,4 @@
+import { RANKS } from "@stepwell/rules/trajectories.js";
 import { z } from "zod";
 
 const id = z.string().regex(/^[a-z0-9]+(?:-[a-z0-9]+)*$/, "expected lower-case kebab form");
@@ -35,7 +36,7 @@ export const RECORD_SCHEMAS = {
     id,
     name: text,
     aliases: terms,
-    rank: z.enum(["entry", "individual", "senior", "manager", "director"]),
+    rank: z.enum(RANKS),
     soc: z.string().regex(/^\d{2}-\d{4}$/, "expected a SOC code such as 29-1141"),
     coreSkills: ids,
     typicalSkills: ids,

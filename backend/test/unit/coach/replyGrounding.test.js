@@ -1,0 +1,17 @@
+import { expect, test } from "vitest";
+import { removeUngroundedSentences } from "../../../src/modules/coach/replyGrounding.js";
+
+test.each(["It pays $95,000.", "It pays 95,000 dollars.", "Try [this](https://example.com/sql)."])(
+  "removes the sentence %s",
+  (sentence) => {
+    const reply = removeUngroundedSentences(`1. Learn SQL. ${sentence} Then apply.`, {});
+
+    expect(reply.split("\n")[0]).toBe("1. Learn SQL. Then apply.");
+  },
+);
+
+test("keeps an amount that the user gave", () => {
+  const reply = "You can ask for more than $70,000.";
+
+  expect(removeUngroundedSentences(reply, { message: "Is $70,000 fair?" })).toBe(reply);
+});
