@@ -1,6 +1,9 @@
 import { afterEach, expect, test } from "vitest";
 import { runInTransaction } from "../../src/config/database.js";
 import { importFigures } from "../../src/content/market/importFigures.js";
+import { readCuratedFigures } from "../../src/content/market/readFigures.js";
+import { storeCuratedFigures } from "../../src/modules/market/figures.service.js";
+import { CONTENT_DIRECTORY } from "../../src/reading/skills/taxonomy.js";
 import { runScript } from "../support/runScript.js";
 import { writeTemporaryFile } from "../support/temporaryFiles.js";
 import { setUpBackend } from "../support/testBackend.js";
@@ -72,6 +75,16 @@ test("a free user is offered the upgrade", async () => {
   const { api: freeApi } = await backend.signIn();
 
   expect((await freeApi.get("/market?skill=SQL")).status).toBe(402);
+});
+
+test("loading the same content again changes nothing", async () => {
+  const { entries } = readCuratedFigures(CONTENT_DIRECTORY, backend.context.taxonomy);
+
+  const report = await runInTransaction(backend.context, (transaction) =>
+    storeCuratedFigures(transaction, entries),
+  );
+
+  expect(report.unchangedCount).toBe(entries.length);
 });
 
 test("imported pay is the fallback for its country's regions", async () => {

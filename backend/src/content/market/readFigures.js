@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
+import { z } from "zod";
 import { getFigureKey } from "../../modules/market/figures.service.js";
 import { formatProblem } from "../jsonLines.js";
 import { mergeResults, readRecordFile, validateEntries } from "../recordFiles.js";
@@ -28,7 +29,7 @@ export function readFigures(filePaths, kind, taxonomy) {
   const lines = mergeResults(filePaths.map((filePath) => readRecordFile(filePath, columns)));
   const rows = mergeResults(lines.entries.map((entry) => expandRows(entry, rowKeys)));
   const schema = createSchema(taxonomy).transform((figure) => ({ kind, ...figure }));
-  const { entries, problems } = validateEntries(rows, schema, getFigureKey);
+  const { entries, problems } = validateEntries(rows, z.compile(schema), getFigureKey);
   // An invalid shared field fails in every row of its line, and is reported once.
   const problemsByText = new Map(problems.map((problem) => [formatProblem(problem), problem]));
   return { entries, problems: [...lines.problems, ...problemsByText.values()] };

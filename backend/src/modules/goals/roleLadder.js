@@ -27,7 +27,12 @@ export function getTitleRank(title, taxonomy) {
 
   if (hasModifier(JUNIOR_WORDS)) return "entry";
   if (rank === "manager" || rank === "director") {
-    return hasModifier(DEPUTY_WORDS) ? RANKS[RANKS.indexOf(rank) - 1] : rank;
+    // "Assistant Controller" names a role of its own, whose rank is already the lower one.
+    const superiorTitle = listWords(title)
+      .filter((word) => !DEPUTY_WORDS.has(word))
+      .join(" ");
+    const isDeputy = hasModifier(DEPUTY_WORDS) && matchRole(superiorTitle, taxonomy) === role;
+    return isDeputy ? RANKS[RANKS.indexOf(rank) - 1] : rank;
   }
   return hasModifier(RANK_WORDS.senior) ? "senior" : (rank ?? null);
 }

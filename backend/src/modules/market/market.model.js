@@ -6,8 +6,12 @@ export function lockFigures(database) {
 }
 
 /** Lists the figures that match `conditions`, curated before imported. */
-export function listFigures(database, conditions) {
-  return database("marketFigures").where(conditions).orderBy("isCurated", "desc").pluck("figure");
+export async function listFigures(database, conditions) {
+  const rows = await database("marketFigures")
+    .where(conditions)
+    .orderBy("isCurated", "desc")
+    .select("figure");
+  return rows.map((row) => row.figure);
 }
 
 export function listRoleFigures(database, roleIds, regions) {

@@ -20,7 +20,7 @@ function isKept(after) {
 test.each([
   "Develop the SQL queries that power weekly trading reports across 140 stores.",
   "Spearheaded weekly trading reports for 140 Example Retail Group stores, using PostgreSQL",
-  "Optimize PostgreSQL queries. Deliver weekly trading reports to 140 stores",
+  "Author PostgreSQL queries. Deliver weekly trading reports to 140 stores",
 ])("keeps %s", (after) => {
   expect(isKept(after)).toBe(true);
 });
