@@ -16,7 +16,7 @@ const TOPICS = [
   {
     icon: GraduationCap,
     title: "Courses and certifications",
-    text: "Titles, links and hours come from the catalog of the provider named on each one. Prices change, so check with the provider before you pay.",
+    text: "Titles, links and hours come from the catalog of the provider named on each one. Hours marked “about” are our estimate. Prices change, so check with the provider before you pay.",
   },
   {
     icon: Banknote,
@@ -36,7 +36,7 @@ const TOPICS = [
   {
     icon: Tags,
     title: "Skills and roles",
-    text: "Our own list, checked against ESCO (European Commission), O*NET (US Department of Labor, CC BY 4.0) and Qarera's skill names. Our reader learned to spot skills from SkillSpan (Zhang et al., 2022) and Green et al. (2022, CC BY 4.0).",
+    text: "Our own list, checked against O*NET (US Department of Labor, CC BY 4.0). Our reader learned to spot skills from SkillSpan (Zhang et al., 2022) and Green et al. (2022, CC BY 4.0).",
   },
 ];
 
