@@ -43,10 +43,10 @@ export function resolveCoursePrice(listing, provider) {
 }
 
 /** "$1,490" or "$19.99". */
-export function formatMoney(amount) {
+export function formatMoney(amount, currency = CATALOG_CURRENCY) {
   return amount.toLocaleString("en-US", {
     style: "currency",
-    currency: CATALOG_CURRENCY,
+    currency,
     minimumFractionDigits: Number.isInteger(amount) ? 0 : 2,
   });
 }

@@ -7,6 +7,12 @@ export function useAnalyses() {
   return useQuery({ queryKey: ["analyses"], queryFn: analysesApi.fetchAnalyses });
 }
 
+/** The summary of the active analysis, or undefined. */
+export function useActiveAnalysis() {
+  const { items, activeId } = useAnalyses().data ?? {};
+  return items?.find((analysis) => analysis.id === activeId);
+}
+
 export function useAnalysis(analysisId) {
   return useQuery({
     queryKey: getAnalysisKey(analysisId),

@@ -9,11 +9,17 @@ import { useDebouncedValue } from "./useDebouncedValue";
 
 const SEARCH_GC_TIME_MS = 60_000;
 
-function useTaxonomySearch(kind, search, typedText) {
+const SEARCHES_BY_KIND = {
+  skills: searchSkills,
+  roles: searchRoles,
+  certifications: searchCertifications,
+};
+
+export function useTaxonomySearch(kind, typedText) {
   const searchText = useDebouncedValue(typedText.trim());
   return useQuery({
     queryKey: ["taxonomySearch", kind, searchText],
-    queryFn: async () => ({ ...(await search(searchText)), searchText }),
+    queryFn: async () => ({ ...(await SEARCHES_BY_KIND[kind](searchText)), searchText }),
     enabled: searchText !== "",
     placeholderData: keepPreviousData,
     gcTime: SEARCH_GC_TIME_MS,
@@ -22,15 +28,11 @@ function useTaxonomySearch(kind, search, typedText) {
 }
 
 export function useSkillSearch(typedText) {
-  return useTaxonomySearch("skills", searchSkills, typedText);
+  return useTaxonomySearch("skills", typedText);
 }
 
 export function useRoleSearch(typedText) {
-  return useTaxonomySearch("roles", searchRoles, typedText);
-}
-
-export function useCertificationSearch(typedText) {
-  return useTaxonomySearch("certifications", searchCertifications, typedText);
+  return useTaxonomySearch("roles", typedText);
 }
 
 export function useCreateOwnSkill() {

@@ -1,12 +1,15 @@
 import { achievementRoutes } from "../screens/achievements/routes";
 import { assessmentRoutes } from "../screens/assessments/routes";
 import { certificationRoutes } from "../screens/certifications/routes";
+import { coachRoutes } from "../screens/coach/routes";
+import { goalRoutes } from "../screens/goals/routes";
 import { courseRoutes } from "../screens/courses/routes";
 import { analysisRoutes } from "../screens/analysis/routes";
 import { resumeRoutes } from "../screens/resumes/routes";
 import { settingsRoutes } from "../screens/settings/routes";
 import { signInRoutes } from "../screens/signIn/routes";
 import { targetJobRoutes } from "../screens/targetJob/routes";
+import { trendRoutes } from "../screens/trends/routes";
 
 // A route is `{ name, path, component, options? }`. Each feature lists its own in
 // screens/<feature>/routes.js.
@@ -20,9 +23,12 @@ export const SIGNED_IN_ROUTES = [
   ...achievementRoutes,
   ...assessmentRoutes,
   ...certificationRoutes,
+  ...coachRoutes,
   ...courseRoutes,
+  ...goalRoutes,
   ...analysisRoutes,
   ...resumeRoutes,
   ...targetJobRoutes,
+  ...trendRoutes,
   ...settingsRoutes,
 ];

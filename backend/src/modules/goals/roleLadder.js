@@ -57,8 +57,11 @@ export function listNeighbouringRoles(currentTitle, targetTitle, taxonomy) {
       Boolean,
     ).length;
 
+  const isEarlierRole = (role) =>
+    role.nextRoles.includes(currentRole?.id) && !currentRole.nextRoles.includes(role.id);
+
   const linkedRoleNames = [...taxonomy.roles.values()]
-    .filter((role) => role !== currentRole && role !== targetRole)
+    .filter((role) => role !== currentRole && role !== targetRole && !isEarlierRole(role))
     .filter((role) => countLinks(role) > 0 && RANKS.indexOf(role.rank) <= maxRankIndex)
     .sort((first, second) => countLinks(second) - countLinks(first))
     .map((role) => role.name);

@@ -7,10 +7,9 @@ import {
 import Link from "lucide-react-native/icons/link";
 import { useState } from "react";
 import { z } from "zod";
-import { Button, ControlledField, DateField, Screen } from "../../components";
+import { Button, ControlledField, DateField, Screen, SuggestionField } from "../../components";
 import { useSaveCertification } from "../../hooks/useCertifications";
 import { useZodForm } from "../../hooks/useZodForm";
-import { CertificationNameField } from "./CertificationNameField";
 import { LinkedSkillsField } from "./LinkedSkillsField";
 
 // The form holds each skill's name too, so that an unsynced certification can show it.
@@ -42,8 +41,7 @@ export function CertificationForm({ title, initialValues = {}, draftKey }) {
     },
   );
 
-  function applyKnownCertification({ name, issuer, skills }) {
-    setValue("name", name, { shouldValidate: true });
+  function applyKnownCertification({ issuer, skills }) {
     if (issuer) setValue("issuer", issuer, { shouldValidate: true });
 
     // The skills of an earlier choice are replaced; those that the user linked stay.
@@ -76,7 +74,8 @@ export function CertificationForm({ title, initialValues = {}, draftKey }) {
     >
       <ControlledField
         control={control}
-        as={CertificationNameField}
+        as={SuggestionField}
+        kind="certifications"
         name="name"
         label="Name"
         placeholder="Such as BLS, CPA or PMP"

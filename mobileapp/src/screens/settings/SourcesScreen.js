@@ -20,8 +20,8 @@ const TOPICS = [
   },
   {
     icon: Banknote,
-    title: "Salaries and job growth",
-    text: "US Bureau of Labor Statistics: Occupational Employment and Wage Statistics, and Employment Projections.",
+    title: "Salaries",
+    text: "US Bureau of Labor Statistics: Occupational Employment and Wage Statistics. Each figure covers a whole occupation, at all levels of experience.",
   },
   {
     icon: TrendingUp,

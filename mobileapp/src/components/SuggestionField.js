@@ -1,12 +1,19 @@
 import { useState } from "react";
-import { ListCard, ListRow, TextField } from "../../components";
-import { useCertificationSearch } from "../../hooks/useTaxonomy";
+import { useTaxonomySearch } from "../hooks/useTaxonomy";
+import { ListCard } from "./Card";
+import { ListRow } from "./ListRow";
+import { TextField } from "./TextField";
 
-/** A text field that suggests known certifications. A choice calls `onSelectKnown` with it. */
-export function CertificationNameField({ onChange, onSelectKnown, ...fieldProps }) {
+/**
+ * A text field that suggests known names and accepts any other.
+ *
+ * @param props.kind `roles` or `certifications`.
+ * @param props.onSelectKnown Called with a chosen suggestion, after `onChange` with its name.
+ */
+export function SuggestionField({ kind, onChange, onSelectKnown, ...fieldProps }) {
   // Only typing searches: a prefilled or chosen name needs no suggestions.
   const [typedText, setTypedText] = useState("");
-  const { data } = useCertificationSearch(typedText);
+  const { data } = useTaxonomySearch(kind, typedText);
   const suggestions = typedText.trim() && data ? data.items : [];
 
   function changeText(text) {
@@ -16,7 +23,8 @@ export function CertificationNameField({ onChange, onSelectKnown, ...fieldProps 
 
   function selectSuggestion(suggestion) {
     setTypedText("");
-    onSelectKnown(suggestion);
+    onChange(suggestion.name);
+    onSelectKnown?.(suggestion);
   }
 
   return (
@@ -28,7 +36,7 @@ export function CertificationNameField({ onChange, onSelectKnown, ...fieldProps 
             <ListRow
               key={suggestion.name}
               title={suggestion.name}
-              subtitle={suggestion.issuer}
+              subtitle={kind === "roles" ? suggestion.field : suggestion.issuer}
               trailing={null}
               onPress={() => selectSuggestion(suggestion)}
             />
