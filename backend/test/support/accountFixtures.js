@@ -2,6 +2,7 @@
 // `createFullAccount`, and each of its routes that takes an id to `listRequestsWithIds`.
 import { formatISO } from "date-fns/formatISO";
 import { expect, vi } from "vitest";
+import { createPredictedGoal, sendCoachMessage } from "./career.js";
 import {
   buildCertification,
   completeAssessment,
@@ -31,6 +32,7 @@ export const IMPERSONAL_TABLES = [
   "courses",
   "knex_migrations",
   "knex_migrations_lock",
+  "market_figures",
   "oauth_attempts",
   "providers",
 ];
@@ -96,6 +98,12 @@ async function createPathRecords(api, { analysis }) {
   return { path, courseStep, alternativeCourses: alternatives.items };
 }
 
+async function createCareerRecords(api, { analysis }) {
+  await readBody(sendCoachMessage(api));
+  await readBody(api.post("/coach/rewrites").send({ analysisId: analysis.id }));
+  return { goal: await createPredictedGoal(api) };
+}
+
 /** Creates a premium account with a row in every table of user data, and returns its records. */
 export async function createFullAccount(backend) {
   const session = await backend.signIn();
@@ -103,7 +111,8 @@ export async function createFullAccount(backend) {
   const mainJobRecords = await createMainJobRecords(session.api);
   const learningRecords = await createLearningRecords(session.api);
   const pathRecords = await createPathRecords(session.api, mainJobRecords);
-  return { ...session, ...mainJobRecords, ...learningRecords, ...pathRecords };
+  const careerRecords = await createCareerRecords(session.api, mainJobRecords);
+  return { ...session, ...mainJobRecords, ...learningRecords, ...pathRecords, ...careerRecords };
 }
 
 function listResumeRequests({ resume, resumeSuggestions }) {
@@ -212,6 +221,16 @@ function listPathRequests({ analysis, path, courseStep, alternativeCourses }) {
   ];
 }
 
+function listCareerRequests({ analysis, goal }) {
+  const url = `/goals/${goal.id}`;
+  return [
+    ["PATCH", url, { status: "achieved" }],
+    ["DELETE", url],
+    ["POST", `${url}/trajectories`],
+    ["POST", "/coach/rewrites", { analysisId: analysis.id }],
+  ];
+}
+
 /**
  * Lists valid requests that name the records of `account`, in a URL or a body. Each is
  * `[method, url, body, statusForOthers = 404]`. DELETEs run last, in reverse order, so list a
@@ -226,5 +245,6 @@ export function listRequestsWithIds(account) {
     listAssessmentRequests,
     listCertificationRequests,
     listPathRequests,
+    listCareerRequests,
   ].flatMap((listRequests) => listRequests(account));
 }
