@@ -35,14 +35,15 @@ function getCoverageStatus(gap, plannedHours) {
 }
 
 /**
- * Returns `gaps`, each with its `plannedHours` and its `coverage`: covered, partial or omitted.
+ * Returns `gaps`, each with `plannedHours`, `hasCourse` and `coverage`: covered, partial or omitted.
  *
  * @param path.gaps `{ anyOf: [{ skillId, name, level }], estHours }`, as they were when planned
  */
 export function computeCoverage({ gaps, steps }) {
   return gaps.map((gap) => {
     const plannedHours = countPlannedHours(gap, gaps, steps);
-    return { ...gap, plannedHours, coverage: getCoverageStatus(gap, plannedHours) };
+    const hasCourse = steps.some((step) => step.course && isStepForGap(step, gap));
+    return { ...gap, plannedHours, hasCourse, coverage: getCoverageStatus(gap, plannedHours) };
   });
 }
 

@@ -34,7 +34,7 @@ function PlannedGaps({ gaps }) {
     <>
       <SectionLabel large>What it covers</SectionLabel>
       <ListCard>
-        {gaps.map(({ name, coverage, plannedHours, estHours }) => (
+        {gaps.map(({ name, coverage, plannedHours, estHours, hasCourse }) => (
           <View key={name} style={styles.gap}>
             <Row spread>
               <Text variant="bodyStrong" style={styles.gapName}>
@@ -49,7 +49,7 @@ function PlannedGaps({ gaps }) {
               max={estHours}
             />
             <Text variant="caption" color="muted">
-              {plannedHours} h planned, about {estHours} h needed
+              {plannedHours} h planned, about {estHours} h needed{hasCourse ? "" : " · no course"}
             </Text>
           </View>
         ))}

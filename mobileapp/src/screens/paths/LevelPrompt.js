@@ -29,6 +29,7 @@ export function LevelPrompt({ skill, onDismiss }) {
 
 const styles = StyleSheet.create({
   prompt: {
+    gap: SPACING.xxs,
     marginBottom: SPACING.sm,
     padding: SPACING.sm,
     paddingBottom: SPACING.xs,

@@ -22,10 +22,10 @@ export function formatStepHeading(step) {
 
 function formatStepCost({ course, cost, billedMonths }) {
   if (!course) return null;
-  if (cost === null || billedMonths === null) return formatCoursePrice(course);
-  if (billedMonths === 0) return "In a month already counted";
+  if (cost === 0 && billedMonths === 0) return "No extra cost";
+  if (!cost) return formatCoursePrice(course);
   const amount = `${course.costMax ? "from " : ""}${formatMoney(cost)}`;
-  return `${amount} (${formatCount(billedMonths, "month")})`.replaceAll(" ", "\u00a0");
+  return billedMonths ? `${amount} (${formatCount(billedMonths, "month")})` : amount;
 }
 
 /** "Coursera · 54 h · $98 (2 months)" */
@@ -34,7 +34,7 @@ export function formatStepFacts(step) {
   return joinFacts([
     course ? course.provider : ACTIVITIES[activity].source,
     formatUnbrokenHours({ hours, isHoursEstimated: course ? course.isHoursEstimated : true }),
-    formatStepCost(step),
+    formatStepCost(step)?.replaceAll(" ", "\u00a0"),
   ]);
 }
 
@@ -44,9 +44,7 @@ export function formatCostNote({ steps, totalCost }) {
   const sentences = [
     totalCost > 0 && "Prices are typical ones, so check before you pay.",
     steps.some((step) => step.billedMonths > 0) &&
-      "A subscription counts only for the months you need it: cancel in between.",
-    steps.some((step) => step.cost > 0 && step.course.costMax) &&
-      "A price range counts at its low end.",
+      "A provider's courses share one subscription, counted only for the months you need it.",
     unknownCount > 0 && `The total leaves out ${formatCount(unknownCount, "unknown price")}.`,
     steps.some((step) => step.activity === "supervised") &&
       "Supervised training may have fees of its own.",

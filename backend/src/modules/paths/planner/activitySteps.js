@@ -1,6 +1,7 @@
 // Steps that the user arranges, with no catalog entry: practice, supervised work and the project.
 import { LEVELS } from "@stepwell/rules/levels.js";
 import { countPlannedHours, getPlannedSkill, isStepForGap } from "@stepwell/rules/pathCoverage.js";
+import { joinNames } from "@stepwell/rules/text.js";
 import { isCertificationClass } from "./catalogStep.js";
 import { selectFocusGaps } from "./gaps.js";
 import {
@@ -12,9 +13,13 @@ import { explainMissingCourse, formatSkillName, formatSkillNames } from "./reaso
 import { isInScope } from "./skillScopes.js";
 import { findSupervision, SUPERVISED_WORK } from "./supervision.js";
 
-const HOURS_PER_SKILL = { practice: 15, project: 15, supervised: 24 };
+const ACTIVITY_HOURS = {
+  practice: { perSkill: 15, max: 15 },
+  project: { perSkill: 15, max: 40 },
+  supervised: { perSkill: 24, max: 80 },
+};
+const MIN_ACTIVITY_HOURS = 5;
 const OFFICE_TOOL_HOURS = 5;
-const ACTIVITY_HOURS = { min: 5, max: 40 };
 const MAX_PROJECT_SKILL_COUNT = 3;
 const MAX_SUPERVISED_SKILL_COUNT = 5;
 
@@ -30,15 +35,13 @@ function listPlannedGaps(steps, { gaps }) {
 const hasCourse = ({ gapSteps }) => gapSteps.some((step) => step.kind === "course");
 
 function buildActivityStep(activity, plannedGaps, wording) {
-  const hours = plannedGaps.reduce(
-    (sum, gap) => sum + Math.min(gap.remainingHours, HOURS_PER_SKILL[activity]),
-    0,
-  );
+  const { perSkill, max } = ACTIVITY_HOURS[activity];
+  const hours = plannedGaps.reduce((sum, gap) => sum + Math.min(gap.remainingHours, perSkill), 0);
   return {
     kind: "project",
     activity,
     course: null,
-    hours: Math.min(Math.max(hours, ACTIVITY_HOURS.min), ACTIVITY_HOURS.max),
+    hours: Math.min(Math.max(hours, MIN_ACTIVITY_HOURS), max),
     skillIds: plannedGaps.map(({ skill }) => skill.skillId),
     ...wording,
   };
@@ -61,12 +64,12 @@ export function buildPracticeStep(gap, request) {
   });
 }
 
-function buildSupervisedStep({ title, advice }, plannedGaps, request) {
-  const skills = plannedGaps.map((gap) => gap.skill);
-  const untaughtSkills = plannedGaps.filter((gap) => !hasCourse(gap)).map((gap) => gap.skill);
+function buildSupervisedStep({ title, advice }, plannedGaps) {
+  const names = plannedGaps.map((gap) => gap.skill.name);
   const sentences = [
-    `You can only learn ${formatSkillNames(skills, request.taxonomy)} properly under supervision.`,
-    untaughtSkills.length > 0 && explainMissingCourse(untaughtSkills, request),
+    `This work is learned under supervision: ${joinNames(names, "and")}.`,
+    !plannedGaps.every(hasCourse) &&
+      `We found no suitable course for ${plannedGaps.some(hasCourse) ? "some of it" : "it"}.`,
     "These hours are a start: your supervisor decides when you're ready.",
   ];
   const reason = sentences.filter(Boolean).join(" ");
@@ -83,7 +86,7 @@ export function addSupervisedSteps(steps, request) {
     const plannedGaps = openGaps
       .filter(({ skill }) => findSupervision(skill.skillId, request) === work)
       .slice(0, MAX_SUPERVISED_SKILL_COUNT);
-    return plannedGaps.length > 0 ? [buildSupervisedStep(work, plannedGaps, request)] : [];
+    return plannedGaps.length > 0 ? [buildSupervisedStep(work, plannedGaps)] : [];
   });
   return [...steps, ...supervisedSteps];
 }
