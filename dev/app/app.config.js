@@ -1,7 +1,10 @@
-const appConfig = require("@stepwell/mobileapp/app.config");
+const createAppConfig = require("@stepwell/mobileapp/app.config");
 
-module.exports = {
-  ...appConfig,
-  platforms: [...appConfig.platforms, "web"],
-  web: { output: "single" },
+module.exports = (configContext) => {
+  const appConfig = createAppConfig(configContext);
+  return {
+    ...appConfig,
+    platforms: [...appConfig.platforms, "web"],
+    web: { ...appConfig.web, output: "single" },
+  };
 };

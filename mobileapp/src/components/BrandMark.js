@@ -1,18 +1,23 @@
 import { StyleSheet } from "react-native";
 import { Path, Svg } from "react-native-svg";
+import MARK from "../constants/mark.json";
 import { COLORS, SHADOWS } from "../constants/theme";
 import { Gradient } from "./Gradient";
 
 /** Stepwell's mark: a line climbing three steps. */
 export function BrandMark({ size = 68 }) {
   return (
-    <Gradient aria-hidden style={[styles.tile, { width: size, borderRadius: size * 0.3 }]}>
-      <Svg width={size} height={size} viewBox="0 0 68 68">
+    <Gradient
+      aria-hidden
+      colors={MARK.gradient}
+      style={[styles.tile, { width: size, borderRadius: size * MARK.cornerRatio }]}
+    >
+      <Svg width={size} height={size} viewBox={`0 0 ${MARK.size} ${MARK.size}`}>
         <Path
-          d="M21 46h9v-9h9v-9h9v-7"
+          d={MARK.path}
           fill="none"
           stroke={COLORS.onDark}
-          strokeWidth={4}
+          strokeWidth={MARK.strokeWidth}
           strokeLinecap="round"
           strokeLinejoin="round"
         />
