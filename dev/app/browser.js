@@ -1,6 +1,7 @@
 import { showToast } from "@stepwell/mobileapp/src/services/toasts";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 import { enableScreens } from "react-native-screens";
+import { BrowserPager } from "./BrowserPager";
 import { browserReminders } from "./browserReminders";
 
 const TOKEN_KEY = "stepwell.token";
@@ -44,4 +45,5 @@ export const browserServices = {
   connectivity,
   backgroundSync,
   reminders: browserReminders,
+  Pager: BrowserPager,
 };

@@ -40,14 +40,20 @@ export async function startJourney(backendOptions) {
   /**
    * Opens the app at `path` on a new device, signed in when `email` is given.
    *
+   * @param options.isFirstRun Opens a device that has not been through the intro and tour.
    * @param options.storage Initial localStorage entries. Other options go to `browser.newContext`.
    */
-  async function openPage({ email, path = "/", storage = {}, ...contextOptions } = {}) {
+  async function openPage({
+    email,
+    path = "/",
+    isFirstRun = false,
+    storage = {},
+    ...contextOptions
+  } = {}) {
     const tokenEntry = email && { "stepwell.token": (await backend.signIn(email)).token };
-    const localStorage = Object.entries({ ...tokenEntry, ...storage }).map(([name, value]) => ({
-      name,
-      value,
-    }));
+    const tourEntry = !isFirstRun && { "stepwell.device.tourDone": "true" };
+    const entries = Object.entries({ ...tokenEntry, ...tourEntry, ...storage });
+    const localStorage = entries.map(([name, value]) => ({ name, value }));
     const context = await browser.newContext({
       baseURL: webServer.url,
       viewport: PHONE_VIEWPORT,

@@ -19,6 +19,7 @@ export { LevelBadge } from "./LevelBadge";
 export { LevelPicker } from "./LevelPicker";
 export { LevelReasons } from "./LevelReasons";
 export { ListRow } from "./ListRow";
+export { OneTimeHint } from "./OneTimeHint";
 export { Pill, StatusPill } from "./Pill";
 export { ProgressBar } from "./ProgressBar";
 export { QueryView } from "./QueryView";

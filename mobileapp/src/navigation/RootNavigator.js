@@ -2,8 +2,9 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { COLORS } from "../constants/theme";
 import { useSession } from "../context/SessionContext";
+import { useIsTourDone } from "../hooks/useTourDone";
 import { createLinking } from "./linking";
-import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "./routes";
+import { FIRST_RUN_ROUTES, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "./routes";
 import { saveNavigationState } from "./savedState";
 import { wrapInErrorBoundary } from "./ScreenErrorBoundary";
 import { TabNavigator } from "./TabNavigator";
@@ -19,7 +20,8 @@ const NAVIGATION_THEME = {
 
 export function RootNavigator({ initialState, onReady }) {
   const { isSignedIn } = useSession();
-  const routes = isSignedIn ? [TABS_ROUTE, ...SIGNED_IN_ROUTES] : SIGNED_OUT_ROUTES;
+  const signedOutRoutes = useIsTourDone() ? SIGNED_OUT_ROUTES : FIRST_RUN_ROUTES;
+  const routes = isSignedIn ? [TABS_ROUTE, ...SIGNED_IN_ROUTES] : signedOutRoutes;
 
   return (
     <NavigationContainer

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useStartAnalysis } from "../hooks/useStartAnalysis";
+import { useTourDoneSync } from "../hooks/useTourDone";
 import { useBadgeNotices } from "../screens/achievements/useBadgeNotices";
 import { useRenewalReminders } from "../screens/certifications/useRenewalReminders";
 import { CoachScreen } from "../screens/coach/CoachScreen";
@@ -16,6 +17,7 @@ export function TabNavigator() {
   // The tabs stay mounted under every other screen for as long as the user is signed in.
   useBadgeNotices();
   useRenewalReminders();
+  useTourDoneSync();
 
   return (
     <Tab.Navigator

@@ -1,5 +1,5 @@
 import { createURL } from "expo-linking";
-import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "./routes";
+import { FIRST_RUN_ROUTES, SIGNED_IN_ROUTES } from "./routes";
 import { TABS } from "./tabs";
 
 function mapNamesToPaths(routes) {
@@ -14,7 +14,7 @@ export function createLinking(initialRouteName) {
       initialRouteName,
       screens: {
         Tabs: { screens: mapNamesToPaths(TABS) },
-        ...mapNamesToPaths(SIGNED_OUT_ROUTES),
+        ...mapNamesToPaths(FIRST_RUN_ROUTES),
         ...mapNamesToPaths(SIGNED_IN_ROUTES),
       },
     },

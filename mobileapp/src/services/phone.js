@@ -4,6 +4,7 @@ import * as SecureStore from "expo-secure-store";
 import * as TaskManager from "expo-task-manager";
 import { authSession } from "./authSession";
 import { Share } from "react-native";
+import PagerView from "react-native-pager-view";
 import { phoneReminders } from "./phoneReminders";
 
 const TOKEN_KEY = "stepwell.token";
@@ -51,4 +52,5 @@ export const phoneServices = {
   connectivity,
   backgroundSync,
   reminders: phoneReminders,
+  Pager: PagerView,
 };

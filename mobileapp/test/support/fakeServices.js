@@ -1,3 +1,5 @@
+import PagerView from "react-native-pager-view";
+
 export const TEST_USER = {
   id: "user-1",
   email: "sam@example.com",
@@ -24,6 +26,7 @@ export function createFakeServices({ token = null } = {}) {
       },
     },
     connectivity: { subscribe: () => () => {} },
+    Pager: PagerView,
     backgroundSync: { register: jest.fn() },
     reminders: {
       getPermission: jest.fn(async () => ({ isGranted: true, canAskAgain: true })),

@@ -81,8 +81,17 @@ export async function renderWithApp(subject, { api: handlers, user = {}, params,
   return { api, onNavigate, queryClient, session, services: allServices };
 }
 
-/** Starts the whole app as an entry point does. `token: null` starts it signed out. */
-export async function launchApp({ api: handlers, token = "test-token", services } = {}) {
+/**
+ * Starts the whole app as an entry point does. `token: null` starts it signed out, and
+ * `isFirstRun` on a device that has not been through the intro and tour.
+ */
+export async function launchApp({
+  api: handlers,
+  token = "test-token",
+  isFirstRun = false,
+  services,
+} = {}) {
+  if (!isFirstRun) await deviceStore.set("tourDone", true);
   const api = installFakeApi({ "GET /me": TEST_USER, ...handlers });
   const App = createApp({ ...createFakeServices({ token }), ...services });
   render(<App />);

@@ -2,7 +2,7 @@ import { getBestSkill, selectItems, shouldLeadWithPriorities } from "@stepwell/r
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { EaseIn } from "../../components";
+import { EaseIn, OneTimeHint } from "../../components";
 import { AnalysisNotices } from "./AnalysisNotices";
 import { CredentialsSection } from "./CredentialsSection";
 import { GapChart } from "./GapChart";
@@ -12,6 +12,9 @@ import { PremiumInsights } from "./PremiumInsights";
 import { PrioritiesSection } from "./PrioritiesSection";
 import { ReadinessCard } from "./ReadinessCard";
 import { ScoreSheet } from "./ScoreSheet";
+
+const CHART_HINT =
+  "The solid bar is your level and the tick is what the job needs. Tap a skill to see why.";
 
 export function AnalysisReport({ analysis }) {
   const [openItemId, setOpenItemId] = useState(null);
@@ -30,6 +33,7 @@ export function AnalysisReport({ analysis }) {
       <AnalysisNotices analysis={analysis} />
       {leadsWithPriorities && priorities}
       <EaseIn index={1}>
+        <OneTimeHint name="chart" message={CHART_HINT} />
         <GapChart analysis={analysis} onSelectItem={selectItem} />
       </EaseIn>
       {!analysis.isFrozen && <CredentialsSection analysis={analysis} />}

@@ -3,6 +3,7 @@ import { getRegionName } from "@stepwell/rules/regions.js";
 import Bell from "lucide-react-native/icons/bell";
 import BookOpen from "lucide-react-native/icons/book-open";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Compass from "lucide-react-native/icons/compass";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import UserRound from "lucide-react-native/icons/user-round";
@@ -62,6 +63,12 @@ function SettingsSections({ account, onNavigate }) {
         <RestorePurchasesRow />
       </Section>
       <Section index={2} title="Help">
+        <ListRow
+          icon={Compass}
+          title="Replay the tour"
+          subtitle="The four tabs, on an example"
+          onPress={() => onNavigate("Tour")}
+        />
         <ListRow
           icon={LifeBuoy}
           title="Contact support"
