@@ -35,12 +35,13 @@ export function assertResume({ text, roles, education, skills }, sections) {
   const hasSection = sections.some(({ kind }) => RESUME_SECTION_KINDS.has(kind));
   if (SALUTATION.test(text) && !hasSection) throw createRefusal("cover_letter");
 
+  const skillCount = skills.filter(({ evidence }) => evidence.length > 0).length;
   const hasEntries = roles.length > 0 || education.some(({ institution }) => institution);
   const isFreeForm =
-    skills.length >= MIN_SKILL_COUNT_WITHOUT_STRUCTURE &&
+    skillCount >= MIN_SKILL_COUNT_WITHOUT_STRUCTURE &&
     CONTACT_DETAIL.test(text) &&
     /\b(?:experience|worked|years)/i.test(text);
-  if (!hasEntries && !(hasSection && skills.length > 0) && !isFreeForm) {
+  if (!hasEntries && !(hasSection && skillCount > 0) && !isFreeForm) {
     throw createRefusal("not_a_resume");
   }
 }

@@ -93,6 +93,8 @@ describe("inferred skills", () => {
   test.each([
     ["SQL", "Implied by PostgreSQL", "Skills\nPostgreSQL"],
     ["Microsoft Office", "Implied by Word and Excel", "Skills\nMicrosoft Word, Microsoft Excel"],
+    ["English", "Your resume is in English", CAREER],
+    ["Computer literacy", "Implied by Tableau", "Skills\nTableau"],
     ["Project management", "From your certification", `${CAREER}\nCertifications\nPMP`],
     [
       "Patient assessment",

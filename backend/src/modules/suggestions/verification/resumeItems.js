@@ -49,7 +49,7 @@ export function createResumeVerifier({ text }, taxonomy, now) {
   const sections = splitIntoSections(readTextLines(text));
   const roles = findRoles(sections, taxonomy);
   const passages = removeInstructions(
-    listPassages(sections, { roles, education: findEducation(sections, now) }).map((passage) => ({
+    listPassages(sections, { roles, education: findEducation(sections, now) }, taxonomy).map((passage) => ({
       ...passage,
       text: passage.line.text,
       maskedText: passage.text,

@@ -8,7 +8,7 @@ import { measureTenure, MONTHS_PER_YEAR } from "./tenure.js";
 const CERTIFIED_LEVEL = 70;
 const LEVEL_BY_DEGREE = { certificate: 35, associate: 40, bachelor: 45, master: 55, doctorate: 70 };
 const UNFINISHED_DEGREE_LEVEL = 30;
-const CONFIDENCE = { certification: 0.85, degree: 0.8, role: 0.75 };
+const CONFIDENCE = { certification: 0.85, degree: 0.8, role: 0.75, basics: 0.75 };
 const MIN_CONFIDENCE_TO_IMPLY = 0.75;
 const IMPLICATION_CONFIDENCE_LOSS = 0.05;
 
@@ -69,16 +69,9 @@ export function inferFromEducation(education, taxonomy) {
 
 export function inferFromSkills(skills, taxonomy) {
   return skills
-    .filter((skill) => skill.skillId && skill.confidence >= MIN_CONFIDENCE_TO_IMPLY)
-    .flatMap(({ skillId, name, level, confidence, evidence }) =>
-      [...getImpliedSkillIds(skillId, taxonomy)].map((impliedId) => ({
-        skillId: impliedId,
-        level: Math.min(level, MAX_LEVEL_FROM_USE),
-        confidence: confidence - IMPLICATION_CONFIDENCE_LOSS,
-        reason: `Implied by ${name}`,
-        sourceId: skillId,
-        evidence: evidence.slice(0, 1),
-      })),
+    .filter(canImply)
+    .flatMap((skill) =>
+      Array.from(getImpliedSkillIds(skill.skillId, taxonomy), (id) => createImplication(skill, id)),
     );
 }
 
@@ -88,14 +81,47 @@ export function inferSuites(skillsById, taxonomy) {
     const tools = toolIds.flatMap((toolId) => skillsById.get(toolId) ?? []);
     if (skillsById.has(id) || tools.length < 2 || !taxonomy.skills.has(id)) return [];
     const [best, second] = tools.sort((first, other) => other.level - first.level);
-    return {
-      skillId: id,
+    return tools.map((tool) => ({
+      ...createImplication(tool, id),
       level: second.level,
-      confidence: second.confidence - IMPLICATION_CONFIDENCE_LOSS,
       reason: `Implied by ${best.name} and ${second.name}`,
-      evidence: best.evidence.slice(0, 1),
-    };
+    }));
   });
+}
+
+/** Infers what postings ask for and resumes leave unsaid: English, and using a computer. */
+export function inferBasics(skills, taxonomy) {
+  const english = {
+    skillId: "english",
+    level: LEVELS.strong,
+    confidence: CONFIDENCE.basics,
+    reason: "Your resume is in English",
+    evidence: [],
+  };
+  const computerUses = skills
+    .filter((skill) => !skill.inferred && canImply(skill))
+    .filter((skill) => isSoftware(taxonomy.skills.get(skill.skillId), taxonomy))
+    .map((skill) => createImplication(skill, "computer-literacy"));
+  return [english, ...computerUses].filter(({ skillId }) => taxonomy.skills.has(skillId));
+}
+
+function isSoftware({ type, field, category }, taxonomy) {
+  return type === "tool" && (taxonomy.fields.get(field).software || /software/i.test(category));
+}
+
+function canImply({ skillId, confidence }) {
+  return skillId !== null && confidence >= MIN_CONFIDENCE_TO_IMPLY;
+}
+
+function createImplication(source, skillId) {
+  return {
+    skillId,
+    level: Math.min(source.level, MAX_LEVEL_FROM_USE),
+    confidence: source.confidence - IMPLICATION_CONFIDENCE_LOSS,
+    reason: `Implied by ${source.name}`,
+    sourceId: source.skillId,
+    evidence: source.evidence.slice(0, 1),
+  };
 }
 
 function quoteField({ line, start, end }) {

@@ -2,6 +2,7 @@ import { buildEvidence } from "../../evidence.js";
 import { groupBy } from "../grouping.js";
 import { estimateLevel, getListedLevel } from "./estimateLevel.js";
 import {
+  inferBasics,
   inferFromCertifications,
   inferFromEducation,
   inferFromRoles,
@@ -40,6 +41,7 @@ export function rateSkills(mentions, { roles, education, certifications }, taxon
   addInferences(skills, inferFromCertifications(certifications, taxonomy, now), taxonomy);
   addInferences(skills, inferFromEducation(education, taxonomy), taxonomy);
   addInferences(skills, inferFromSkills([...skills.values()], taxonomy), taxonomy);
+  addInferences(skills, inferBasics([...skills.values()], taxonomy), taxonomy);
   addInferences(skills, inferSuites(skills, taxonomy), taxonomy);
 
   return Array.from(skills.values(), roundSkill).sort(
