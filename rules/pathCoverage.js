@@ -1,7 +1,9 @@
 // Below this share of a gap's estimated hours, a path only makes a start on it.
 const MIN_COVERED_SHARE = 0.7;
 
+/** `gap.reflectedStepIds` are finished steps that the gap's level already takes into account. */
 export function isStepForGap(step, gap) {
+  if (gap.reflectedStepIds?.includes(step.id)) return false;
   return gap.anyOf.some(({ skillId }) => step.skillIds.includes(skillId));
 }
 

@@ -129,6 +129,16 @@ test("rebuilding keeps ticked and chosen steps, and drops those of a closed gap"
   ]);
 });
 
+test("a gap that is still open after its course and a new level gets further work", async () => {
+  const path = await createPath(api);
+  await tickStep(api, path, "Python Basics");
+  await api.patch("/inventory").send({ skills: [{ skillId: "python", level: 40 }] });
+
+  const { body } = await api.post(`/paths/${path.id}/rebuild`).expect(200);
+
+  expect(listStepTitles(body)).toContain("Get practice in Python");
+});
+
 test("a course finished in one path starts as done in the next", async () => {
   await tickStep(api, await createPath(api), "Python Basics");
 

@@ -13,7 +13,7 @@ import * as model from "./paths.model.js";
 import { describePath, getStoredPath, listDoneCatalogSteps, listSteps } from "./paths.service.js";
 import { buildCatalogStep } from "./planner/catalogStep.js";
 import { listAcceptedIds } from "./planner/credentialOptions.js";
-import { listCourseNeeds, listGaps } from "./planner/gaps.js";
+import { listCourseNeeds, listGaps, markReflectedSteps } from "./planner/gaps.js";
 import { buildJobProfile } from "./planner/jobProfile.js";
 import { planPath } from "./planner/planPath.js";
 
@@ -72,9 +72,10 @@ function selectKeptSteps(currentSteps, doneSteps, gaps) {
 async function storePlan(context, path, request) {
   const currentSteps = await listSteps(context, path);
   const doneSteps = await listDoneCatalogSteps(context, path.userId);
-  const { gaps, job } = request;
+  const { job } = request;
+  const gaps = markReflectedSteps(request.gaps, path.gaps, currentSteps);
   const keptSteps = selectKeptSteps(currentSteps, doneSteps, gaps);
-  const { steps, omittedCredentials } = planPath({ ...request, keptSteps });
+  const { steps, omittedCredentials } = planPath({ ...request, gaps, keptSteps });
   await model.replaceSteps(context.database, path, steps);
   await model.updatePath(context.database, { id: path.id }, { gaps, job, omittedCredentials });
 }

@@ -35,6 +35,19 @@ export function findGap(gaps, skillId) {
   return gaps.find((gap) => gap.anyOf.some((skill) => skill.skillId === skillId));
 }
 
+/**
+ * Gives each gap its `reflectedStepIds`. A level that has changed since `previousGaps` reflects the
+ * steps done so far, so they must not count again towards what is left of the gap.
+ */
+export function markReflectedSteps(gaps, previousGaps, steps) {
+  const doneStepIds = steps.filter((step) => step.done).map((step) => step.id);
+  return gaps.map((gap) => {
+    const previousGap = findGap(previousGaps, gap.anyOf[0].skillId);
+    const isUnchanged = previousGap?.level === gap.level;
+    return { ...gap, reflectedStepIds: isUnchanged ? previousGap.reflectedStepIds : doneStepIds };
+  });
+}
+
 /** Returns the gaps that may get steps of their own. */
 export function selectFocusGaps(gaps) {
   const { max, maxForNiceToHave } = FOCUS_GAP_COUNT;
