@@ -1,27 +1,32 @@
-import { compilePhrases, compilePrefixes, compileSuffixes, splitWords } from "./phrases.js";
+import { compilePhrases, compileSuffixes, splitWords } from "./phrases.js";
 import { findParentheses, getTextAfter, getTextBefore, maskRanges } from "./ranges.js";
 
 const MAX_ITEM_WORDS = 4;
 const CUE_DISTANCE = 50;
 
-const LIST_BREAK =
-  compilePhrases(`with, for, to, using, including, such as, like, e.g, eg, i.e, as well,
-  plus, ideally, preferably, especially, particularly, but, is, are, within, at, on, in, of, as, that,
-  from, via, across, required, preferred`);
+const LIST_BREAK = compilePhrases(`
+    with, for, to, using, including, such as, like, e.g, eg, i.e, as well, plus, ideally,
+    preferably, especially, particularly, but, is, are, within, at, on, in, of, as, that, from,
+    via, across, required, preferred`);
 const CLAUSE_PUNCTUATION = /[;:–—]| - /;
 /** "... or experience with", "... or in": a second branch that repeats the first one's wording. */
 const REPEATED_BRANCH = /^(?: [\w-]+)?,? (?:and\/)?or (?:[\w-]+ ){0,2}(?:with|in|of|as an?) $/i;
 /** "RN license, current BLS or ACLS": the qualifier starts a requirement of its own. */
 const NEW_ITEM = compilePhrases("current, valid, active, strong, excellent, advanced");
-const OPEN_END = /^(?: [\w-]+)?(?:,? (?:and\/)?or |(?:, [\w -]{1,30}){1,3},? or )/i;
+/** An "or" that follows the last known term: "..., or similar". */
+const FURTHER_ALTERNATIVE = /^(?: [\w-]+)?(?:, [\w -]{1,30}){0,3},? (?:and\/)?or /i;
+/** "A or similar, B" and "A or similar and B": the choice ends before B. */
+const CLOSED_CHOICE = /\bor\b.*(?:,|\band\b)(?!.*\bor \S*$)/i;
+const ETCETERA = /^(?: [\w-]+)?,? etc\b/;
+const LIST_START = /[;)]|, and /;
+const CONJUNCTIONS = new Set(["and", "or"]);
 const CHOICE_CUE = compilePhrases("one of, one or more, at least one, any of, either");
 const EXAMPLE_CUE = compilePhrases("such as, like, e.g, eg, i.e, ex, for example, for instance");
 const INCLUSION_CUE = compilePhrases("not limited to, some of, may include, examples include");
-const CATEGORY_NOUN =
-  compileSuffixes(`tools, tool, tooling, platforms, platform, frameworks, framework,
-  languages, language, systems, software, technologies, databases, libraries, providers, solutions,
-  warehouses, crm, crms, erp, erps`);
-const SIMILAR_END = compilePrefixes("or similar, or equivalent, or comparable, or other");
+const CATEGORY_NOUN = compileSuffixes(`
+    tools, tool, tooling, platforms, platform, frameworks, framework, languages, language,
+    systems, software, technologies, databases, libraries, providers, solutions, warehouses,
+    crm, crms, erp, erps`);
 
 /**
  * Groups the terms of a statement into the things it asks for: "A, B or C" is one group and
@@ -73,53 +78,56 @@ function splitIntoLists(text, terms) {
 }
 
 function classifyLink(maskedGap) {
-  const gap = maskedGap.replace(/ +/g, " ").replace(" ,", ",");
+  const gap = maskedGap
+    .toLowerCase()
+    .replace(/ +/g, " ")
+    .replace(" ,", ",")
+    .replace(/and ?\/ ?or/g, "or");
   if (gap.trim() === "/") return "slash";
   if (REPEATED_BRANCH.test(gap)) return "or";
-  if (CLAUSE_PUNCTUATION.test(gap) || LIST_BREAK.test(gap)) return null;
-  const items = gap.split(/,|\b(?:and|or)\b/i);
+  if ([CLAUSE_PUNCTUATION, LIST_BREAK, CLOSED_CHOICE].some((pattern) => pattern.test(gap)))
+    return null;
+  const items = gap.split(/,|\b(?:and|or)\b/);
   if (items.some((item) => splitWords(item).length > MAX_ITEM_WORDS)) return null;
 
-  const conjunctions = gap.replace(/and ?\/ ?or/gi, "or").match(/\b(?:and|or)\b| & /gi) ?? [];
-  if (conjunctions.length === 0) return gap.includes(",") && !NEW_ITEM.test(gap) ? "comma" : null;
-  const isOr = (conjunction) => conjunction.toLowerCase() === "or";
-  // In "A or similar, B" and "A or similar and B" the choice ends before B.
-  if (isOr(conjunctions[0]) && /\bor\b.*(?:,|\band\b)/i.test(gap) && !/\bor \S*$/i.test(gap))
-    return null;
-  return conjunctions.every(isOr) ? "or" : "and";
+  if (/\band\b| & /.test(gap)) return "and";
+  if (/\bor\b/.test(gap)) return "or";
+  return gap.includes(",") && !NEW_ITEM.test(gap) ? "comma" : null;
 }
 
 function groupList(text, list, isImplicitChoice) {
-  const before = getTextBefore(text, list[0].term, CUE_DISTANCE)
-    .split(/[;)]|, and /)
-    .at(-1);
+  const { isChoice, endsAsChoice, isExample } = readListContext(text, list);
+  const groups = [];
+  list.forEach(({ term, link }, index) => {
+    // A comma or a slash means what the next conjunction of the list means.
+    const conjunction = list.slice(index).find((item) => CONJUNCTIONS.has(item.link))?.link;
+    const isAlternative = isChoice || (conjunction ? conjunction === "or" : endsAsChoice);
+    const isUndecided = link === "slash" || (link === "comma" && !conjunction);
+    if (
+      link &&
+      (isAlternative || (isUndecided && isImplicitChoice(list[index - 1].term, term, link)))
+    ) {
+      groups.at(-1).terms.push(term);
+    } else {
+      groups.push({ terms: [term], isExample });
+    }
+  });
+  return groups;
+}
+
+/** What the words around a list say about it. */
+function readListContext(text, list) {
+  const preceding = getTextBefore(text, list[0].term);
+  const before = preceding.slice(-CUE_DISTANCE).split(LIST_START).at(-1);
   const after = getTextAfter(text, list.at(-1).term).replace(/ +/g, " ");
   const hasExampleCue = EXAMPLE_CUE.test(before);
-  const endsWithEtcetera = /^(?: [\w-]+)?,? etc\b/.test(after);
-  const isCategoryList = /\($/.test(before) && CATEGORY_NOUN.test(before.slice(0, -1));
-  const isExplicitChoice = CHOICE_CUE.test(before) || SIMILAR_END.test(after.replace(/^\W+/, ""));
-
-  // A comma means what the next conjunction of the list means.
-  const isSample = (hasExampleCue || isCategoryList) && !/^,? and /.test(after);
-  let isChoice =
-    isSample ||
-    isExplicitChoice ||
-    OPEN_END.test(after) ||
-    (endsWithEtcetera && !/including/i.test(before));
-  const groups = [[]];
-  for (let index = list.length - 1; index >= 0; index -= 1) {
-    const { term, link } = list[index];
-    groups.at(-1).push(term);
-    if (link === "or" || link === "and") isChoice = link === "or" || CHOICE_CUE.test(before);
-    const hasConjunction = link === "and" || (link === "comma" && list.at(-1).link === "and");
-    const isJoined =
-      isChoice ||
-      (index > 0 && !hasConjunction && isImplicitChoice(list[index - 1].term, term, link));
-    if (index > 0 && !isJoined) groups.push([]);
-  }
-  const isExample =
-    hasExampleCue ||
-    (endsWithEtcetera && groups.length > 1) ||
-    INCLUSION_CUE.test(getTextBefore(text, list[0].term));
-  return groups.reverse().map((terms) => ({ terms: terms.reverse(), isExample }));
+  const followsCategory = before.endsWith("(") && CATEGORY_NOUN.test(before.slice(0, -1));
+  const isOpenEnded = ETCETERA.test(after);
+  const isInclusive = /including/i.test(before);
+  const isSample = hasExampleCue || followsCategory || (isOpenEnded && !isInclusive);
+  return {
+    isChoice: CHOICE_CUE.test(before),
+    endsAsChoice: FURTHER_ALTERNATIVE.test(after) || (isSample && !/^,? and /.test(after)),
+    isExample: hasExampleCue || (isOpenEnded && isInclusive) || INCLUSION_CUE.test(preceding),
+  };
 }

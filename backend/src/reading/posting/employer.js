@@ -22,12 +22,13 @@ const EMPLOYER_PATTERNS = [
 ].map((source) => new RegExp(source, "gmu"));
 
 const HEADER_NAME = new RegExp(`^${NAME}(?:, | [·|–—-] |(?<= \\S+)$)`, "u");
-const JOB_DETAIL = compilePhrases(`remote, hybrid, on site, onsite, full time, part time, contract,
-  permanent, apply, posted, job, department, level, united states, united kingdom`);
+const JOB_DETAIL = compilePhrases(`
+  remote, hybrid, on site, onsite, full time, part time, contract, permanent, apply, posted,
+  job, department, level, united states, united kingdom`);
 const SECTION_NOUNS = createWordSet("team role position job");
 const GENERIC_WORDS = createWordSet(`
-  a an the this that it there us you your me our we what who role job position team company client
-  opportunity department internship interview organization program work experience`);
+  a an the this that it there us you your me our we what who role job position team company
+  client opportunity department internship interview organization program work experience`);
 
 /** The employer's name as the posting states it, or null. */
 export function findEmployer(lines) {

@@ -1,4 +1,5 @@
-import { countWords, splitWords } from "./phrases.js";
+import { compilePhrases, countWords, splitWords } from "./phrases.js";
+import { findRanges } from "./ranges.js";
 import { HEADING_KEYWORDS, HEADING_MODIFIERS, SECTION_PATTERNS } from "./vocabulary/headings.js";
 import { startsWithDutyVerb } from "./vocabulary/openers.js";
 
@@ -8,10 +9,13 @@ const MAX_KEYWORD_HEADING_WORDS = 7;
 const MAX_UNMARKED_IDIOM_WORDS = 7;
 const MAX_LABEL_LENGTH = 60;
 const SECTION_NOUN =
-  /\b(?:Responsibilities|Qualifications|Perks)\b| Duties$|^(?:Benefits|Requirements) (?:at|for|of) /;
+  /\b(?:Responsibilities|Qualifications|Perks)\b| Duties$|^(?:Benefits|Requirements) (?:at|for) /;
 /** Leading symbols, and a trailing remark as in "Benefits (full-time staff)". */
 const DECORATION =
   /^[^\p{L}\p{N}]+|(?<=benefits|perks|ities|duties|tions) \((?!pref|req|des)[^()]+\)(?=:?$)/giu;
+const SKILLS_WORD = compilePhrases(
+  "skill*, competencies, abilities, attributes, qualities, traits",
+);
 const SECOND_PERSON_START = /^(?:you|ideally|the (?:ideal|right|successful)|our ideal|we)\b/i;
 const CONDITIONAL_END = /\b(?:if|if you|if you (?:also )?(?:have|are)|will have|will|who)\W{0,3}$/i;
 const STATEMENT_END = /(?:[^.]\.| (?:preferred|required|desired|a plus)|^preferred\))$/;
@@ -40,8 +44,22 @@ export function classifyHeading(text, isMarked = false) {
       (idiom && isIdiomHeading(heading, idiom, isFormatted)) ||
       (allowsKeywords && keyword?.test(heading)),
   );
-  const isListItem = section?.isSubordinate && !isFormatted && isQualifiedNoun(heading);
-  return section && !isListItem ? section : null;
+  if (section?.isSubordinate && !isQualificationsHeading(heading, isFormatted)) return null;
+  return section ?? null;
+}
+
+/** Whether every word of `text` belongs to a heading, as a heading inside a line must. */
+export function isCompleteHeading(text) {
+  if (SECTION_PATTERNS.some(({ idiom }) => idiom?.exec(text)?.[0] === text)) {
+    return !/^(?:you|we)\b/i.test(text);
+  }
+  const keywords = findRanges(text, HEADING_KEYWORDS);
+  if (keywords.at(-1)?.end !== text.length || !hasOnlyHeadingWords(text)) return false;
+  // "The Education" more likely starts "The Education Coordinator".
+  const section = classifyHeading(text);
+  return (
+    section !== null && (!section.isSubordinate || keywords.length > 1 || SKILLS_WORD.test(text))
+  );
 }
 
 /** Splits "Label: content" into its parts, or returns null for a line without a label. */
@@ -61,13 +79,13 @@ function isTitledSection(heading) {
   return SECTION_NOUN.test(heading) && !startsWithDutyVerb(heading);
 }
 
-// "Technical background" is an item; "Technical Skills" and "Skills and experience" are headings.
-function isQualifiedNoun(heading) {
-  return (
-    / [a-z]+$/.test(heading) &&
-    !/^(?:your|key|the) /i.test(heading) &&
-    heading.match(HEADING_KEYWORDS).length === 1
-  );
+// "Technical Skills" and "Skills and experience" are, but "Technical background" is a list item and
+// "Patient Education:" is a group of duties.
+function isQualificationsHeading(heading, isFormatted) {
+  if (heading.match(HEADING_KEYWORDS).length > 1 || /^(?:your|key|the) /i.test(heading))
+    return true;
+  if (!isFormatted) return !/ [a-z]+$/.test(heading);
+  return hasOnlyHeadingWords(heading) || SKILLS_WORD.test(heading);
 }
 
 function hasOnlyHeadingWords(heading) {

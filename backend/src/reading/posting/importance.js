@@ -1,6 +1,6 @@
 import { IMPORTANCE } from "@stepwell/rules/levels.js";
 import { createWordSet } from "../skills/wordSet.js";
-import { compilePhrases, compileSuffixes, splitWords } from "./phrases.js";
+import { buildAlternation, compilePhrases, compileSuffixes, splitWords } from "./phrases.js";
 import { findParentheses, maskRanges } from "./ranges.js";
 import { isQualification } from "./statements/statements.js";
 
@@ -16,24 +16,28 @@ const CUES = [
     importance: IMPORTANCE.niceToHave,
     isForward: true,
     pattern: compilePhrases(
-      `ideally, preferably, preferrably, preference for, preference to, preference will be given, prefer,
-      preference given, preference is given, bonus if, bonus for, bonus point*, extra points,
-      plus if, even better, great if, willing* to learn, eager* to learn, desire to learn,
-      open* to learning, interest in, interested in, passion for, passionate about, curiosity about`,
+      `
+        ideally, preferably, preferrably, preference for, preference to,
+        preference will be given, prefer, preference given, preference is given, bonus if,
+        bonus for, bonus point*, extra points, plus if, even better, great if,
+        willing* to learn, eager* to learn, desire to learn, open* to learning, interest in,
+        interested in, passion for, passionate about, curiosity about`,
       "g",
     ),
   },
   {
     importance: IMPORTANCE.niceToHave,
     pattern: compilePhrases(
-      `preferred, preferable, desired, desirable, a plus, big plus, huge plus, strong plus, major plus,
-      definite plus, significant plus, great plus, is plus, pluses, plusses, a bonus, big bonus,
-      added bonus, an asset, strong asset, an advantage, added advantage, strong advantage,
-      distinct advantage, advantageous, beneficial, is helpful, be helpful, are helpful, helpful but,
-      experience helpful, is useful, is ideal, be ideal, be great, nice to have*, good to have,
-      highly valued, is valued, is welcome, appreciated, optional, not required, not necessary,
-      not essential, not mandatory, not a must, not a requirement, isn't required,
-      or willing* to learn, or a willingness to learn, or ability to learn, may be required`,
+      `
+        preferred, preferable, desired, desirable, a plus, big plus, huge plus, strong plus,
+        major plus, definite plus, significant plus, great plus, is plus, pluses, plusses,
+        a bonus, big bonus, added bonus, an asset, strong asset, an advantage, added advantage,
+        strong advantage, distinct advantage, advantageous, beneficial, is helpful, be helpful,
+        are helpful, helpful but, experience helpful, is useful, is ideal, be ideal, be great,
+        nice to have*, good to have, highly valued, is valued, is welcome, appreciated,
+        optional, not required, not necessary, not essential, not mandatory, not a must,
+        not a requirement, isn't required, or willing* to learn, or a willingness to learn,
+        or ability to learn, may be required`,
       "g",
     ),
   },
@@ -49,8 +53,11 @@ const CUES = [
 ];
 
 const NOT_A_CUE_BEFORE = compileSuffixes("as, if, when, where, the, all, any, your, their, our");
-const CLAUSE_BOUNDARY =
-  /;| [-–—] |—|,? (?:but|though|although|while|however)\b(?! (?:is |are )?not)|, (?:with|and an?) /gi;
+const CONTRAST = `${buildAlternation("but, though, although, while, however")}\\b`;
+const CLAUSE_BOUNDARY = new RegExp(
+  `;| [-–—] |—|,? ${CONTRAST}(?! (?:is |are )?not)|, (?:with|and an?) `,
+  "gi",
+);
 /** "Strong SQL, Python a plus": one comma and no conjunction is two clauses, not a list. */
 const LAST_ITEM = /^[^,]+, (?=(?:(?!\b(?:and|or|etc)\b)[^,])+$)/i;
 const FILLER_WORDS = createWordSet("a be but highly is it itd its strongly would");

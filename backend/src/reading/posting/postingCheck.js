@@ -17,30 +17,35 @@ const RESUME_SIGNALS_PER_POSTING_TERM = 3;
 const LANGUAGE_SAMPLE_LENGTH = 3000;
 
 const JOB_TERM = compilePhrases(
-  `job, role, position, vacancy, hiring, candidate*, applicant*, apply, salary, benefits, employer,
-  employment, full time, part time, responsibilities, responsible for, duties, qualifications,
-  requirements, required, preferred, experience, skills, proficien*, knowledge of, must know,
-  must have, must be, looking for, seeking, degree in, our team, resume, nice to have, a plus,
-  in search of, we need, we are, we're, join, opportunity, positions, compensation, years, ability to,
-  about us, you will`,
+  `
+    job, role, position, vacancy, hiring, candidate*, applicant*, apply, salary, benefits,
+    employer, employment, full time, part time, responsibilities, responsible for, duties,
+    qualifications, requirements, required, preferred, experience, skills, proficien*,
+    knowledge of, must know, must have, must be, looking for, seeking, degree in, our team,
+    resume, nice to have, a plus, in search of, we need, we are, we're, join, opportunity,
+    positions, compensation, years, ability to, about us, you will`,
   "g",
 );
 
 /** Wording that employers use and job seekers do not. */
 const POSTING_TERM = compilePhrases(
-  `we are, we're, we offer, our team, our company, join our, join us, you will, you'll, you have,
-  you are, is seeking, is looking for, is hiring, ideal candidate, successful candidate, must have,
-  must be, must know, is required, preferred, a plus, nice to have, will be responsible, this role,
-  this position, to apply, equal opportunity, about us`,
+  `
+    we are, we're, we offer, our team, our company, join our, join us, you will, you'll,
+    you have, you are, is seeking, is looking for, is hiring, ideal candidate,
+    successful candidate, must have, must be, must know, is required, preferred, a plus,
+    nice to have, will be responsible, this role, this position, to apply, equal opportunity,
+    about us`,
   "g",
 );
-const COVER_LETTER = compilePhrases(`i am writing to apply, i am writing to express,
-  dear hiring manager, i am applying for`);
-const RESUME_HEADING = compilePrefixes(`work experience, professional experience, work history,
-  employment history, professional summary, career summary, objective, career objective, references,
+const COVER_LETTER = compilePhrases(`
+  i am writing to apply, i am writing to express, dear hiring manager, i am applying for`);
+const RESUME_HEADING = compilePrefixes(`
+  work experience, professional experience, work history, employment history,
+  professional summary, career summary, objective, career objective, references,
   curriculum vitae, accomplishments, core competencies`);
-const DATE_RANGE =
-  /(?:19|20)\d\d(?: to |[^\w,./\n]{1,6})(?:(?:[a-z]{3,9}\.? |\d\d?\/)?(?:19|20)\d\d|present|current)\b/gi;
+const YEAR = "(?:19|20)\\d\\d";
+const END_DATE = `(?:(?:[a-z]{3,9}\\.? |\\d\\d?/)?${YEAR}|present|current)`;
+const DATE_RANGE = new RegExp(`${YEAR}(?: to |[^\\w,./\\n]{1,6})${END_DATE}\\b`, "gi");
 const PAST_TENSE_OPENER = /^(?:(\w+)ed|Led|Built|Taught|Oversaw)\b/;
 
 export function assertReadableText(text) {

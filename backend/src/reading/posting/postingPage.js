@@ -42,7 +42,7 @@ export function extractPostingPage(html, { now = new Date() } = {}) {
   const frameUrl = findJobFrameUrl(document);
 
   removeInvisibleElements(document);
-  // Open postings often carry an expiry notice that a style sheet hides, so their data overrules it.
+  // Open postings often carry an expiry notice that CSS hides, so their data overrules it.
   const isDeclaredOpen = structured && !(structured.validThrough < now);
   if (!isDeclaredOpen && hasExpiryNotice(document)) {
     throw createPageError("The posting has expired");

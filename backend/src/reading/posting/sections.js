@@ -24,7 +24,7 @@ export function splitIntoSections(lines, title) {
 function readLine(line, section) {
   const heading = findHeading(line);
   if (heading && !isListedBonus(line, section))
-    return [{ kind: resolveKind(heading, section), lines: [] }];
+    return [{ kind: resolveKind(heading, line, section), lines: [] }];
 
   const labelledSections = readLabelledLine(line, section);
   if (labelledSections) return labelledSections;
@@ -50,9 +50,13 @@ function isListedBonus({ text }, section) {
   return section.kind === "excluded" && /^bonus(?:es)?$/i.test(text);
 }
 
-function resolveKind(heading, section) {
-  const isSubheading = heading.isSubordinate && section.lines.length === 0;
-  return isSubheading && section.kind === "preferred" ? "preferred" : heading.kind;
+function resolveKind(heading, line, section) {
+  if (!heading.isSubordinate) return heading.kind;
+  if (section.kind === "preferred" && section.lines.length === 0) return "preferred";
+  // Among benefits, "Education:" may be about tuition, so the wording below it decides.
+  return section.kind === "excluded" && !/skill|experience/i.test(line.text)
+    ? "company"
+    : heading.kind;
 }
 
 // "Requirements: SQL" opens a section, whereas "Bonus: SQL" and "Pay: $30" cover their line only.

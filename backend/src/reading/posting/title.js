@@ -9,47 +9,57 @@ const HEADER_LINE_COUNT = 8;
 const MAX_TITLE_WORDS = 14;
 const MAX_LOWER_CASE_TITLE_WORDS = 4;
 const TITLE_LABEL = /^(?:(?:job|position|role) )?title$|^(?:job|position|role|vacancy|hiring)$/i;
-const SENTENCE_WORD = compilePhrases(`is, are, will, we, we're, you, you'll, our, your, must, seeks,
-  seeking, looking, need, reports, reporting to, years, experience with, experience in, duties,
-  qualifications, responsibilities`);
+const SENTENCE_WORD = compilePhrases(`
+  is, are, will, we, we're, you, you'll, our, your, must, seeks, seeking, looking, need,
+  reports, reporting to, years, experience with, experience in, duties, qualifications,
+  responsibilities`);
 const OTHER_LINE_OPENER = compilePrefixes(
   "about, join, apply, save, share, posted, back to, skip to",
 );
 const HIRING_ANNOUNCEMENT =
   /^(?:now hiring|we['’]re hiring|hiring|job opening|wanted)\W{1,3}|\W(?:needed|wanted)\W?$/i;
-const TITLE_NOISE =
-  / ?[-–,|]? ?(?:\((?:[mfwdx](?: ?\/ ?[mfwdx]){1,3}|all genders)\)|job (?:post|description)$|job id\b.*)/gi;
+/** In a typed note the requirements follow the title: "Analyst, must know SQL". */
+const TEXT_AFTER_TITLE = /:.*|\.$|(?:,| -) (?:must|needs?|with) .*|(?:,[^,]{1,40}){3}.*/i;
+const NEXT_LABEL = / \p{Lu}\p{L}{1,20}(?: To| TO)?:.*/u;
+const GENDER_NOTE = /(?: [-–|])? ?\((?:[mfwdx](?: ?\/ ?[mfwdx]){1,3}|all genders)\)/i;
+const JOB_BOARD_SUFFIX = /(?: [-–|])? job (?:post$|description$|id\b.*)/i;
 
 const INTRODUCTION = compilePhrases(
-  `seeking, seeks, looking for, searching for, hiring, to hire, as a, as an, as our, as the,
-  role for, position of, position for, opening for, need a, need an`,
+  `
+    seeking, seeks, looking for, searching for, hiring, to hire, as a, as an, as our, as the,
+    role for, position of, position for, opening for, need a, need an`,
   "g",
 );
-const CAPITALIZED_NAME =
-  /\b\p{Ll}?\p{Lu}[\p{L}\d+#&/-]{0,30}(?:(?<=Sr|Jr)\.)?(?: (?:(?:of|and|&|\/) )?\p{Lu}[\p{L}\d+#&/-]{0,30}){0,6}/gu;
+const NAME_WORD = "(?:[SJ]r\\.|\\p{Ll}?\\p{Lu}[\\p{L}\\d+#&/-]{0,30})";
+const CAPITALIZED_NAME = new RegExp(
+  `\\b${NAME_WORD}(?: (?:(?:of|and|&|/) )?${NAME_WORD}){0,6}`,
+  "gu",
+);
 const SUBJECT = new RegExp(`\\bThe (${CAPITALIZED_NAME.source}) (?:will|is|\\p{Ll}+s)\\b`, "gu");
 const INTRODUCTION_LENGTH = 100;
 const NOUN_PHRASE_END = /[.,;:!(\n]| (?:to|who|with|for|in|at|that|you|on) /;
 
 /** The job's title: the given one, a labelled or leading line, or the one that the prose names. */
 export function findTitle(lines, { title, employer }, taxonomy) {
-  const isTitle = (text) =>
-    (text.includes(" ") && hasRoleNoun(text)) || matchRole(text, taxonomy) !== null;
-  const [firstName, ...otherNames] = lines
+  const foundTitle =
+    title || findLabelledTitle(lines) || findUnlabelledTitle(lines, employer, taxonomy);
+  return foundTitle ? cleanTitle(foundTitle, employer) : null;
+}
+
+/** Tries each source of a title, from the surest to the least sure. */
+function findUnlabelledTitle(lines, employer, taxonomy) {
+  const isKnownRole = (name) => matchRole(name, taxonomy) !== null;
+  const isTitle = (name) => (countWords(name) > 1 && hasRoleNoun(name)) || isKnownRole(name);
+  const [firstName, ...laterNames] = lines
     .slice(0, HEADER_LINE_COUNT)
     .map((line) => (line.isBullet ? null : getTitleCandidate(line.text)));
-  const foundTitle =
-    title ||
-    findLabelledTitle(lines) ||
-    (firstName && (hasRoleNoun(firstName) || isTitle(firstName)) && firstName) ||
-    otherNames.find((name) => name && isTitleCase(name) && matchRole(name, taxonomy)) ||
-    (firstName &&
-      firstName === lines[0].text &&
-      isPossibleTitle(firstName, lines, employer) &&
-      firstName) ||
-    findTitleInProse(lines, isTitle) ||
-    otherNames.find((name) => name && isTitleCase(name) && isTitle(name));
-  return foundTitle ? cleanTitle(foundTitle, employer) : null;
+  if (firstName && (hasRoleNoun(firstName) || isKnownRole(firstName))) return firstName;
+
+  const headerNames = laterNames.filter((name) => name && isTitleCase(name));
+  const roleName = headerNames.find(isKnownRole);
+  if (roleName) return roleName;
+  if (firstName && isPossibleTitle(firstName, lines, employer)) return firstName;
+  return findTitleInProse(lines, isTitle) ?? headerNames.find(isTitle);
 }
 
 function isTitleCase(text) {
@@ -58,10 +68,10 @@ function isTitleCase(text) {
 
 // A first line without a known role noun can also be the employer's name or a greeting.
 function isPossibleTitle(name, lines, employer) {
-  if (!isTitleCase(name) || /[!?,]$/.test(name) || name.toLowerCase() === employer?.toLowerCase()) {
-    return false;
-  }
-  return !lines.some(({ text }) => text.startsWith(`${name} is `));
+  const isEmployer =
+    name.toLowerCase() === employer?.toLowerCase() ||
+    lines.some(({ text }) => text.startsWith(`${name} is `));
+  return name === lines[0].text && isTitleCase(name) && !/[!?,]$/.test(name) && !isEmployer;
 }
 
 function findLabelledTitle(lines) {
@@ -69,15 +79,13 @@ function findLabelledTitle(lines) {
     .map(({ text }) => splitLabel(text))
     .filter((parts) => parts && TITLE_LABEL.test(parts.label))
     .filter(({ label, content }) => /title/i.test(label) || hasRoleNoun(content))
-    .map(({ content }) =>
-      getTitleCandidate(content.replace(/ \p{Lu}\p{L}{1,20}(?: To| TO)?:.*/u, "")),
-    )
+    .map(({ content }) => getTitleCandidate(content.replace(NEXT_LABEL, "")))
     .find(Boolean);
 }
 
 function getTitleCandidate(line) {
   const [sentence] = splitSentences(line.replace(HIRING_ANNOUNCEMENT, ""));
-  const text = sentence.replace(/:.*|\.$|(?:,| -) (?:must|needs?|with) .*|,[^,]*,[^,]*,.*/i, "");
+  const text = sentence.replace(TEXT_AFTER_TITLE, "");
   const isName =
     text.length <= MAX_TITLE_LENGTH &&
     countWords(text) <= MAX_TITLE_WORDS &&
@@ -118,7 +126,11 @@ function getLowerCaseTitle(introduction) {
 }
 
 function cleanTitle(title, employer) {
-  const text = title.slice(0, MAX_TITLE_LENGTH).replace(TITLE_NOISE, "").trim();
+  const text = title
+    .slice(0, MAX_TITLE_LENGTH)
+    .replace(GENDER_NOTE, "")
+    .replace(JOB_BOARD_SUFFIX, "")
+    .trim();
   const employerIndex = employer ? text.toLowerCase().indexOf(` ${employer.toLowerCase()}`) : -1;
   const beforeEmployer = text.slice(0, Math.max(0, employerIndex));
   const isNameAppended = / (?:at|[-–—|@])$/.test(beforeEmployer) || employer?.includes(" ");

@@ -6,20 +6,21 @@ const MAX_SPAN_COUNT = 5;
 const CONTEXT_LENGTH = 40;
 const NUMBER = `(?:\\d{1,2}(?:\\.5)?|${NUMBER_WORDS.join("|")})`;
 const REPEATED_NUMBER = "(?: ?\\(\\d{1,2}\\+?\\))?";
+const LOWER_BOUND = `(${NUMBER})\\+?${REPEATED_NUMBER}`;
 const UPPER_BOUND = `(?: ?(?:[-–—~]|to|or) ?${NUMBER}${REPEATED_NUMBER})?`;
 const OR_MORE = "(?: ?\\+| or more| plus)?";
 const DURATION = new RegExp(
-  `(?<![\\w$.,])(${NUMBER})\\+?${REPEATED_NUMBER}${UPPER_BOUND}${OR_MORE}[ -]?(years?|yrs?|months?)\\b`,
+  `(?<![\\w$.,])${LOWER_BOUND}${UPPER_BOUND}${OR_MORE}[ -]?(years?|yrs?|months?)\\b`,
   "gi",
 );
 
-const OTHER_DURATION_BEFORE =
-  compileSuffixes(`within, first, last, past, next, every, after, for the,
-  up to, less than, no more than, under, age of, in`);
-const OTHER_DURATION_AFTER =
-  compilePrefixes(`old, of age, or older, ago, degree, college, university,
-  bachelor*, undergraduate, accredited, contract, term, fixed term, program*, commitment, of hire,
-  of employment, from, after, of college, of study, apprenticeship, in business, history, clean`);
+const OTHER_DURATION_BEFORE = compileSuffixes(`
+    within, first, last, past, next, every, after, for the, up to, less than, no more than,
+    under, age of, in`);
+const OTHER_DURATION_AFTER = compilePrefixes(`
+    old, of age, or older, ago, degree, college, university, bachelor*, undergraduate,
+    accredited, contract, term, fixed term, program*, commitment, of hire, of employment, from,
+    after, of college, of study, apprenticeship, in business, history, clean`);
 const WORK_WORD = compilePhrases("experience*, exp, work*, background, role*, practice");
 
 /**

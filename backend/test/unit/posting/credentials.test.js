@@ -12,6 +12,7 @@ describe("degrees", () => {
       "BS in CS, Physics, or a related field",
       "Bachelor's degree in Computer Science, Physics or a related field",
     ],
+    ["JD from an accredited school", "Doctorate in Law (JD)"],
     ["MBA", "Master's degree in Business Administration (MBA)"],
     ["High school diploma or GED", "High school diploma | GED"],
   ])("names %j", (text, name) => {
@@ -90,6 +91,11 @@ describe("licences and certifications", () => {
     ["CPA or CMA certification", 1],
   ])("reads %j as %i credential(s)", (text, count) => {
     expect(readCredentials(text)).toHaveLength(count);
+  });
+
+  test("applies 'or equivalent' only to what it follows", () => {
+    const credentials = readCredentials("RN license and BLS or equivalent");
+    expect(credentials.map(({ equivalentAccepted }) => equivalentAccepted)).toEqual([false, true]);
   });
 
   test("marks the option of another kind in a choice", () => {

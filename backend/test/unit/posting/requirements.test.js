@@ -95,6 +95,7 @@ describe("skills that the taxonomy lacks", () => {
     ["Experience with Zentrova is required", "Zentrova"],
     ["Experience with Jira, Lantern and Figma", "Lantern"],
     ["Knowledge of kiln calibration", "Kiln calibration"],
+    ["Experience working with marine coatings", "Marine coatings"],
     ["Solid ferry ticketing experience preferred", "Ferry ticketing"],
   ])("keeps the term in %j", (text, name) => {
     const options = readRequirements(text).requirements.flatMap(({ anyOf }) => anyOf);
@@ -103,6 +104,7 @@ describe("skills that the taxonomy lacks", () => {
 
   test.each([
     "Experience in a similar role",
+    "Knowledge of engagement strategies",
     "Experience in EMEA",
     "Relevant work experience",
     "Santa Rosa",
@@ -123,6 +125,18 @@ describe("selection", () => {
   test("limits the rows that come from duties", () => {
     const lines = TOOLS.map((tool) => `Use ${tool} daily`);
     expect(readBody("Duties", ...lines).requirements).toHaveLength(16);
+  });
+
+  test("drops a duty's skill from a field that nothing else in the posting shares", () => {
+    const duties = [
+      "Assess patients",
+      "Administer medications",
+      "Record vital signs",
+      "Provide wound care",
+      "Educate patients",
+      "Develop a database on each patient",
+    ];
+    expect(listNames(readBody("Duties", ...duties).requirements)).not.toContain("Database design");
   });
 
   test("makes a tool in the title a must-have", () => {

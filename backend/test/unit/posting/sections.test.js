@@ -22,6 +22,8 @@ describe("classifyHeading", () => {
     "Customer service skills",
     "Certification preferred",
     "Technical background",
+    "Patient Education:",
+    "Meet monthly targets",
     "You have strong SQL skills",
     "Experience with these tools:",
   ])("does not take %j for a heading", (line) => {

@@ -11,19 +11,24 @@ import { isQualification } from "../statements/statements.js";
 
 const REGION_DISTANCE = 60;
 const MAX_BARE_MENTION_WORDS = 3;
-const CREDENTIAL_WORD = compilePhrases(`certif*, licen*, credential*, designation*, registered,
-  registration, card, current, valid, active`);
+const CREDENTIAL_WORD = compilePhrases(`
+  certif*, licen*, credential*, designation*, registered, registration, card, current, valid,
+  active`);
 const HOLDING_DUTY = /^(?:maintain|hold|obtain|possess)s? .{0,60}(?:licen[cs]|certifi)/i;
 const NAME_WORD = "\\p{Lu}[\\p{L}\\d+&'’-]{0,25}";
+const LINKED_WORD = `(?:(?:and|in|of) )?${NAME_WORD}`;
+/** "Certified Marina Manager" */
+const HOLDER_NAME = `(?:Board )?(?:Certified|Licensed|Chartered)(?:[ -]${LINKED_WORD}){2,6}`;
+/** "Harbor Pilotage Certificate" */
+const AWARD_NAME = `(?:${NAME_WORD} ){1,5}(?:[Cc]ertificat(?:ion|e)|[Ll]icen[cs](?:e|ure))\\b`;
 const NAMED_CREDENTIAL = new RegExp(
-  `\\b(?:(?:Board )?(?:Certified|Licensed|Chartered)(?:[ -](?:(?:and|in|of) )?${NAME_WORD}){2,6}` +
-    `|(?:${NAME_WORD} ){1,5}(?:[Cc]ertificat(?:ion|e)|[Ll]icen[cs](?:e|ure))\\b)(?: \\([A-Z-]{2,8}\\))?`,
+  `\\b(?:${HOLDER_NAME}|${AWARD_NAME})(?: \\([A-Z-]{2,8}\\))?`,
   "gu",
 );
 const QUALIFYING_WORDS = createWordSet(`
-  active additional advanced minimum no us applicable appropriate current desired have hold holds industry maintain national
-  obtain other possess preferred professional related relevant required requires state technical
-  unrestricted valid`);
+  active additional advanced minimum no us applicable appropriate current desired have hold
+  holds industry maintain national obtain other possess preferred professional related relevant
+  required requires state technical unrestricted valid`);
 
 /** The licences and certifications that a statement asks for. */
 export function findCertificationTerms(statement, skillTerms, profile) {

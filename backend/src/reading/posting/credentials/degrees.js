@@ -30,21 +30,23 @@ const UNSPECIFIED_DEGREE = /\bdegree\b(?! of\b)/gi;
 const LAW_DEGREE = /\bJuris Doctor(?:ate)?(?: \(J\.?D\.?\))?|\bJD\b|\b[Ll]aw degree/g;
 /** "MA" and "MD" are no degrees in "GA, MA, MD, NY, TX". */
 const STATE_CODE_LIST = /(?:\b[A-Z]{2}, ){4}/;
+/** From the start of a degree to its subjects: "BS (or higher) in", "degree, ideally in". */
 const SUBJECT_INTRODUCTION =
-  /^(?:[^,;()]{0,45}?|[^,;()]{0,30}(?:,| ?\([^()]{0,25}\)))[ (]{1,2}(?:(?:preferably|ideally) )?in /i;
+  /^[^,;()]{0,45}?(?:,| ?\([^()]{0,25}\))?[ (]{1,2}(?:(?:preferably|ideally) )?in /i;
 const NOT_A_SUBJECT_INTRODUCTION = compilePhrases(
   "experience, years, licens*, certif*, background",
 );
-const SUBJECT_LIST_END = compilePhrases(`with, from, is, are, required, preferred, desired, plus,
-  strongly, highly, and at least, and a minimum, and minimum, and experience, or higher, or above, would,
-  will, to, for, as well, but, that, preferably, ideally`);
+const SUBJECT_LIST_END = compilePhrases(`
+  with, from, is, are, required, preferred, desired, plus, strongly, highly, and at least,
+  and a minimum, and minimum, and experience, or higher, or above, would, will, to, for,
+  as well, but, that, preferably, ideally`);
 const PUNCTUATION = /[;()\d]|\.(?: |$)| [-–—] /;
 const EXAMPLE_INTRODUCTION =
   /^[^,;]{0,40}?(?:,? such as|,? including| like|:| ?\((?:e\.g\.,?)?) ?/i;
-const OTHER_SUBJECT =
-  compilePhrases(`related, relevant, similar, equivalent, comparable, other, another,
-  experience, field*, discipline*, area*, technical, quantitative, accredited, appropriate, stem, etc,
-  any, closely, least`);
+const OTHER_SUBJECT = compilePhrases(`
+    related, relevant, similar, equivalent, comparable, other, another, experience, field*,
+    discipline*, area*, technical, quantitative, accredited, appropriate, stem, etc, any,
+    closely, least`);
 const SUBJECT_AFFIX =
   /^(?:an?|the|in|either) |[ -]related\b.*| (?:degree|program)$|(?:^| )(?:an?|and|or)$/gi;
 

@@ -1,11 +1,11 @@
 import { compilePhrases } from "../phrases.js";
 
-const JOB_FRAME_WORD =
-  compilePhrases(`job*, career*, posting*, vacanc*, recruit*, icims, greenhouse,
-  grnhse, lever, ashby*, workable, smartrecruiters, bamboohr, taleo, breezy, personio, comeet`);
-const OTHER_FRAME_WORD =
-  compilePhrases(`recaptcha, hcaptcha, googletagmanager, doubleclick, youtube,
-  vimeo, maps, facebook, twitter, chat*`);
+const JOB_FRAME_WORD = compilePhrases(`
+    job*, career*, posting*, vacanc*, recruit*, icims, greenhouse, grnhse, lever, ashby*,
+    workable, smartrecruiters, bamboohr, taleo, breezy, personio, comeet`);
+const OTHER_FRAME_WORD = compilePhrases(`
+    recaptcha, hcaptcha, googletagmanager, doubleclick, youtube, vimeo, maps, facebook, twitter,
+    chat*`);
 const OTHER_SCHEME = /^(?!https?:)[a-z]+:/i;
 const MAX_URL_LENGTH = 2048;
 

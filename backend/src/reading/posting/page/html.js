@@ -4,7 +4,7 @@ import { parseHTML } from "linkedom";
 import { createPageError } from "./pageError.js";
 
 const MAX_HTML_LENGTH = 4_000_000;
-const MAX_NODE_COUNT = 60_000;
+const MAX_NODE_COUNT = 40_000;
 const MAX_DEPTH = 150;
 const MAX_CLASS_LENGTH = 10_000;
 const ROOT_TAG = /<(?:\/?html|!doctype)\b[^<>]*>/gi;

@@ -11,8 +11,8 @@ const NON_TEXT_SELECTOR = "title, script, style, noscript, template, svg, iframe
 const HIDDEN_SELECTOR = '[hidden], [style*="display:none"], [style*="display: none"]';
 const CONTROL_SELECTOR = "nav, textarea, input, [role=navigation], [role=search]";
 /** Page furniture, which is kept only where a site has put sections of the posting inside it. */
-const PERIPHERAL_SELECTOR = `footer, aside, dialog, button, label, [role=dialog], [role=contentinfo],
-  [role=complementary], [id*=cookie i], [class*=cookie i], [id*=consent i]`;
+const PERIPHERAL_SELECTOR = `footer, aside, dialog, button, label, [role=dialog],
+  [role=contentinfo], [role=complementary], [id*=cookie i], [class*=cookie i], [id*=consent i]`;
 
 const OTHER_JOBS_NAME = /(?:similar|related|recommended|other|more|featured)[-_]?jobs?/i;
 

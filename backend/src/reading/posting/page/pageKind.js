@@ -11,27 +11,29 @@ const MAX_NOTICE_LENGTH = 250;
 const MAX_LISTING_LINE_LENGTH = 60;
 const POSTING_SECTION_KINDS = new Set(["required", "preferred", "duties"]);
 
-const EXPIRY_NOTICE = compilePhrases(`job has expired, posting has expired, job is expired,
-  listing has expired, ad has expired, vacancy has expired, job expired, no longer available,
-  no longer accepting applications, no longer open, no longer active, no longer posted,
-  position has been filled, job has been filled, role has been filled, job has closed, job is closed,
-  position is closed, posting is closed, posting has closed, vacancy has closed, vacancy is closed,
-  has now closed, job has been removed, job not found, page not found`);
+const EXPIRY_NOTICE = compilePhrases(`
+  job has expired, posting has expired, job is expired, listing has expired, ad has expired,
+  vacancy has expired, job expired, no longer available, no longer accepting applications,
+  no longer open, no longer active, no longer posted, position has been filled,
+  job has been filled, role has been filled, job has closed, job is closed, position is closed,
+  posting is closed, posting has closed, vacancy has closed, vacancy is closed, has now closed,
+  job has been removed, job not found, page not found`);
 const FIELD_LABEL = /^\W*(?:required|optional)\W*$/i;
 const CONDITION = compilePhrases("until, if, when, once, unless");
-const BOT_CHECK = compilePhrases(`verify you are human, verify you are a human, are you a robot,
-  verification required, checking your browser, unusual traffic, access denied, enable javascript,
-  security check, sign in to view, log in to view`);
+const BOT_CHECK = compilePhrases(`
+  verify you are human, verify you are a human, are you a robot, verification required,
+  checking your browser, unusual traffic, access denied, enable javascript, security check,
+  sign in to view, log in to view`);
 const RESULT_COUNT = /\b\d{1,6} (?:jobs|results|open (?:positions|roles)|openings|vacancies)\b/i;
-const LISTING_LINE = compilePhrases(`days ago, day ago, hours ago, weeks ago, week ago, months ago,
-  month ago, posted today, posted yesterday, view job, view details, view role, read more, apply,
-  save job`);
+const LISTING_LINE = compilePhrases(`
+  days ago, day ago, hours ago, weeks ago, week ago, months ago, month ago, posted today,
+  posted yesterday, view job, view details, view role, read more, apply, save job`);
 
 export function isExpiryNotice(text) {
   return text.length <= MAX_NOTICE_LENGTH && EXPIRY_NOTICE.test(text) && !CONDITION.test(text);
 }
 
-/** Whether `text` heads duties or requirements. "Required" and "Education" also label form fields. */
+/** Whether `text` heads duties or requirements. "Required" alone also labels form fields. */
 export function isPostingHeading(text) {
   const section = classifyHeading(text);
   return (

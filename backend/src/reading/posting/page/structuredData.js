@@ -17,7 +17,7 @@ const HEADING_BY_PROPERTY = {
 /**
  * The page's schema.org JobPosting, from JSON-LD.
  *
- * @returns {{ text, title, employer, validThrough } | null} null unless exactly one job is described
+ * @returns {{ text, title, employer, validThrough } | null} null unless there is exactly one job
  */
 export function findStructuredPosting(document) {
   const postings = [...document.querySelectorAll('script[type="application/ld+json"]')]

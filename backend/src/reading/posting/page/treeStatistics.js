@@ -2,10 +2,11 @@ import { compilePrefixes } from "../phrases.js";
 import { collapseWhitespace } from "./html.js";
 import { isExpiryNotice, isPostingHeading } from "./pageKind.js";
 
-const OTHER_JOBS_HEADING = compilePrefixes(`similar job*, similar role*, similar position*,
-  similar searches, related job*, related role*, related position*, recommended job*, other job*,
-  other open*, more job*, featured job*, people also viewed, you may also like, you might also like,
-  jobs you may, jobs you might, recently viewed`);
+const OTHER_JOBS_HEADING = compilePrefixes(`
+  similar job*, similar role*, similar position*, similar searches, related job*, related role*,
+  related position*, recommended job*, other job*, other open*, more job*, featured job*,
+  people also viewed, you may also like, you might also like, jobs you may, jobs you might,
+  recently viewed`);
 const COUNTERS = ["textLength", "linkLength", "headingCount", "expiryNoticeCount"];
 
 /** A tree is measured again after each removal, but its text nodes do not change. */

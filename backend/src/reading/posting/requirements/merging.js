@@ -1,4 +1,5 @@
 const MAX_EVIDENCE_COUNT = 3;
+const MAX_OPTION_COUNT = 15;
 
 export function groupByKey(items, getKey) {
   const groups = new Map();
@@ -11,7 +12,8 @@ export function groupByKey(items, getKey) {
 }
 
 export function mergeOptions(options) {
-  return [...groupByKey(options, ({ key }) => key).values()].map((duplicates) => ({
+  const groups = [...groupByKey(options, ({ key }) => key).values()];
+  return groups.slice(0, MAX_OPTION_COUNT).map((duplicates) => ({
     ...duplicates[0],
     matched: [...new Set(duplicates.flatMap(({ matched }) => matched))],
   }));

@@ -31,8 +31,12 @@ const LEVELS_BY_YEARS = [
   { minYears: 0, level: LEVELS.basic },
 ];
 
-const NEW_REQUIREMENT =
-  /;|\b(?:who|ideally|preferably)\b|(?:,| and| with| plus) (?:an? |the )?(?:experience|knowledge|ability|understanding)\b/i;
+/** Wording that ends the reach of a level: "Strong SQL and experience with Python". */
+const SCOPE_ENDS = [
+  /;/,
+  compilePhrases("who, ideally, preferably"),
+  /(?:,| and| with| plus) (?:an? |the )?(?:experience|knowledge|ability|understanding)\b/i,
+];
 const TRAILING_CUE_GAP = /^(?: ?[(:–-] ?| at an? | )$/;
 const MAX_MODIFIER_GAP = 1;
 
@@ -66,7 +70,9 @@ export function findStatedLevel(text, range, cues) {
   if (isTrailing) return nextCue.level;
 
   const cue = cues.findLast(({ start }) => start <= range.start);
-  return cue && !NEW_REQUIREMENT.test(text.slice(cue.end, range.start)) ? cue.level : null;
+  if (!cue) return null;
+  const gap = text.slice(cue.end, range.start);
+  return SCOPE_ENDS.some((pattern) => pattern.test(gap)) ? null : cue.level;
 }
 
 export function getDefaultLevel(importance) {

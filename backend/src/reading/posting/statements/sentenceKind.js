@@ -1,5 +1,5 @@
 import { splitLabel } from "../headings.js";
-import { compilePhrases } from "../phrases.js";
+import { compilePhrases, compilePrefixes } from "../phrases.js";
 import { JOB_SECTION_KINDS } from "../sections.js";
 import {
   EXPLICIT_REQUIREMENT_OPENER,
@@ -20,12 +20,16 @@ import { findYearSpans } from "../years.js";
 
 const JOB_CUES = [HIRING_CUE, REQUIREMENT_CUE, DUTY_CUE, TOOLING_CUE];
 const CANDIDATE_WORD = compilePhrases("you, your, candidate*, applicant*, someone");
-const DUTY_ASSIGNMENT = compilePhrases(`is responsible, will be responsible, is required to,
-  will be required to`);
+const DUTY_ASSIGNMENT = compilePhrases(`
+  is responsible, will be responsible, is required to, will be required to`);
 const TRAILING_CUE =
   /(?<!\b(?:as|when|if|where)) \(?(?:required|preferred|desired|essential|a plus)\)?\.?$/i;
 const EARLY_QUALIFICATION_NOUN =
   /^(?:\S+ ){1,4}(?:skills|knowledge|understanding|proficiency|expertise|degree)\b/i;
+/** Among duties these start a requirement; among benefits they can be what the job gives. */
+const EXPERIENCE_OPENER = compilePrefixes(`
+  experience, significant experience, extensive experience, hands on experience,
+  a working knowledge`);
 const YEARS_INTRODUCTION = /^(?:\+|(?:a )?minimum(?: of)? |at least |experience: )?$/i;
 
 /** Whether a sentence is legal text, pay or the employer's account of itself. */
@@ -51,7 +55,8 @@ export function hasJobWording(sentence, sectionKind) {
 export function classifySentence(sentence, sectionKind) {
   const isExplicit = isExplicitRequirement(sentence);
   const mentionsBenefit = !isExplicit && BENEFIT.test(sentence) && !DUTY_CUE.test(sentence);
-  if (sectionKind === "duties" && isExplicit) return "required";
+  if (sectionKind === "duties" && (isExplicit || EXPERIENCE_OPENER.test(sentence)))
+    return "required";
   if (JOB_SECTION_KINDS.has(sectionKind)) {
     return mentionsBenefit && !hasJobWording(sentence, sectionKind) ? null : sectionKind;
   }

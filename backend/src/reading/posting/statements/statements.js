@@ -16,9 +16,9 @@ const STATEMENT_CHUNK = /\S.{0,599}(?= |$)|\S{600}/g;
 /**
  * The sentences that say what the job asks for, without benefits, legal text and company blurb.
  *
- * @returns {{ text, kind, isList, isCredentialOnly?, label?, leadIn? }[]} `kind` is title, required,
- *   preferred, duties, tools or summary. `leadIn` is the statement that introduces a list, such as
- *   "One of the following:".
+ * @returns {{ text, kind, isList, isCredentialOnly?, label?, leadIn? }[]} `kind` is title,
+ *   required, preferred, duties, tools or summary. `leadIn` is the statement that introduces a
+ *   list, such as "One of the following:".
  */
 export function findStatements(sections, { title, employer }) {
   const lines = sections.flatMap((section) => section.lines);

@@ -2,27 +2,32 @@ import { compilePhrases, compileSuffixes } from "../phrases.js";
 import { findParentheses, findRanges, sortRanges } from "../ranges.js";
 
 export const KNOWLEDGE_CUE = compilePhrases(
-  `experience with, experience in, experience using, experienced with, experienced in, knowledge of,
-  knowledge in, understanding of, proficien* in, proficien* with, familiar* with, expertise in,
-  expertise with, background in, skilled in, exposure to, tools such as, tools like,
-  software such as, software like, systems such as, systems like, platforms such as, platforms like,
-  experience working with, experience of, track record in, skill in, skills in, expert in, versed in,
-  competen* in, competen* with, use of, command of, grasp of, mastery of, specializ* in`,
+  `
+    experience with, experience in, experience using, experienced with, experienced in,
+    knowledge of, knowledge in, understanding of, proficien* in, proficien* with,
+    familiar* with, expertise in, expertise with, background in, skilled in, exposure to,
+    tools such as, tools like, software such as, software like, systems such as, systems like,
+    platforms such as, platforms like, experience working with, experience of, track record in,
+    skill in, skills in, expert in, versed in, competen* in, competen* with, use of, command of,
+    grasp of, mastery of, specializ* in`,
   "g",
 );
 const DETAIL_CUE = compilePhrases("including, specifically, with a focus on", "g");
 const OTHER_LIST_START = compilePhrases(
-  `including, includes, include, not limited to, specifically, such as, strong, years of`,
+  `
+    including, includes, include, not limited to, specifically, such as, strong, years of`,
   "g",
 );
 const PHRASE_START = /\b(?:for|via|of|in|with|on|and|or|using)\b|[,/]/g;
 const ITEM_SEPARATOR = /(,? and\/or |,? and |,? or |, |^e\.g\.,? )/;
-const LIST_END = compilePhrases(`to, for, in, on, at, with, within, as, by, from, that, which, is,
-  are, would, will, including, such, like, across, through, required, preferred, preferably,
-  ideally, desired, desirable, highly, strongly, helpful, especially, particularly, a plus, etc`);
+const LIST_END = compilePhrases(`
+  to, for, in, on, at, with, within, as, by, from, that, which, is, are, would, will, including,
+  such, like, across, through, required, preferred, preferably, ideally, desired, desirable,
+  highly, strongly, helpful, especially, particularly, a plus, etc`);
 const PUNCTUATION = /[;:()!?–—]| - |(?<!e\.g)\.(?: |$)/;
-const REDUNDANT_HEAD = compileSuffixes(`techniques, principles, concepts, methods, methodologies,
-  experience, skills, best practices, fundamentals`);
+const REDUNDANT_HEAD = compileSuffixes(`
+  techniques, principles, concepts, methods, methodologies, experience, skills, best practices,
+  fundamentals`);
 
 /** The lists that follow wording such as "experience with", each as `{ name, start, end }[]`. */
 export function findCuedLists(text) {

@@ -3,34 +3,36 @@ import { getTextAfter, getTextBefore } from "../ranges.js";
 import { isQualification } from "../statements/statements.js";
 import { KNOWLEDGE_CUE } from "./cuedLists.js";
 
-const DEPARTMENT = new RegExp(
-  `^${buildAlternation(`accounting, analytics, bi, business development, communications, compliance,
-    customer service, customer success, customer support, data analytics, data engineering,
-    data science, design, devops, engineering, facilities, finance, fp&a, go to market, growth, gtm, hr,
-    human resources, it, leadership, legal, logistics, machine learning, manufacturing, marketing, ml,
-    operations, payroll, people ops, people operations, procurement, product design,
-    product development, product management, product marketing, purchasing, qa, quality assurance,
-    quality control, recruiting, research, revops, sales, security, sre, supply chain, tax, treasury,
-    ux`)}$`,
-  "i",
-);
+const DEPARTMENTS = `
+  accounting, analytics, bi, business development, communications, compliance, customer service,
+  customer success, customer support, data analytics, data engineering, data science, design,
+  devops, engineering, facilities, finance, fp&a, go to market, growth, gtm, hr,
+  human resources, it, leadership, legal, logistics, machine learning, manufacturing, marketing,
+  ml, operations, payroll, people ops, people operations, procurement, product design,
+  product development, product management, product marketing, purchasing, qa, quality assurance,
+  quality control, recruiting, research, revops, sales, security, sre, supply chain, tax,
+  treasury, ux`;
+const DEPARTMENT = new RegExp(`^${buildAlternation(DEPARTMENTS)}$`, "i");
 const COLLABORATION = compilePhrases(
-  `collaborat*, partner*, liais*, coordinat*, interfac*, align*, closely, work with, working with,
-  works with, directly with, alongside, across, cross functional*, between, report to, reports to,
-  reporting to, stakeholders, teams, departments`,
+  `
+    collaborat*, partner*, liais*, coordinat*, interfac*, align*, closely, work with,
+    working with, works with, directly with, alongside, across, cross functional*, between,
+    report to, reports to, reporting to, stakeholders, teams, departments`,
   "g",
 );
 const NEW_CLAUSE = compilePhrases("to, on, using, for, by, while, through");
-const GROUP_NOUNS = `team, teams, department*, org, organization, organisation, leaders, leadership,
-  leads, stakeholders, partners, colleagues, counterparts, peers, staff, personnel, professionals,
+const GROUP_NOUNS = `
+  team, teams, department*, org, organization, organisation, leaders, leadership, leads,
+  stakeholders, partners, colleagues, counterparts, peers, staff, personnel, professionals,
   firms, vendors, agencies`;
 const GROUP_NOUN = compilePrefixes(GROUP_NOUNS);
 const GROUP_LIST_END = new RegExp(
   `^(?:(?:, |,? and |,? or | & |/)[\\w-]+(?: [\\w-]+)?){0,5} ${buildAlternation(GROUP_NOUNS)}\\b`,
   "i",
 );
-const JOB_TITLE_BEFORE = compileSuffixes(`head of, director of, vp of, vp, president of, manager of,
-  chief, svp of, reports to, report to, reporting to`);
+const JOB_TITLE_BEFORE = compileSuffixes(`
+  head of, director of, vp of, vp, president of, manager of, chief, svp of, reports to,
+  report to, reporting to`);
 const PEOPLE_BEFORE = compileSuffixes(
   `to, with, senior, executive, company, our, the, for, and, from`,
 );

@@ -71,6 +71,7 @@ export function isPlausibleName(name) {
     name.length <= MAX_SKILL_NAME_LENGTH &&
     countWords(name) <= MAX_SUBJECT_WORDS &&
     !splitWords(name).some(isExcludedWord) &&
+    (isCapitalized(name) || !GENERIC_NOUNS.has(tokenizeText(name).at(-1)?.key)) &&
     !hasRoleNoun(name) &&
     !findRegion(name)
   );
@@ -104,7 +105,6 @@ function isSubjectMatter(name, taxonomy) {
   const tokens = tokenizeText(name);
   return (
     tokens.length > 1 &&
-    !GENERIC_NOUNS.has(tokens.at(-1).key) &&
     !tokens.some(({ key }) => SETTING_WORDS.has(key)) &&
     !tokens[0].lower.endsWith("ing") &&
     isWellFormedName(name, tokens) &&

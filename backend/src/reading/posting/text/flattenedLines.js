@@ -1,81 +1,102 @@
 // Some job sites turn every line break into a space: "and the team Qualifications Strong SQL".
 import { createWordSet } from "../../skills/wordSet.js";
-import { classifyHeading } from "../headings.js";
-import { compilePhrases } from "../phrases.js";
-import { EMBEDDED_HEADINGS } from "../vocabulary/headings.js";
-import { startsListItem } from "../vocabulary/openers.js";
+import { classifyHeading, isCompleteHeading } from "../headings.js";
+import { HEADING_START } from "../vocabulary/headings.js";
+import { REQUIREMENT_OPENER, startsWithDutyVerb } from "../vocabulary/openers.js";
 
-const MIN_FLATTENED_LINE_LENGTH = 160;
-const CONTEXT_LENGTH = 40;
+const MAX_HEADING_WORDS = 7;
+const ITEM_START_WORDS = 4;
 const MIN_DASH_BULLET_COUNT = 4;
 
-const SPACED_DASH = / [-–](?= [\p{Lu}\d])/gu;
-const EMBEDDED_HEADING = compilePhrases(EMBEDDED_HEADINGS, "g");
-const UPPER_CASE_RUN = /\b[A-Z]{4,20}(?:(?:,| ?[&/]| and\/or)? ?\b[A-Z]{2,20}){0,5}\b/g;
-const WORDS_BEFORE_COLON = /(?: [\w’'&/]{1,20}){1,6}:/g;
-const EMPHASIZED_WORD = /^(?:REQUIRED|PREFERRED|PLUS|MUST HAVE)$/;
-const SPACE_BEFORE_ITEM = / (?=\p{Lu}[\p{Ll}’'-]{2,20},? \p{Ll}|\d{1,2}(?:\+|-\d) years)/gu;
+const SPACED_DASH = /(?<=[\p{Ll}.:)]) [-–](?= \p{Lu}\p{Ll}+ \p{Ll}| \d)/gu;
+const CAPITALIZED = /^[\p{Lu}\d]/u;
+const LOWER_CASE = /^\p{Ll}/u;
+const YEARS_START = /^\d{1,2}(?:\+|[-–]\d{1,2}\+?) years/;
 const CERTAIN_ITEM_START =
-  /^(?:\d|\S+ (?:to|with|in|of|the|an?|be|have|degree)\b|Strong|Excellent|Proven|Demonstrated)/;
+  /^(?:\S+ (?:to|with|in|of|the|an?|be|have|[Dd]egree)\b|Strong|Excellent|Proven|Demonstrated)/;
+const EMPLOYER_HEADING = /^(?:About|Why Join) (\w+)$/i;
+const BLURB_OPENERS = createWordSet("At Founded Our We We’re We're");
+const CREDENTIAL_NOUNS = createWordSet("Certification Certified Degree");
+const SENTENCE_OPENERS = createWordSet("Are Have You You’ll You'll We We’re We're This");
+
+/** Any other lone word, such as "Experience" or "Mission", is more often part of a name. */
+const ONE_WORD_HEADINGS = createWordSet(`
+  benefits compensation duties perks qualifications requirements responsibilities`);
 
 /** No line ends with one of these, so the word after it continues the sentence. */
 export const CONNECTING_WORDS = createWordSet(`
   a an the and or of in on to for with as at by from our your their this is are be has have using
   including like such across into via that least minimum requires bring`);
 
-/** Splits `line` where line breaks became spaces. */
-export function splitFlattenedLine(line) {
-  if (line.length < MIN_FLATTENED_LINE_LENGTH) return [line];
-  return splitAtDashes(line)
-    .replace(UPPER_CASE_RUN, isolateUpperCaseHeading)
-    .replace(EMBEDDED_HEADING, isolateHeading)
-    .replace(WORDS_BEFORE_COLON, breakBeforeLabel)
-    .replace(SPACE_BEFORE_ITEM, breakBeforeItem)
-    .split("\n");
+/**
+ * Splits `line` where line breaks became spaces.
+ *
+ * @param {(words: string) => boolean} isKnownName whether words, such as "Benefits Administration",
+ *   are a name
+ */
+export function splitFlattenedLine(line, isKnownName) {
+  const words = line.split(" ");
+  const lines = [[]];
+  for (let index = 0; index < words.length;) {
+    const mayStartLine = CAPITALIZED.test(words[index]) && !isContinuedAfter(lines.at(-1).at(-1));
+    const heading = mayStartLine ? findHeading(words, index, isKnownName) : null;
+    if (heading || (mayStartLine && startsItem(words, index))) lines.push([]);
+    lines.at(-1).push(...(heading ?? [words[index]]));
+    // A label keeps its content, since "Pay: $30" covers only its own line.
+    if (heading && !isDetailLabel(heading.join(" "))) lines.push([]);
+    index += heading?.length ?? 1;
+  }
+  return splitAtDashes(lines.map((lineWords) => lineWords.join(" ")).join("\n")).split("\n");
 }
 
-function splitAtDashes(line) {
-  const dashCount = line.match(SPACED_DASH)?.length ?? 0;
-  return dashCount >= MIN_DASH_BULLET_COUNT ? line.replace(SPACED_DASH, "\n•") : line;
+function isContinuedAfter(word = "") {
+  return CONNECTING_WORDS.has(word.toLowerCase()) || /[,&/(•●–-]$/.test(word);
 }
 
-function isolateUpperCaseHeading(text, index, line) {
-  const isHeading = !EMPHASIZED_WORD.test(text) && classifyHeading(text);
-  return isHeading ? isolateHeading(text, index, line) : text;
+/** The words of the longest heading that starts at `index`, or null. */
+function findHeading(words, index, isKnownName) {
+  if (!HEADING_START.test(words[index])) return null;
+  for (let length = MAX_HEADING_WORDS; length > 0; length -= 1) {
+    const heading = words.slice(index, index + length);
+    if (isHeading(heading.join(" "), words[index + length] ?? "", isKnownName)) return heading;
+  }
+  return null;
 }
 
-function isolateHeading(heading, index, line) {
-  const following = line.slice(index + heading.length, index + heading.length + 2);
-  const standsAlone = /^(?::| ?\n| ?$| [\p{Lu}\d])/u.test(following);
-  if (!/^\p{Lu}/u.test(heading) || !standsAlone || continuesSentence(line, index)) return heading;
-  return following.startsWith(":") ? `\n${heading}` : `\n${heading}\n`;
+function isHeading(text, nextWord, isKnownName) {
+  if (/[.:;!?] /.test(text)) return false;
+  if (text.endsWith(":"))
+    return classifyHeading(text.slice(0, -1)) !== null || /^Preferred /.test(text);
+  if (LOWER_CASE.test(nextWord) || (/[&:]$/.test(nextWord) && !classifyHeading(nextWord)))
+    return false;
+  const employer = EMPLOYER_HEADING.exec(text)?.[1];
+  if (employer && (nextWord.startsWith(employer) || BLURB_OPENERS.has(nextWord))) return true;
+  if (/[ /]/.test(text)) return isCompleteHeading(text);
+  return ONE_WORD_HEADINGS.has(text.toLowerCase()) && !isKnownName(`${text} ${nextWord}`);
 }
 
-function breakBeforeLabel(words, index, line) {
-  const labelStart = Array.from(words.matchAll(/ (?=[A-Z])/g), (match) => match.index).find(
-    (start) => classifyHeading(words.slice(start + 1, -1)),
+function isDetailLabel(text) {
+  const section = classifyHeading(text);
+  return (
+    text.endsWith(":") &&
+    (!text.includes(" ") || section?.isSubordinate || section?.kind === "unknown")
   );
-  if (labelStart === undefined) return words;
-  const previousWord = getPreviousWord(line, index + labelStart);
-  if (/^\p{Lu}/u.test(previousWord) || continuesSentence(line, index + labelStart)) return words;
-  return `${words.slice(0, labelStart)}\n${words.slice(labelStart)}`;
 }
 
-function breakBeforeItem(space, index, line) {
-  const following = line.slice(index + 1, index + CONTEXT_LENGTH);
-  if (!/^\d/.test(following) && !startsListItem(following)) return space;
-  const previousWord = getPreviousWord(line, index);
-  if (!/[\p{L}\d)]$/u.test(previousWord) || continuesSentence(line, index)) return space;
-  // "Customer Experience team" and "Product Design skills" are names, not the start of a line.
-  return /^\p{Lu}/u.test(previousWord) && !CERTAIN_ITEM_START.test(following) ? space : "\n";
+function startsItem(words, index) {
+  const previousWord = words[index - 1] ?? "";
+  if (!/[\p{L}\d)]$/u.test(previousWord) || CREDENTIAL_NOUNS.has(words[index])) return false;
+  const start = words.slice(index, index + ITEM_START_WORDS).join(" ");
+  if (YEARS_START.test(start)) return true;
+
+  const continuesInLowerCase = LOWER_CASE.test(words[index + 1] ?? "");
+  if (SENTENCE_OPENERS.has(words[index])) return continuesInLowerCase;
+  if (!REQUIREMENT_OPENER.test(start) && !startsWithDutyVerb(start)) return false;
+  // "Customer Experience team" and "uses Advanced Excel" hold names, not the start of a line.
+  return CERTAIN_ITEM_START.test(start) || (continuesInLowerCase && !/^\p{Lu}/u.test(previousWord));
 }
 
-function getPreviousWord(line, index) {
-  const preceding = line.slice(Math.max(0, index - CONTEXT_LENGTH), index);
-  return preceding.trimEnd().split(/[ \n]/).at(-1);
-}
-
-function continuesSentence(line, index) {
-  const previousWord = getPreviousWord(line, index);
-  return CONNECTING_WORDS.has(previousWord.toLowerCase()) || /[,&/(]$/.test(previousWord);
+function splitAtDashes(text) {
+  const dashCount = text.match(SPACED_DASH)?.length ?? 0;
+  return dashCount >= MIN_DASH_BULLET_COUNT ? text.replace(SPACED_DASH, "\n•") : text;
 }

@@ -6,8 +6,15 @@ import { startsListItem } from "../vocabulary/openers.js";
 const MIN_LONG_WORD_LENGTH = 7;
 const MIN_SECTION_NAME_LENGTH = 6;
 
-const INLINE_BULLET =
-  /[•●▪■◦‣⁃►➢➤✓✔\uf0b7]|(?<!\d)·|[§Ø](?= \p{Lu})|(?<=\S) ?\*(?= ?\p{Lu})|(?<=\p{Ll})-(?= \p{Lu})|(?<=[a-z][.:])-(?= ?\p{Lu})/gu;
+const INLINE_BULLET_PATTERNS = [
+  /[•●▪■◦‣⁃►➢➤✓✔\uf0b7]/,
+  /(?<!\d)·/,
+  /[§Ø](?= [A-Z])/, // Wingdings bullets from Word
+  /(?<=\S) ?\*(?= ?[A-Z])/,
+  /(?<=[a-z])-(?= [A-Z])/,
+  /(?<=[a-z)][.:]|ities|tions|ments)-(?= ?[A-Z])/,
+];
+const INLINE_BULLET = new RegExp(INLINE_BULLET_PATTERNS.map(({ source }) => source).join("|"), "g");
 const DOTTED_NAME_END = "(?:Net|Js|Pro|Com|Io)\\b";
 const PUNCTUATION_BOUNDARY = new RegExp(
   `(?:(?<=[\\p{L}\\d)]{2})(?<!www)[.!?](?!${DOTTED_NAME_END})|(?<=\\p{L}):|\\))` +

@@ -3,6 +3,7 @@ import { CONNECTING_WORDS, splitFlattenedLine } from "./flattenedLines.js";
 import { splitGluedLine } from "./gluedLines.js";
 
 const MIN_WRAPPED_LINE_LENGTH = 45;
+const MIN_FLATTENED_LINE_LENGTH = 160;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INVISIBLE_CHARACTER = /[\u00ad\u200b\u200c\u2060\ufeff]|\u200d|\ufe0f/g;
 const BULLET = /^(?:(?:[-–—•*>\p{So}\p{Co}]|\+ |o |\(?(?:\d{1,2}|[a-z])[.)] ) ?){1,3}/u;
@@ -24,15 +25,19 @@ export function splitIntoLines(text, taxonomy) {
 
   return joinWrappedLines(physicalLines)
     .flatMap((line) =>
-      splitGluedLine(line.replace(MARKDOWN_SYNTAX, ""), isKnownName)
-        .flatMap(splitFlattenedLine)
-        .map((part) => ({
-          text: part.trim().replace(BULLET, ""),
-          isBullet: BULLET.test(part.trim()),
-          isMarkedHeading: MARKDOWN_HEADING.test(line),
-        })),
+      restoreLineBreaks(line.replace(MARKDOWN_SYNTAX, ""), isKnownName).map((part) => ({
+        text: part.trim().replace(BULLET, ""),
+        isBullet: BULLET.test(part.trim()),
+        isMarkedHeading: MARKDOWN_HEADING.test(line),
+      })),
     )
     .filter((line) => /[\p{L}\p{N}]/u.test(line.text));
+}
+
+function restoreLineBreaks(line, isKnownName) {
+  const parts = splitGluedLine(line, isKnownName);
+  if (line.length < MIN_FLATTENED_LINE_LENGTH) return parts;
+  return parts.flatMap((part) => splitFlattenedLine(part, isKnownName));
 }
 
 function joinWrappedLines(lines) {

@@ -3,10 +3,10 @@ import { createWordSet } from "../../skills/wordSet.js";
 const SENTENCE_END = /[.!?]["”)]? (?=["“(]?[\p{Lu}\d])/gu;
 const MAX_ABBREVIATION_LENGTH = 8;
 const DOTTED_ABBREVIATION = /^(?:[a-z]{1,2}\.)+[a-z]{1,2}$/;
-const ABBREVIATIONS = createWordSet(`eg ie ex vs sr jr dr mr mrs st inc ltd co corp no
-  approx min yr yrs incl esp dept asst exp`);
+const ABBREVIATIONS = createWordSet(`
+  eg ie ex vs sr jr dr mr mrs st inc ltd co corp no approx min yr yrs incl esp dept asst exp`);
 
-/** Splits a line into sentences. Intl.Segmenter would also split at "e.g. Python" and "Sr. Analyst". */
+/** Splits a line into sentences. Intl.Segmenter would also split at "e.g. Python". */
 export function splitSentences(line) {
   const sentences = [];
   let start = 0;
