@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { createAnalysis } from "../backend/test/support/mainJob.js";
 import { expectAccessible, startJourney } from "./support/journey.js";
 import { signInByCode } from "./support/signInSteps.js";
 import {
@@ -138,4 +139,19 @@ test("after signing in through a link, signing out does not open the intro", asy
 
   await waitForHeading(page, SIGN_IN_TITLE);
   expect(await page.getByRole("button", { name: "Back" }).count()).toBe(0);
+});
+
+test("the first review and the first chart each show a hint, and a later visit does not", async () => {
+  const email = "hints@example.com";
+  const analysis = await createAnalysis((await backend.signIn(email)).api);
+  const page = await openPage({ email, path: `/resumes/${analysis.resumeId}` });
+  await page.getByText("Tap a skill to see the line it came from").waitFor();
+  await page.goto(`/analysis/${analysis.id}`);
+  const chartHint = page.getByText("The solid bar is your level");
+  await chartHint.waitFor();
+
+  await page.reload();
+
+  await page.getByRole("group", { name: /^Skill gap chart/ }).waitFor();
+  expect(await chartHint.count()).toBe(0);
 });

@@ -85,7 +85,7 @@ test("each step's spotlight and card fit a small phone with large text", async (
   await visitEachStep(page, ({ tab }) => expectValidLayout(page, tab));
 });
 
-test("the spotlight glides to its target after a resize", async () => {
+test("the spotlight follows its target after a resize", async () => {
   const page = await openPage({ ...getTourStepOptions("Gaps"), reducedMotion: "no-preference" });
   await expectValidLayout(page, "Gaps");
   for (const viewport of [TABLET, SMALL_PHONE]) {

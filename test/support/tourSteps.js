@@ -1,7 +1,7 @@
 export const CARD_TITLES = [
   "See exactly what stands between you and the job",
   "Close the gap with a path of real courses",
-  "Your resume stays yours, and only yours",
+  "Your resume and your data stay yours",
 ];
 
 export const STEP_TITLES = [

@@ -1,9 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
-const MIN_REGULAR_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 640;
 
-/** True on a small phone, and on any phone whose text size leaves as few lines. */
 export function useIsShortWindow() {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_REGULAR_HEIGHT;
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }

@@ -1,16 +1,10 @@
 import { computePathTotals, findNextStep } from "@stepwell/rules/paths.js";
-import Award from "lucide-react-native/icons/award";
-import BookOpen from "lucide-react-native/icons/book-open";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import Hammer from "lucide-react-native/icons/hammer";
 import Route from "lucide-react-native/icons/route";
-import { ListCard, ListRow, SectionLabel } from "../../components";
 import { useAnalysisPath, usePath, usePaths } from "../../hooks/usePaths";
-import { joinFacts } from "../courses/courseText";
-import { formatStepFacts } from "./pathText";
+import { buildStepRowProps, NextStepCard } from "./NextStepCard";
 import { useOpenPath } from "./useOpenPath";
 
-const ICONS_BY_KIND = { course: BookOpen, certification: Award, project: Hammer };
 const NO_PATH_ROW = {
   icon: Route,
   title: "Plan how to close your gaps",
@@ -27,11 +21,7 @@ function buildRowProps(path, analysis) {
   const step = findNextStep(computePathTotals(path).steps);
   if (!step) return FINISHED_ROW;
   const isForOtherJob = path.analysisId !== analysis?.id;
-  return {
-    icon: ICONS_BY_KIND[step.kind],
-    title: step.title,
-    subtitle: joinFacts([formatStepFacts(step), isForOtherJob && `For ${path.title}`]),
-  };
+  return buildStepRowProps(step, isForOtherJob && `For ${path.title}`);
 }
 
 /**
@@ -47,15 +37,6 @@ export function NextStepSection({ analysis }) {
   const canBuildFirstPath = paths?.items.length === 0 && analysis?.totalHours > 0;
   if (!path && !canBuildFirstPath) return null;
 
-  return (
-    <>
-      <SectionLabel large>Next step</SectionLabel>
-      <ListCard>
-        <ListRow
-          {...(path ? buildRowProps(path, analysis) : NO_PATH_ROW)}
-          onPress={() => openPath(path?.id)}
-        />
-      </ListCard>
-    </>
-  );
+  const rowProps = path ? buildRowProps(path, analysis) : NO_PATH_ROW;
+  return <NextStepCard {...rowProps} onPress={() => openPath(path?.id)} />;
 }

@@ -1,13 +1,15 @@
 import { DEFAULT_SCHEDULE, findNextStep } from "@stepwell/rules/paths.js";
 import { Fragment, useState } from "react";
-import { ListCard, Sheet, StatusPill, Text } from "../../components";
+import { ListCard, Sheet, StatusPill } from "../../components";
 import { ProgressStats } from "../achievements/ProgressStats";
 import { GapChart } from "../analysis/GapChart";
 import { GapReasons } from "../analysis/GapReasons";
 import { ReadinessCard } from "../analysis/ReadinessCard";
 import { AssistantBubble, UserBubble } from "../coach/MessageBubbles";
 import { getGreeting } from "../home/greeting";
+import { PlanAheadSection } from "../home/PlanAheadSection";
 import { TargetCard } from "../home/TargetCard";
+import { buildStepRowProps, NextStepCard } from "../paths/NextStepCard";
 import { PaceCard } from "../paths/PaceCard";
 import { PathTotalsCard } from "../paths/PathTotalsCard";
 import { StepRow } from "../paths/StepRow";
@@ -29,8 +31,8 @@ export function HomeExample({ spotlight }) {
       title={getGreeting()}
       below={
         <>
-          <Text variant="heading">Next step</Text>
-          <StepList steps={[nextStep]} />
+          <NextStepCard {...buildStepRowProps(nextStep)} />
+          <PlanAheadSection />
         </>
       }
     >
@@ -83,7 +85,17 @@ export function LearnExample({ spotlight, onAction }) {
   }
 
   return (
-    <ExampleLayout spotlight={spotlight} title="Learn" below={<StepList steps={totals.steps} />}>
+    <ExampleLayout
+      spotlight={spotlight}
+      title="Learn"
+      below={
+        <ListCard>
+          {totals.steps.map((step) => (
+            <StepRow key={step.title} step={step} />
+          ))}
+        </ListCard>
+      }
+    >
       <PathTotalsCard totals={totals} />
       <PaceCard
         pace={pace}
@@ -105,15 +117,5 @@ export function CoachExample({ spotlight }) {
         </Fragment>
       ))}
     </ExampleLayout>
-  );
-}
-
-function StepList({ steps }) {
-  return (
-    <ListCard>
-      {steps.map((step) => (
-        <StepRow key={step.title} step={step} />
-      ))}
-    </ListCard>
   );
 }
