@@ -14,7 +14,7 @@ import { createLocalStore } from "./store/localStore.js";
  * Starts the backend with the stand-ins handed in.
  *
  * @param services replaces individual services, such as the clock in tests
- * @param seedDatabase called with the context before the API accepts requests
+ * @param seedDatabase called with the context before the workers and the API start
  * @param onMessage called with each mail that the inbox receives
  * @param storeFilePath where the local store keeps its purchases; in memory when omitted
  */
@@ -34,7 +34,7 @@ export async function startDevBackend({
 
   const backend = await startBackend({
     settings,
-    beforeListening: seedDatabase,
+    beforeStart: seedDatabase,
     services: {
       ...realServices,
       languageModel: realServices.languageModel ?? createStandInModel(),

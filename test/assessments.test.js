@@ -2,10 +2,10 @@ import { expect, test } from "vitest";
 import {
   fetchMe,
   findInventoryEntry,
-  listCorrectOptions,
   saveCorrectAnswers,
   startAssessment,
 } from "../backend/test/support/learning.js";
+import { listCorrectOptions } from "../dev/languageModel/answers.js";
 import { expectAccessible, startJourney } from "./support/journey.js";
 
 const { backend, openPage } = await startJourney();

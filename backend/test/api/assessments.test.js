@@ -1,10 +1,10 @@
 import { describe, expect, test, vi } from "vitest";
+import { buildAnswers } from "../../../dev/languageModel/answers.js";
 import { createStandInModel } from "../../../dev/languageModel/standInModel.js";
 import * as plans from "../../src/modules/plans/plans.service.js";
 import { GRADE_ASSESSMENTS } from "../../src/queues/jobTypes.js";
 import { ModelError } from "../../src/services/modelError.js";
 import {
-  buildAnswers,
   completeAssessment,
   fetchMe,
   findInventoryEntry,

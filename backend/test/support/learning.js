@@ -1,24 +1,10 @@
 // Tests and certifications through the API. `api` is the agent of a signed-in user.
 import { randomUUID } from "node:crypto";
-import { buildReply } from "../../../dev/languageModel/replies/assessmentQuestions.js";
+import { buildAnswers } from "../../../dev/languageModel/answers.js";
 
 export async function startAssessment(api, skillId = "sql", timeZone) {
   const { body } = await api.post("/assessments").send({ skillId, timeZone }).expect(201);
   return body;
-}
-
-/** Returns the text of the stand-in model's correct option for each question. */
-export function listCorrectOptions(skillId) {
-  return buildReply({ id: skillId }).questions.map((question) => question.correctAnswer);
-}
-
-/** Returns option indexes of which the first `correctCount` are right and the rest wrong. */
-export function buildAnswers(assessment, correctCount) {
-  return listCorrectOptions(assessment.skillId).map((correctOption, index) => {
-    const { options } = assessment.questions[index];
-    const correctIndex = options.indexOf(correctOption);
-    return index < correctCount ? correctIndex : (correctIndex + 1) % options.length;
-  });
 }
 
 /** Saves right answers to the first `correctCount` questions, and leaves the rest unanswered. */
