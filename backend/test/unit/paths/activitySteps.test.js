@@ -12,6 +12,7 @@ test.each([
   ["Registered Nurse", "medication-administration"],
   ["Registered Nurse", "a skill outside the taxonomy"],
   ["Electrician", "electrical-wiring"],
+  ["Electrician", "troubleshooting"],
   ["Warehouse Associate", "forklift-operation"],
 ])("a future %s learns %s only under supervision", (title, skillId) => {
   const { steps } = planFor({ title, skills: [skillId] });

@@ -75,6 +75,17 @@ test.each([
   );
 });
 
+test("a certification class takes the place of a course on the same skill", () => {
+  const catalog = [
+    buildCourse("Food safety", ["food-safety"]),
+    buildEntry("servsafe-food-handler", ["food-safety"], { hours: 8 }),
+  ];
+
+  const plan = planFor({ title: "Line Cook", skills: ["food-safety"], catalog });
+
+  expect(plan.catalogTitles).toEqual(["servsafe-food-handler"]);
+});
+
 test("the entry rules name certifications of the taxonomy", () => {
   const ids = [...PROGRAM_CERTIFICATION_IDS, ...EXPERIENCE_CERTIFICATION_IDS];
 

@@ -26,7 +26,8 @@ function isRepetition({ course, skill }, steps) {
   return steps.filter(isTaughtStep).some((step) => {
     const hasSameSubject =
       step.skillIds.includes(skill.skillId) || step.course.skillIds[0] === course.skillIds[0];
-    return hasSameSubject && getLevelRank(course) <= getLevelRank(step.course);
+    const containsStep = course.skillIds.includes(step.skillIds[0]) && course.hours > step.hours;
+    return (hasSameSubject || containsStep) && getLevelRank(course) <= getLevelRank(step.course);
   });
 }
 
@@ -57,7 +58,10 @@ function addPrerequisiteCourses(skill, plannedSteps, request) {
   const getReason = (prerequisite) => explainPrerequisite(prerequisite, skill, request.taxonomy);
   let steps = plannedSteps;
   for (const gap of listPrerequisiteGaps(skill.skillId, request)) {
-    if (isTaught(gap, steps)) continue;
+    const isIntroduced = steps.some(
+      ({ course }) => course?.level === "beginner" && isStepForGap(course, gap),
+    );
+    if (isIntroduced || isTaught(gap, steps)) continue;
     const jobGap = findGap(request.gaps, gap.anyOf[0].skillId);
     steps = jobGap
       ? addGapSteps({ ...jobGap, anyOf: gap.anyOf }, steps, request)

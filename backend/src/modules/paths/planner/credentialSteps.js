@@ -87,6 +87,17 @@ function listFittingSteps(steps, request) {
   });
 }
 
+/** A certification class makes a planned course on the same skills redundant. */
+function isReplacedBy(step, certificationStep) {
+  return (
+    isCertificationClass(certificationStep) &&
+    step.kind === "course" &&
+    !step.done &&
+    !step.isUserChosen &&
+    step.skillIds.every((skillId) => certificationStep.skillIds.includes(skillId))
+  );
+}
+
 /**
  * If there is room, adds one certification that the job lists as a plus or, to a path that has
  * none, one that proves a must-have.
@@ -100,15 +111,21 @@ export function addOptionalCertification(steps, request) {
     ...preferredSteps,
     ...(hasCertification ? [] : listFittingSteps(steps, request)),
   ];
-  const shortOptions = options.filter((option) => isWithinLimit([...steps, option], PATH_LIMIT));
-  return addAffordableStep(shortOptions, steps, request);
+  for (const option of options) {
+    const otherSteps = steps.filter((step) => !isReplacedBy(step, option));
+    const newSteps = [...otherSteps, option];
+    if (isWithinLimit(newSteps, PATH_LIMIT) && isWithinBudget(option, otherSteps, request))
+      return newSteps;
+  }
+  return steps;
 }
 
 function explainOmission({ credential, course }, steps, request) {
   if (!course && credential.kind === "licence") {
     return "No course stands in for a license. Ask the agency that issues it in your state what training and tests you need.";
   }
-  if (!course) return "We don't list its issuer, and no other course stands in for it.";
+  if (!course)
+    return "We don't list its issuer, and no other course stands in for it. Ask the issuer what education and exams it takes.";
   const eligibilityProblem = findEligibilityProblem(course, request);
   if (eligibilityProblem) return eligibilityProblem;
   if (isWithinBudget(buildCatalogStep(course, request), steps, request)) {

@@ -99,9 +99,12 @@ export const THEORY_SKILL_IDS = [
   "tape-measure-reading",
 ];
 
+/** Like a skill outside the taxonomy, these are as dangerous as the job they are used in. */
+const JOB_DEPENDENT_SKILL_IDS = ["troubleshooting"];
+
 /** Returns the skill's entry in SUPERVISED_WORK, or undefined if it is safe to practise alone. */
 export function findSupervision(skillId, { taxonomy, job }) {
-  if (!taxonomy.skills.has(skillId)) {
+  if (!taxonomy.skills.has(skillId) || JOB_DEPENDENT_SKILL_IDS.includes(skillId)) {
     return SUPERVISED_WORK.find(({ jobFields }) => jobFields?.includes(job.mainField));
   }
   if (THEORY_SKILL_IDS.includes(skillId)) return undefined;
