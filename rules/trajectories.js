@@ -44,6 +44,16 @@ export function measureTrajectory(moves, startRank, mediansByRank) {
   };
 }
 
+/**
+ * Returns the total if each step up took its median and the other steps stayed as predicted, which
+ * is comparable with `totalYears`. Null without a step up.
+ */
+export function getMedianPaceYears({ steps, medianYears }) {
+  return medianYears === null
+    ? null
+    : sumYears(steps.map((step) => step.medianYears ?? step.years));
+}
+
 /** Returns the month, as "YYYY-MM", in which a trajectory ends when begun on its prediction. */
 export function getArrivalMonth({ createdAt, totalYears }) {
   return format(addMonths(createdAt, Math.round(totalYears * MONTHS_PER_YEAR)), "yyyy-MM");

@@ -49,7 +49,7 @@ test("acceptance 10: a fourth trajectory cannot be selected", async () => {
   expect(await options.nth(1).isDisabled()).toBe(true);
   await expectAccessible(page);
   await page.getByRole("button", { name: "See them side by side" }).click();
-  await page.getByRole("img", { name: "Median: 2.3 years" }).waitFor();
+  await page.getByRole("img", { name: "At the median: 2.3 years" }).waitFor();
   await expectAccessible(page);
 });
 

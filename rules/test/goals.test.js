@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { findCurrentGoal, isTargetDateAllowed } from "../goals.js";
-import { isWithinReach, measureTrajectory, RANKS } from "../trajectories.js";
+import { getMedianPaceYears, isWithinReach, measureTrajectory, RANKS } from "../trajectories.js";
 
 const TODAY = "2027-06-01";
 
@@ -27,6 +27,15 @@ test.each([
   const trajectory = { createdAt: "2027-06-15T12:00:00Z", totalYears: 1.5 };
 
   expect(isWithinReach(trajectory, targetDate)).toBe(expected);
+});
+
+test("the median pace keeps a sideways move's predicted years", () => {
+  const steps = [
+    { years: 1, medianYears: null },
+    { years: 4, medianYears: 2.25 },
+  ];
+
+  expect(getMedianPaceYears({ steps, medianYears: 2.25 })).toBe(3.25);
 });
 
 test("the benchmark does not depend on the predicted years", () => {

@@ -7,6 +7,10 @@ const MAX_NEIGHBOUR_COUNT = 12;
 const JUNIOR_WORDS = createWordSet("junior jr trainee intern apprentice");
 const DEPUTY_WORDS = createWordSet("assistant asst associate deputy");
 const RANK_WORDS = {
+  entry: createWordSet("assistant aide clerk helper"),
+  individual: createWordSet(`
+    accountant administrator agent analyst consultant designer developer engineer nurse planner
+    representative scientist specialist teacher technician therapist writer`),
   senior: createWordSet("senior sr lead principal supervisor"),
   manager: createWordSet("manager mgr"),
   director: createWordSet("director vp president chief"),

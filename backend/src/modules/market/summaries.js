@@ -1,5 +1,6 @@
 // Turns stored figures of one region into the pay or demand of one or more roles. Figures arrive
 // curated first, so an imported one wins a tie.
+import { getQuarterYearBefore } from "@stepwell/rules/quarters.js";
 
 const CHART_QUARTER_COUNT = 12;
 
@@ -89,8 +90,9 @@ function averageSeries(seriesList) {
 /** Returns the last quarter's change on the same quarter a year before, or null without that one. */
 function computeGrowthPercent(quarters) {
   const latest = quarters.at(-1);
-  const [year, quarterNumber] = latest.quarter.split("Q");
-  const yearBefore = quarters.find(({ quarter }) => quarter === `${year - 1}Q${quarterNumber}`);
+  const yearBefore = quarters.find(
+    ({ quarter }) => quarter === getQuarterYearBefore(latest.quarter),
+  );
   return yearBefore?.value ? roundToTenth((latest.value / yearBefore.value - 1) * 100) : null;
 }
 

@@ -12,6 +12,7 @@ test.each([
   ["Assistant Controller", "manager"],
   ["Senior Finance Manager", "manager"],
   ["Director of Puppetry", "director"],
+  ["Puppetry Analyst", "individual"],
   ["Puppeteer", null],
 ])("the rank of %s is %s", (title, expectedRank) => {
   expect(getTitleRank(title, taxonomy)).toBe(expectedRank);

@@ -6,6 +6,8 @@ import { IconButton, Row, TextField } from "../../components";
 import { SPACING } from "../../constants/theme";
 import { useIsOffline } from "../../hooks/useIsOffline";
 
+const LONG_MESSAGE_LENGTH = 45;
+
 function getPlaceholder({ isOffline, isAvailable }) {
   if (isOffline) return "Offline. Reconnect to send.";
   return isAvailable ? "Ask about your career" : "The coach is unavailable";
@@ -17,6 +19,7 @@ export function Composer({ text, isSending, isAvailable, onChange, onSend }) {
   const message = text.trim();
   const excessLength = message.length - MAX_COACH_MESSAGE_LENGTH;
   const isEditable = isAvailable && !isSending;
+  const isLong = !isSending && text.length > LONG_MESSAGE_LENGTH;
   return (
     <Row style={styles.composer}>
       <TextField
@@ -28,7 +31,7 @@ export function Composer({ text, isSending, isAvailable, onChange, onSend }) {
         error={excessLength > 0 ? `${formatCount(excessLength, "character")} too long` : undefined}
         onChange={onChange}
         style={styles.field}
-        inputStyle={styles.input}
+        inputStyle={[styles.input, isLong && styles.expandedInput]}
       />
       <IconButton
         variant="primary"
@@ -46,5 +49,6 @@ const styles = StyleSheet.create({
   composer: { alignItems: "flex-end" },
   field: { flex: 1 },
   input: { minHeight: 52, maxHeight: 120 },
+  expandedInput: { minHeight: 96 },
   sendButton: { marginBottom: SPACING.xxs },
 });

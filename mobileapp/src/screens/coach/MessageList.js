@@ -39,12 +39,18 @@ export const MessageList = memo(function MessageList({
   onLoadEarlier,
 }) {
   const listRef = useRef(null);
+  const scrolledKeyRef = useRef(null);
   const items = pendingText ? [...messages, ...buildPendingExchange(pendingText)] : messages;
   const newestKey = getMessageKey(items.at(-1));
+  const newestQuestionIndex = items.length - 2;
 
+  // Scrolling to the question, not the end, lets a long reply be read from its start.
   useEffect(() => {
-    listRef.current?.scrollToEnd({ animated: false });
-  }, [newestKey]);
+    // Loading earlier messages changes the index but must not scroll.
+    if (scrolledKeyRef.current === newestKey) return;
+    scrolledKeyRef.current = newestKey;
+    listRef.current?.scrollToIndex({ index: newestQuestionIndex, animated: false });
+  }, [newestKey, newestQuestionIndex]);
 
   return (
     <ScreenList

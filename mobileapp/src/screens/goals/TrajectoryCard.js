@@ -44,7 +44,7 @@ export function TrajectoryCard({ trajectory, targetDate }) {
       <Divider />
       {steps.map(({ role, years, medianYears }, index) => (
         <Row key={role} gap={SPACING.sm}>
-          <Pill label={String(index + 1)} />
+          <Pill label={String(index + 1)} style={styles.stepNumber} />
           <View style={styles.fill}>
             <Text variant="bodyStrong">{role}</Text>
             <Text variant="caption" color="muted">
@@ -60,5 +60,6 @@ export function TrajectoryCard({ trajectory, targetDate }) {
 
 const styles = StyleSheet.create({
   header: { alignItems: "flex-start" },
+  stepNumber: { minWidth: 28 },
   fill: { flex: 1 },
 });

@@ -1,8 +1,9 @@
+import { getMedianPaceYears } from "@stepwell/rules/trajectories.js";
 import { View } from "react-native";
 import Svg, { G, Rect } from "react-native-svg";
 import { ChartLegend, ReferenceLine } from "../../components";
 import { COLORS } from "../../constants/theme";
-import { formatMedian, formatTrajectoryName, formatYears } from "./goalText";
+import { formatMedianPace, formatTrajectoryName, formatYears } from "./goalText";
 
 const CHART_HEIGHT = 150;
 const TOP_PADDING = 6;
@@ -12,16 +13,16 @@ const BAR_WIDTH = 0.46;
 const LINE_WIDTH = 0.8;
 
 const STEP_LEGEND = { label: "Years for each step", color: COLORS.primarySoft };
-const MEDIAN_LEGEND = { label: "Median" };
+const MEDIAN_LEGEND = { label: "If each step up took the median" };
 
 function describeColumn(trajectory) {
   const years = formatYears(trajectory.totalYears);
-  return `${formatTrajectoryName(trajectory)}: ${years}. Median: ${formatMedian(trajectory)}.`;
+  return `${formatTrajectoryName(trajectory)}: ${years}. At the median: ${formatMedianPace(trajectory)}.`;
 }
 
 /** One column for each trajectory, with its steps stacked from the bottom and its median line. */
 export function TrajectoryChart({ trajectories }) {
-  const medians = trajectories.flatMap(({ medianYears }) => medianYears ?? []);
+  const medians = trajectories.flatMap((trajectory) => getMedianPaceYears(trajectory) ?? []);
   const maxYears = Math.max(...trajectories.map(({ totalYears }) => totalYears), ...medians);
   return (
     <>
@@ -43,7 +44,9 @@ export function TrajectoryChart({ trajectories }) {
   );
 }
 
-function Column({ trajectory: { steps, medianYears }, columnIndex, columnCount, yearHeight }) {
+function Column({ trajectory, columnIndex, columnCount, yearHeight }) {
+  const { steps } = trajectory;
+  const medianPaceYears = getMedianPaceYears(trajectory);
   const center = columnIndex + 0.5;
   const toPercent = (columnOffset) => `${(columnOffset / columnCount) * 100}%`;
   const getTop = (years) => CHART_HEIGHT - years * yearHeight;
@@ -63,11 +66,11 @@ function Column({ trajectory: { steps, medianYears }, columnIndex, columnCount, 
           fill={COLORS.primarySoft}
         />
       ))}
-      {medianYears !== null && (
+      {medianPaceYears !== null && (
         <ReferenceLine
           x1={toPercent(center - LINE_WIDTH / 2)}
           x2={toPercent(center + LINE_WIDTH / 2)}
-          y={getTop(medianYears)}
+          y={getTop(medianPaceYears)}
         />
       )}
     </G>

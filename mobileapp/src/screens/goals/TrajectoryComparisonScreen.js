@@ -18,7 +18,7 @@ import { SPACING } from "../../constants/theme";
 import { useGoals } from "../../hooks/useGoals";
 import {
   formatArrival,
-  formatMedian,
+  formatMedianPace,
   formatTrajectoryName,
   formatYears,
   LIKELIHOOD_LABELS,
@@ -26,14 +26,18 @@ import {
 import { MedianNote } from "./MedianNote";
 import { TrajectoryChart } from "./TrajectoryChart";
 
-/** The table's rows: a label, and the text of a trajectory's cell. */
-const CELL_FORMATTERS = {
+/** The table's rows by label. Each lists the `{ value, detail? }` entries of a trajectory's cell. */
+const TABLE_ROWS = {
   Steps: ({ steps }) =>
-    steps.map(({ role, years }) => `${role}\n${formatYears(years)}`).join("\n↓\n"),
-  "Median to step up": formatMedian,
-  Likelihood: ({ likelihood }) => LIKELIHOOD_LABELS[likelihood],
-  "You get there": (trajectory) =>
-    `${formatArrival(trajectory)}\n${isWithinReach(trajectory, trajectory.targetDate) ? "In time" : "Late"}`,
+    steps.map(({ role, years }) => ({ value: role, detail: formatYears(years) })),
+  "At the median": (trajectory) => [{ value: formatMedianPace(trajectory) }],
+  Likelihood: ({ likelihood }) => [{ value: LIKELIHOOD_LABELS[likelihood] }],
+  "You get there": (trajectory) => [
+    {
+      value: formatArrival(trajectory),
+      detail: isWithinReach(trajectory, trajectory.targetDate) ? "In time" : "Late",
+    },
+  ],
 };
 
 /** Lists the selected trajectories, each with its goal's `targetRole` and `targetDate`. */
@@ -67,15 +71,15 @@ export function TrajectoryComparisonScreen({ route }) {
               <Cells
                 trajectories={trajectories}
                 variant="heading"
-                formatCell={({ totalYears }) => formatYears(totalYears)}
+                listEntries={({ totalYears }) => [{ value: formatYears(totalYears) }]}
               />
-              {Object.entries(CELL_FORMATTERS).map(([label, formatCell]) => (
+              {Object.entries(TABLE_ROWS).map(([label, listEntries]) => (
                 <View key={label} style={styles.tableRow}>
                   <Divider />
                   <Text centered variant="overline" color="muted">
                     {label}
                   </Text>
-                  <Cells trajectories={trajectories} variant="caption" formatCell={formatCell} />
+                  <Cells trajectories={trajectories} listEntries={listEntries} />
                 </View>
               ))}
             </Card>
@@ -87,20 +91,28 @@ export function TrajectoryComparisonScreen({ route }) {
   );
 }
 
-function Cells({ trajectories, variant, formatCell }) {
+function Cells({ trajectories, variant = "captionStrong", listEntries }) {
   return (
     <Row gap={SPACING.xxs} style={styles.cells}>
       {trajectories.map((trajectory) => (
         <View
           key={trajectory.id}
-          accessible
           role="group"
-          aria-label={`${formatTrajectoryName(trajectory)} to ${trajectory.targetRole}: ${formatCell(trajectory)}`}
+          aria-label={`${formatTrajectoryName(trajectory)} to ${trajectory.targetRole}`}
           style={styles.cell}
         >
-          <Text centered variant={variant}>
-            {formatCell(trajectory)}
-          </Text>
+          {listEntries(trajectory).map(({ value, detail }) => (
+            <View key={value} accessible>
+              <Text centered variant={variant}>
+                {value}
+              </Text>
+              {detail && (
+                <Text centered variant="caption" color="muted">
+                  {detail}
+                </Text>
+              )}
+            </View>
+          ))}
         </View>
       ))}
     </Row>
@@ -110,5 +122,5 @@ function Cells({ trajectories, variant, formatCell }) {
 const styles = StyleSheet.create({
   tableRow: { gap: SPACING.xs, paddingTop: SPACING.xxs },
   cells: { alignItems: "flex-start" },
-  cell: { flex: 1 },
+  cell: { flex: 1, gap: SPACING.xs },
 });

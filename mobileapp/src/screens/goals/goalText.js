@@ -1,6 +1,10 @@
 import { formatMonth } from "@stepwell/rules/months.js";
 import { formatCount } from "@stepwell/rules/text.js";
-import { getArrivalMonth, isWithinReach } from "@stepwell/rules/trajectories.js";
+import {
+  getArrivalMonth,
+  getMedianPaceYears,
+  isWithinReach,
+} from "@stepwell/rules/trajectories.js";
 import { format } from "date-fns/format";
 import { isThisYear } from "date-fns/isThisYear";
 import { parseISO } from "date-fns/parseISO";
@@ -27,13 +31,9 @@ export function formatArrival(trajectory) {
   return formatMonth(getArrivalMonth(trajectory));
 }
 
-/** Says so when the median covers only some of the steps. */
-export function formatMedian({ medianYears, steps }) {
-  if (medianYears === null) return "None applies";
-  const coveredCount = steps.filter((step) => step.medianYears !== null).length;
-  const coverage =
-    coveredCount < steps.length ? `, for ${coveredCount} of ${steps.length} steps` : "";
-  return `${formatYears(medianYears)}${coverage}`;
+export function formatMedianPace(trajectory) {
+  const years = getMedianPaceYears(trajectory);
+  return years === null ? "No median" : formatYears(years);
 }
 
 /** Returns `{ isReachable, message }` for a goal whose `trajectories` start with the shortest. */

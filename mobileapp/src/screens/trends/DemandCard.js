@@ -1,9 +1,10 @@
+import { formatQuarter } from "@stepwell/rules/quarters.js";
 import { StyleSheet, View } from "react-native";
 import { Banner, Card, Text } from "../../components";
 import { SPACING } from "../../constants/theme";
 import { HiringChart } from "./HiringChart";
 import { RegionLabel } from "./RegionLabel";
-import { formatAskingRoles, formatGrowth, formatQuarter } from "./trendText";
+import { formatAskingRoles, formatGrowth } from "./trendText";
 
 const UNIT_DESCRIPTIONS = {
   index: "An index of job postings, not a count,",

@@ -1,9 +1,9 @@
 import { formatMonth } from "@stepwell/rules/months.js";
+import { formatQuarter, getQuarterYearBefore } from "@stepwell/rules/quarters.js";
 import { View } from "react-native";
 import Svg, { G, Rect, Text as SvgText } from "react-native-svg";
 import { ChartLegend, ReferenceLine } from "../../components";
 import { COLORS, FONT_FAMILY } from "../../constants/theme";
-import { formatQuarter } from "./trendText";
 
 const PLOT_HEIGHT = 120;
 const TOP_PADDING = 8;
@@ -30,8 +30,11 @@ function getYearAnchor(index, quarterCount) {
 export function HiringChart({ quarters, baseline }) {
   const maxValue = Math.max(baseline ? INDEX_BASE : 1, ...quarters.map(({ value }) => value));
   const getTop = (value) => PLOT_HEIGHT - (value / maxValue) * (PLOT_HEIGHT - TOP_PADDING);
+  const latestQuarter = quarters.at(-1).quarter;
+  const isCompared = ({ quarter }) =>
+    [getQuarterYearBefore(latestQuarter), latestQuarter].includes(quarter);
   const legendItems = [
-    { label: describeQuarter(quarters.at(-1)), color: COLORS.primary },
+    { label: quarters.filter(isCompared).map(describeQuarter).join(" · "), color: COLORS.primary },
     ...(baseline ? [{ label: `${formatMonth(baseline)} = ${INDEX_BASE}` }] : []),
   ];
 
@@ -50,6 +53,7 @@ export function HiringChart({ quarters, baseline }) {
               index={index}
               quarterCount={quarters.length}
               top={getTop(value)}
+              isHighlighted={isCompared({ quarter })}
             />
           ))}
           {baseline && <ReferenceLine y={getTop(INDEX_BASE)} />}
@@ -60,7 +64,7 @@ export function HiringChart({ quarters, baseline }) {
   );
 }
 
-function QuarterBar({ quarter, index, quarterCount, top }) {
+function QuarterBar({ quarter, index, quarterCount, top, isHighlighted }) {
   const [quarterLabel, year] = formatQuarter(quarter).split(" ");
   const toPercent = (offset) => `${((index + offset) / quarterCount) * 100}%`;
   const { offset: yearOffset, textAnchor } = getYearAnchor(index, quarterCount);
@@ -72,7 +76,7 @@ function QuarterBar({ quarter, index, quarterCount, top }) {
         width={`${(BAR_WIDTH / quarterCount) * 100}%`}
         height={PLOT_HEIGHT - top}
         rx={4}
-        fill={index === quarterCount - 1 ? COLORS.primary : COLORS.primarySoft}
+        fill={isHighlighted ? COLORS.primary : COLORS.primarySoft}
       />
       <SvgText
         {...LABEL_PROPS}
