@@ -26,6 +26,14 @@ export function requireLanguageModel(context) {
   return context.languageModel;
 }
 
+/** The messages of a prompt that passes its whole `input` as JSON data. */
+export function buildJsonMessages(instructions, input) {
+  return [
+    { role: "system", content: instructions },
+    { role: "user", content: JSON.stringify(input) },
+  ];
+}
+
 /**
  * Returns how many more characters fit in the model's context beside the messages for `input` and
  * the reply. The result is negative when they don't fit.

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { buildJsonMessages } from "../../services/languageModel.js";
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -18,10 +19,7 @@ export const coachReplyPrompt = {
   name: "coachReply",
   maxReplyTokens: 500,
   temperature: 0.4,
-  buildMessages: (input) => [
-    { role: "system", content: COACH_INSTRUCTIONS },
-    { role: "user", content: JSON.stringify(input) },
-  ],
+  buildMessages: (input) => buildJsonMessages(COACH_INSTRUCTIONS, input),
   buildSchema: () => z.object({ reply: z.string().trim().min(1).max(1900) }),
 };
 
@@ -30,10 +28,7 @@ export const resumeRewritePrompt = {
   name: "resumeRewrite",
   maxReplyTokens: 600,
   temperature: 0.4,
-  buildMessages: (input) => [
-    { role: "system", content: REWRITE_INSTRUCTIONS },
-    { role: "user", content: JSON.stringify(input) },
-  ],
+  buildMessages: (input) => buildJsonMessages(REWRITE_INSTRUCTIONS, input),
   buildSchema({ lines }) {
     const suggestionSchema = z.object({
       line: z.int().min(1).max(lines.length),

@@ -1,5 +1,6 @@
 import { LIKELIHOODS, MAX_TRAJECTORY_COUNT } from "@stepwell/rules/trajectories.js";
 import { z } from "zod";
+import { buildJsonMessages } from "../../services/languageModel.js";
 
 const MAX_STEP_COUNT = 4;
 const MIN_STEP_YEARS = 0.5;
@@ -17,10 +18,7 @@ export const trajectoriesPrompt = {
   name: "trajectories",
   maxReplyTokens: 500,
   temperature: 0.3,
-  buildMessages: (input) => [
-    { role: "system", content: INSTRUCTIONS },
-    { role: "user", content: JSON.stringify(input) },
-  ],
+  buildMessages: (input) => buildJsonMessages(INSTRUCTIONS, input),
   buildSchema({ targetRole, neighbouringRoles }) {
     const stepSchema = z.object({
       role: z.enum([...neighbouringRoles, targetRole]),
