@@ -6,6 +6,11 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_SKILL_NAME_LENGTH = 60;
 export const MAX_RESUME_SKILL_COUNT = 1000;
 
+// What one account can store, on any plan.
+export const MAX_FAILED_RESUME_COUNT = 20;
+export const MAX_TARGET_JOB_COUNT = 1000;
+export const MAX_OWN_SKILL_COUNT = 2000;
+
 /** A posting with fewer requirements than this is reported as thin. */
 export const MIN_REQUIREMENT_COUNT = 5;
 export const NO_REQUIREMENTS_MESSAGE =

@@ -2,14 +2,16 @@ export function up(database) {
   return database.raw(`
     CREATE TABLE skills (
       id text PRIMARY KEY DEFAULT gen_random_uuid(),
-      name text NOT NULL,
+      name text,
       category text NOT NULL,
       aliases text[] NOT NULL DEFAULT '{}',
       is_retired boolean NOT NULL DEFAULT false,
       owner_id uuid REFERENCES users ON DELETE CASCADE,
-      normalized_name text,
-      UNIQUE (owner_id, normalized_name)
+      name_encrypted bytea,
+      CHECK ((owner_id IS NULL) = (name IS NOT NULL)),
+      CHECK (num_nonnulls(name, name_encrypted) = 1)
     );
+    CREATE INDEX ON skills (owner_id);
 
     CREATE TABLE resumes (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -21,7 +21,7 @@ export function up(database) {
       median_years double precision,
       median_source text,
       likelihood text NOT NULL CHECK (likelihood IN ('low', 'medium', 'high')),
-      reason text,
+      reason_encrypted bytea NOT NULL,
       created_at timestamptz NOT NULL
     );
     CREATE INDEX ON trajectories (user_id);

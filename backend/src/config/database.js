@@ -68,3 +68,8 @@ export function runInTransaction(context, callback) {
   if (context.database.isTransaction) return callback(context);
   return context.database.transaction((database) => callback({ ...context, database }));
 }
+
+/** Makes other transactions that lock `key` wait until this one ends. */
+export function lockKey(database, key) {
+  return database.raw("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", [key]);
+}

@@ -160,7 +160,9 @@ describe("an own skill of a deleted resume", () => {
     const { skillId } = resume.skills.find((skill) => skill.name === "LedgerWiz");
     await prepare(api, { ...resume, skillId });
     await api.delete(`/resumes/${resume.id}`).expect(204);
-    return backend.context.database("skills").where({ ownerId: user.id }).pluck("name");
+    const { database, encryption } = backend.context;
+    const rows = await database("skills").where({ ownerId: user.id });
+    return rows.map((row) => encryption.decryptJson(row.nameEncrypted));
   }
 
   test.each([

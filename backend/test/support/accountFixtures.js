@@ -44,7 +44,7 @@ async function readBody(request) {
 }
 
 /** Returns the record at `url` once its background job has finished. */
-function waitUntilSettled(api, url, statusKey = "status") {
+export function waitUntilSettled(api, url, statusKey = "status") {
   async function readSettledRecord() {
     const record = await readBody(api.get(url));
     expect(record[statusKey]).not.toBe("pending");
@@ -174,8 +174,7 @@ function listInventoryRequests({ ownSkill }) {
   return [
     ["PATCH", "/inventory", { skills: [{ skillId: ownSkill.id, level: 60 }] }],
     ["GET", url],
-    // Idempotent: it answers 204 whether or not the caller has set a level.
-    ["DELETE", `${url}/own-level`, undefined, 204],
+    ["DELETE", `${url}/own-level`],
     ["DELETE", url],
   ];
 }
@@ -233,8 +232,8 @@ function listCareerRequests({ analysis, goal }) {
 
 /**
  * Lists valid requests that name the records of `account`, in a URL or a body. Each is
- * `[method, url, body, statusForOthers = 404]`. DELETEs run last, in reverse order, so list a
- * record before those that are deleted with it.
+ * `[method, url, body]`. DELETEs run last, in reverse order, so list a record before those that are
+ * deleted with it.
  */
 export function listRequestsWithIds(account) {
   return [

@@ -1,7 +1,7 @@
 function joinSkillName(database) {
   return database("assessments")
     .join("skills", "skills.id", "assessments.skillId")
-    .select("skills.name as skillName");
+    .select("name", "nameEncrypted");
 }
 
 /** Lists the tests that match `conditions`, newest first and without their questions. */

@@ -4,6 +4,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
 import * as inventory from "../inventory/inventory.service.js";
+import { readSkillName } from "../skills/ownSkills.service.js";
 import * as skills from "../skills/skills.service.js";
 import * as model from "./assessments.model.js";
 import { gradeAssessment, isOverdue } from "./grading.service.js";
@@ -16,7 +17,8 @@ function isRunning({ status }) {
 }
 
 function summarizeAssessment({ encryption }, assessment) {
-  const { id, skillId, skillName, status, startedAt, endsAt, finishedAt } = assessment;
+  const { id, skillId, status, startedAt, endsAt, finishedAt } = assessment;
+  const skillName = readSkillName(encryption, assessment);
   const result = encryption.decryptJson(assessment.resultEncrypted) ?? NO_RESULT;
   return { id, skillId, skillName, status, startedAt, endsAt, finishedAt, ...result };
 }

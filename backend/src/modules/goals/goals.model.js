@@ -7,7 +7,7 @@ const TRAJECTORY_COLUMNS = [
   "medianYears",
   "medianSource",
   "likelihood",
-  "reason",
+  "reasonEncrypted",
   "createdAt",
 ];
 

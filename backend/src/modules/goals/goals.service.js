@@ -13,11 +13,19 @@ function assertTargetDate({ clock }, targetDate, savedDate) {
   }
 }
 
+async function listTrajectories({ database, encryption }, conditions) {
+  const rows = await model.listTrajectories(database, conditions);
+  return rows.map(({ reasonEncrypted, ...trajectory }) => ({
+    ...trajectory,
+    reason: encryption.decryptJson(reasonEncrypted),
+  }));
+}
+
 /** Lists the user's goals by target date, each with its `trajectories`. */
-export async function listGoals({ database }, userId) {
+export async function listGoals(context, userId) {
   const [goals, trajectories] = await Promise.all([
-    model.listGoals(database, userId),
-    model.listTrajectories(database, { userId }),
+    model.listGoals(context.database, userId),
+    listTrajectories(context, { userId }),
   ]);
   return goals.map((goal) => ({
     ...goal,
@@ -25,9 +33,9 @@ export async function listGoals({ database }, userId) {
   }));
 }
 
-export async function getGoal({ database }, userId, goalId) {
-  const goal = requireRecord(await model.findGoal(database, userId, goalId), "goal");
-  return { ...goal, trajectories: await model.listTrajectories(database, { goalId }) };
+export async function getGoal(context, userId, goalId) {
+  const goal = requireRecord(await model.findGoal(context.database, userId, goalId), "goal");
+  return { ...goal, trajectories: await listTrajectories(context, { goalId }) };
 }
 
 export function createGoal(context, userId, fields) {

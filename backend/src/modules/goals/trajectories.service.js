@@ -69,7 +69,7 @@ function replaceTrajectories(context, userId, goal, trajectories) {
 
 /** The model proposes the steps; totals and benchmarks are computed here. Returns the goal. */
 export async function predictTrajectories(context, userId, goalId) {
-  const { taxonomy } = context;
+  const { taxonomy, encryption } = context;
   const goal = await getGoal(context, userId, goalId);
   const languageModel = requireLanguageModel(context);
   const input = await buildPromptInput(context, userId, goal.targetRole);
@@ -91,7 +91,8 @@ export async function predictTrajectories(context, userId, goalId) {
     return {
       ...measureTrajectory(moves, startRank, mediansByRank),
       likelihood,
-      reason: isGrounded(reason, goal.targetRole) ? reason : null,
+      // The reason can quote the resume's titles and degrees.
+      reasonEncrypted: encryption.encryptJson(isGrounded(reason, goal.targetRole) ? reason : null),
     };
   });
   return replaceTrajectories(context, userId, goal, trajectories);

@@ -27,6 +27,6 @@ export function listCertifiedSkills(database, userId) {
   return database("skillClaims")
     .join("skills", "skills.id", "skillClaims.skillId")
     .where({ userId, source: "certification" })
-    .orderBy("name")
-    .select("certificationId", "skillId", "name");
+    .orderBy(["name", "skillId"])
+    .select("certificationId", "skillId", "name", "nameEncrypted");
 }

@@ -1,6 +1,7 @@
 // The claims that tests and certifications make. Deleting either deletes its claims by cascade.
 import { CERTIFIED_LEVEL, resolveClaims } from "@stepwell/rules/inventory.js";
 import { LEVELS } from "@stepwell/rules/levels.js";
+import { readSkillName } from "../skills/ownSkills.service.js";
 import * as skills from "../skills/skills.service.js";
 import * as model from "./earnedClaims.model.js";
 
@@ -40,6 +41,11 @@ export async function setCertificationClaims(context, userId, { id, name }, skil
 }
 
 /** Returns `{ certificationId, skillId, name }` for each skill of each certification. */
-export function listCertifiedSkills({ database }, userId) {
-  return model.listCertifiedSkills(database, userId);
+export async function listCertifiedSkills({ database, encryption }, userId) {
+  const rows = await model.listCertifiedSkills(database, userId);
+  return rows.map(({ certificationId, skillId, ...skill }) => ({
+    certificationId,
+    skillId,
+    name: readSkillName(encryption, skill),
+  }));
 }

@@ -7,7 +7,7 @@ export function listClaimLevels(database, userId) {
 export function listClaims(database, userId) {
   return listClaimLevels(database, userId)
     .join("skills", "skills.id", "skillClaims.skillId")
-    .select("name", "category", "confidence");
+    .select("name", "nameEncrypted", "category", "confidence");
 }
 
 export function listDetailedClaims(database, userId, skillIds) {
@@ -19,7 +19,7 @@ export function listDetailedClaims(database, userId, skillIds) {
 export function listResumeClaims(database, userId, resumeId) {
   return listClaims(database, userId)
     .where({ resumeId })
-    .orderBy([{ column: "level", order: "desc" }, "name"])
+    .orderBy([{ column: "level", order: "desc" }, "name", "skillId"])
     .select("detailsEncrypted");
 }
 

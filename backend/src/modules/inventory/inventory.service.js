@@ -5,6 +5,7 @@ import {
   resolveClaims,
 } from "@stepwell/rules/inventory.js";
 import { ApiError, requireRecord } from "../../apiError.js";
+import { readSkillName } from "../skills/ownSkills.service.js";
 import * as skills from "../skills/skills.service.js";
 import * as model from "./inventory.model.js";
 
@@ -17,16 +18,17 @@ function groupClaimsBySkill(claims) {
   return [...claimsBySkillId.values()];
 }
 
-function toEntry(claims) {
-  const { skillId, name, category, level, confidence, source, claimedAt } = resolveClaims(claims);
+function toEntry(encryption, claims) {
+  const { skillId, category, level, confidence, source, claimedAt } = resolveClaims(claims);
+  const name = readSkillName(encryption, claims[0]);
   return { skillId, name, category, level, confidence, source, updatedAt: claimedAt };
 }
 
 /** Lists the user's skills, strongest first. */
-export async function listEntries({ database }, userId) {
+export async function listEntries({ database, encryption }, userId) {
   const claims = await model.listClaims(database, userId);
   return groupClaimsBySkill(claims)
-    .map(toEntry)
+    .map((skillClaims) => toEntry(encryption, skillClaims))
     .sort((first, second) => second.level - first.level || first.name.localeCompare(second.name));
 }
 
@@ -44,7 +46,7 @@ export async function getLevels({ database }, userId) {
 export async function getDetailedEntries({ database, encryption }, userId, skillIds) {
   const claims = await model.listDetailedClaims(database, userId, skillIds);
   const entries = groupClaimsBySkill(claims).map((skillClaims) => ({
-    ...toEntry(skillClaims),
+    ...toEntry(encryption, skillClaims),
     claims: orderClaims(skillClaims).map(({ source, level, claimedAt, detailsEncrypted }) => ({
       source,
       level,
@@ -102,14 +104,12 @@ export async function removeEntry(context, userId, skillId) {
 /** Returns a saved resume's skills in the shape that `replaceResumeSkills` takes. */
 export async function listResumeSkills({ database, encryption }, resume) {
   const claims = await model.listResumeClaims(database, resume.userId, resume.id);
-  return claims.map(({ skillId, name, category, level, confidence, detailsEncrypted }) => ({
-    skillId,
-    name,
-    category,
-    level,
-    confidence,
-    ...encryption.decryptJson(detailsEncrypted),
-  }));
+  return claims.map((claim) => {
+    const { skillId, category, level, confidence, detailsEncrypted } = claim;
+    const name = readSkillName(encryption, claim);
+    const details = encryption.decryptJson(detailsEncrypted);
+    return { skillId, name, category, level, confidence, ...details };
+  });
 }
 
 /** Replaces a resume's claims. They are dated by its upload, so the newest resume comes last. */

@@ -1,6 +1,8 @@
+import { lockKey } from "../../config/database.js";
+
 /** Serialises writes to one user's ledger until the transaction ends. */
 export function lockLedger(database, userId) {
-  return database.raw("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", [`ledger:${userId}`]);
+  return lockKey(database, `ledger:${userId}`);
 }
 
 /** Returns whether the event is new. */

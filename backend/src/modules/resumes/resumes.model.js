@@ -26,11 +26,6 @@ export function findResumeText(database, userId, id) {
   return database("resumes").where({ id, userId }).first("textEncrypted");
 }
 
-export async function listOwnSkillIds(database, userId) {
-  const rows = await database("resumes").where({ userId }).select("ownSkillIds");
-  return rows.flatMap((row) => row.ownSkillIds);
-}
-
 export function lockResume(database, userId, id) {
   return findResume(database, userId, id).forNoKeyUpdate();
 }

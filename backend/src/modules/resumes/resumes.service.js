@@ -2,12 +2,11 @@ import { applySkillEdit } from "@stepwell/rules/review.js";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
 import { detectResumeType } from "../../reading/documents/fileType.js";
-import * as assessments from "../assessments/assessments.service.js";
 import * as inventory from "../inventory/inventory.service.js";
 import * as plans from "../plans/plans.service.js";
 import * as progress from "../progress/progress.service.js";
+import * as ownSkills from "../skills/ownSkills.service.js";
 import * as skills from "../skills/skills.service.js";
-import * as targetJobs from "../targetJobs/targetJobs.service.js";
 import { enqueueParsing, resolveReadSkills } from "./resumeParsing.service.js";
 import * as model from "./resumes.model.js";
 
@@ -179,16 +178,6 @@ export async function findSavedProfile({ database, encryption }, userId, preferr
     : null;
 }
 
-async function listUsedSkillIds(context, userId) {
-  const tests = await assessments.listAssessments(context, userId);
-  return [
-    ...tests.map((test) => test.skillId),
-    ...(await model.listOwnSkillIds(context.database, userId)),
-    ...(await targetJobs.listRequiredSkillIds(context, userId)),
-    ...Object.keys(await inventory.getLevels(context, userId)),
-  ];
-}
-
 /** Deletes a resume, its claims and suggestions by cascade, and the own skills that only it named. */
 export function deleteResume(context, userId, resumeId) {
   return runInTransaction(context, async (transaction) => {
@@ -196,8 +185,6 @@ export function deleteResume(context, userId, resumeId) {
     const resume = requireRecord(await model.deleteResume(database, userId, resumeId), "resume");
     if (resume.ownSkillIds.length === 0) return;
 
-    const usedSkillIds = new Set(await listUsedSkillIds(transaction, userId));
-    const unusedSkillIds = resume.ownSkillIds.filter((skillId) => !usedSkillIds.has(skillId));
-    await skills.deleteOwnSkills(transaction, userId, unusedSkillIds);
+    await ownSkills.deleteUnusedSkills(transaction, userId, resume.ownSkillIds);
   });
 }

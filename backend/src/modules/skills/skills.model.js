@@ -1,25 +1,34 @@
-const SKILL_COLUMNS = ["id", "name", "category"];
+import { lockKey } from "../../config/database.js";
 
-export function searchOwnSkills(database, ownerId, normalizedQuery, limit) {
+const SKILL_COLUMNS = ["id", "name", "nameEncrypted", "category"];
+
+const USED_SKILL_IDS = `
+  SELECT skill_id FROM skill_claims WHERE user_id = :ownerId
+  UNION SELECT skill_id FROM assessments WHERE user_id = :ownerId
+  UNION SELECT unnest(own_skill_ids) FROM resumes WHERE user_id = :ownerId
+  UNION SELECT unnest(skill_ids) FROM path_steps WHERE user_id = :ownerId
+  UNION SELECT jsonb_path_query(to_jsonb(requirements), '$[*].anyOf[*]') ->> 'skillId'
+        FROM target_jobs WHERE user_id = :ownerId`;
+
+export function lockOwnSkills(database, ownerId) {
+  return lockKey(database, `own-skills:${ownerId}`);
+}
+
+export function listOwnSkills(database, ownerId) {
+  return database("skills").where({ ownerId }).select(SKILL_COLUMNS);
+}
+
+export function insertSkills(database, rows) {
+  return database("skills").insert(rows).returning(SKILL_COLUMNS);
+}
+
+/** Deletes those of `skillIds` that no record of the owner uses, and returns their number. */
+export function deleteUnusedOwnSkills(database, ownerId, skillIds) {
   return database("skills")
     .where({ ownerId })
-    .whereRaw("strpos(normalized_name, ?) > 0", [normalizedQuery])
-    .orderBy("normalizedName")
-    .limit(limit)
-    .select(SKILL_COLUMNS);
-}
-
-/** Returns every row, also those that existed; an existing row keeps its spelling. */
-export function upsertOwnSkills(database, rows) {
-  return database("skills")
-    .insert(rows)
-    .onConflict(["ownerId", "normalizedName"])
-    .merge(["normalizedName"])
-    .returning([...SKILL_COLUMNS, "normalizedName"]);
-}
-
-export function deleteOwnSkills(database, ownerId, skillIds) {
-  return database("skills").where({ ownerId }).whereIn("id", skillIds).delete();
+    .whereIn("id", skillIds)
+    .whereRaw(`id NOT IN (${USED_SKILL_IDS})`, { ownerId })
+    .delete();
 }
 
 /** A user sees the taxonomy's skills and their own. */

@@ -1,16 +1,11 @@
 import { ApiError, createNotFoundError } from "../../apiError.js";
 import { findSkillByName, normalizeSkillName } from "../../reading/skills/names.js";
 import * as search from "../../reading/skills/search.js";
+import * as ownSkills from "./ownSkills.service.js";
 import * as model from "./skills.model.js";
 
-const OWN_SKILL_CATEGORY = "Other skills";
-
-function describeSkill({ id, name, category }) {
-  return { id, name, category };
-}
-
 export function getSkillCategory(taxonomy, skillId) {
-  return taxonomy.skills.get(skillId)?.category ?? OWN_SKILL_CATEGORY;
+  return taxonomy.skills.get(skillId)?.category ?? ownSkills.OWN_SKILL_CATEGORY;
 }
 
 /** Compares `{ skillId, name }` records; a term that is not stored yet has no `skillId`. */
@@ -25,14 +20,18 @@ export function selectOwnSkillIds(taxonomy, skills) {
 }
 
 /** Searches the taxonomy, then the user's own skills. Personal qualities have no level to set. */
-export async function searchSkills({ database, taxonomy }, userId, { q: query, limit }) {
+export async function searchSkills(context, userId, { q: query, limit }) {
+  const { taxonomy, encryption } = context;
   const normalizedQuery = normalizeSkillName(query);
   if (!normalizedQuery) return [];
   const taxonomySkills = search
     .searchSkills(query, taxonomy, limit)
     .filter((skill) => skill.type !== "quality");
-  const ownSkills = await model.searchOwnSkills(database, userId, normalizedQuery, limit);
-  return [...taxonomySkills.slice(0, limit - ownSkills.length), ...ownSkills].map(describeSkill);
+  const matchingSkills = await ownSkills.searchOwnSkills(context, userId, normalizedQuery);
+  const listedOwnSkills = matchingSkills.slice(0, limit);
+  return [...taxonomySkills.slice(0, limit - listedOwnSkills.length), ...listedOwnSkills].map(
+    (skill) => ownSkills.describeSkill(encryption, skill),
+  );
 }
 
 /** An empty query lists the roles by name. */
@@ -45,30 +44,14 @@ export function searchRoles({ taxonomy }, { q: query, limit }) {
     .map(({ id, name, field }) => ({ id, name, field: taxonomy.fields.get(field).name }));
 }
 
-/** Returns the user's own skills for `names`, creating those missing, by normalised name. */
-async function upsertOwnSkills(database, userId, names) {
-  const namesByKey = new Map(names.map((name) => [normalizeSkillName(name), name]));
-  if (namesByKey.size === 0) return new Map();
-
-  // Sorted, so that parallel upserts take their row locks in the same order.
-  const rows = [...namesByKey.keys()].sort().map((normalizedName) => ({
-    ownerId: userId,
-    name: namesByKey.get(normalizedName),
-    normalizedName,
-    category: OWN_SKILL_CATEGORY,
-  }));
-  const ownSkills = await model.upsertOwnSkills(database, rows);
-  return new Map(ownSkills.map((skill) => [skill.normalizedName, skill]));
-}
-
-export async function findOrCreateSkill({ database, taxonomy }, userId, name) {
+export async function findOrCreateSkill(context, userId, name) {
   const normalizedName = normalizeSkillName(name);
   if (!normalizedName) throw new ApiError(400, "invalid_input", "Enter the skill's name in words");
 
   const skill =
-    findSkillByName(name, taxonomy) ??
-    (await upsertOwnSkills(database, userId, [name])).get(normalizedName);
-  return describeSkill(skill);
+    findSkillByName(name, context.taxonomy) ??
+    (await ownSkills.findOrCreateSkills(context, userId, [name])).get(normalizedName);
+  return ownSkills.describeSkill(context.encryption, skill);
 }
 
 /**
@@ -77,25 +60,21 @@ export async function findOrCreateSkill({ database, taxonomy }, userId, name) {
  *
  * @returns a function that gives any of `readSkills` with its `skillId` filled in
  */
-export async function createSkillIdResolver({ database }, userId, readSkills) {
+export async function createSkillIdResolver(context, userId, readSkills) {
   const unknownNames = readSkills.filter((skill) => !skill.skillId).map((skill) => skill.name);
-  const ownSkills = await upsertOwnSkills(database, userId, unknownNames);
+  const skillsByKey = await ownSkills.findOrCreateSkills(context, userId, unknownNames);
   return (skill) => ({
     ...skill,
-    skillId: skill.skillId ?? ownSkills.get(normalizeSkillName(skill.name)).id,
+    skillId: skill.skillId ?? skillsByKey.get(normalizeSkillName(skill.name)).id,
   });
 }
 
 /** Returns `{ id, name, category }` for each distinct id, or throws a 404 if any is unknown. */
-export async function requireSkills({ database }, userId, skillIds) {
+export async function requireSkills({ database, encryption }, userId, skillIds) {
   const uniqueIds = [...new Set(skillIds)];
   const skills = await model.listVisibleSkills(database, userId, uniqueIds);
   if (skills.length < uniqueIds.length) throw createNotFoundError("skill");
-  return skills;
-}
-
-export function deleteOwnSkills({ database }, userId, skillIds) {
-  return model.deleteOwnSkills(database, userId, skillIds);
+  return skills.map((skill) => ownSkills.describeSkill(encryption, skill));
 }
 
 /** Mirrors the taxonomy in the database. A dropped skill is retired, so claims on it stay whole. */

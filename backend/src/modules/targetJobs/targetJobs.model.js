@@ -42,10 +42,6 @@ export function findPostingText(database, userId, id) {
   return database("targetJobs").where({ id, userId }).first("rawText");
 }
 
-export function listRequirementLists(database, userId) {
-  return database("targetJobs").where({ userId }).pluck("requirements");
-}
-
 export function listJobSummaries(database, userId, ids) {
   return database("targetJobs")
     .where({ userId })

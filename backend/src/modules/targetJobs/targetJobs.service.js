@@ -66,12 +66,6 @@ export async function getPostingText({ database }, userId, jobId) {
   return requireRecord(await model.findPostingText(database, userId, jobId), "job").rawText;
 }
 
-/** Returns the id of each skill that any of the user's jobs asks for. */
-export async function listRequiredSkillIds({ database }, userId) {
-  const requirementLists = await model.listRequirementLists(database, userId);
-  return requirementLists.flat().flatMap(({ anyOf }) => anyOf.map((skill) => skill.skillId));
-}
-
 /** Returns `{ id, title, employer, requirements }` for each of `jobIds`, by id. */
 export async function getJobSummaries({ database }, userId, jobIds) {
   const jobs = await model.listJobSummaries(database, userId, jobIds);
