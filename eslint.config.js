@@ -17,6 +17,13 @@ export default defineConfig([
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "max-lines": ["error", { max: 300 }],
       "no-nested-ternary": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "CallExpression[callee.property.name='pluck'][arguments.0.value!=/^[a-z]+$/]",
+          message: "pluck() bypasses the camelCase mapping and gives undefined; use select().",
+        },
+      ],
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",
     },
