@@ -5,6 +5,8 @@ import pg from "pg";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DEADLOCK_DETECTED = "40P01";
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 // pg takes its default user from $USER, which may be unset.
 pg.defaults.user ??= os.userInfo().username;
@@ -63,10 +65,19 @@ export function createDatabase(url, { poolSize = 2, logger } = {}) {
   });
 }
 
-/** Calls `callback` with a context whose `database` is a transaction, joining one that is open. */
-export function runInTransaction(context, callback) {
+/**
+ * Calls `callback` with a context whose `database` is a transaction, joining one that is open.
+ * After a deadlock it is called again, so it must have no effect outside the database.
+ */
+export async function runInTransaction(context, callback, attemptNumber = 1) {
   if (context.database.isTransaction) return callback(context);
-  return context.database.transaction((database) => callback({ ...context, database }));
+  try {
+    return await context.database.transaction((database) => callback({ ...context, database }));
+  } catch (error) {
+    // A cascading delete locks parent before child, while a write in flight may do the reverse.
+    if (error.code !== DEADLOCK_DETECTED || attemptNumber === MAX_TRANSACTION_ATTEMPTS) throw error;
+    return runInTransaction(context, callback, attemptNumber + 1);
+  }
 }
 
 /** Makes other transactions that lock `key` wait until this one ends. */

@@ -107,8 +107,10 @@ export async function listAnalyses(context, user) {
     resumes.hasSavedResume(context, user.id),
   ]);
 
+  // An analysis and its job can be deleted between the two queries.
+  const analyses = storedAnalyses.filter(({ targetJobId }) => jobsById.has(targetJobId));
   const results = await Promise.all(
-    storedAnalyses.map(async (analysis) => {
+    analyses.map(async (analysis) => {
       const job = jobsById.get(analysis.targetJobId);
       const levels = hasResume ? currentLevels : { ...currentLevels, ...analysis.lastLevels };
       const gap = analyseGap({ requirements: job.requirements, levels });
@@ -119,7 +121,7 @@ export async function listAnalyses(context, user) {
     items: results
       .map((result) => summarizeAnalysis(user, result))
       .sort((first, second) => second.readiness - first.readiness),
-    activeId: storedAnalyses[0]?.id ?? null,
+    activeId: analyses[0]?.id ?? null,
     sharedGaps: hasPremiumAccess(user.plan) ? findSharedGaps(results.map(({ gap }) => gap)) : null,
   };
 }

@@ -5,6 +5,7 @@ import {
   resolveClaims,
 } from "@stepwell/rules/inventory.js";
 import { ApiError, requireRecord } from "../../apiError.js";
+import { runInTransaction } from "../../config/database.js";
 import { readSkillName } from "../skills/ownSkills.service.js";
 import * as skills from "../skills/skills.service.js";
 import * as model from "./inventory.model.js";
@@ -69,14 +70,15 @@ export async function setManualLevels(context, userId, skillLevels) {
   await skills.requireSkills(context, userId, [...levelsBySkillId.keys()]);
 
   const claimedAt = context.clock.now();
-  const claims = [...levelsBySkillId].map(([skillId, level]) => ({
+  // Sorted, so that parallel upserts take their row locks in the same order.
+  const claims = [...levelsBySkillId.keys()].sort().map((skillId) => ({
     userId,
     skillId,
-    level,
+    level: levelsBySkillId.get(skillId),
     claimedAt,
     source: "manual",
   }));
-  await model.upsertManualClaims(context.database, claims);
+  await runInTransaction(context, ({ database }) => model.upsertManualClaims(database, claims));
 }
 
 /** Like `setManualLevels`, but only for the skills whose claims resolve to another level. */
@@ -87,8 +89,9 @@ export async function enforceLevels(context, userId, skillLevels) {
   await setManualLevels(context, userId, overruledLevels);
 }
 
-export function withdrawManualLevel({ database }, userId, skillId) {
-  return model.deleteClaims(database, { userId, skillId, source: "manual" });
+export async function withdrawManualLevel(context, userId, skillId) {
+  await skills.requireSkills(context, userId, [skillId]);
+  await model.deleteClaims(context.database, { userId, skillId, source: "manual" });
 }
 
 /** Removes a skill from the user's resumes and own settings. */

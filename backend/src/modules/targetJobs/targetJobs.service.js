@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from "node:crypto";
 import { formatAlternatives } from "@stepwell/rules/text.js";
 import { requireRecord } from "../../apiError.js";
+import { runInTransaction } from "../../config/database.js";
 import { readPosting } from "../../reading/posting/readPosting.js";
 import { fetchPostingPage } from "../../reading/posting/postingPage.js";
 import * as skills from "../skills/skills.service.js";
@@ -73,8 +74,8 @@ export async function getJobSummaries({ database }, userId, jobIds) {
 }
 
 /** Deletes the job and, by cascade, its analysis. */
-export function deleteJob({ database }, userId, jobId) {
-  return model.deleteJob(database, userId, jobId);
+export function deleteJob(context, userId, jobId) {
+  return runInTransaction(context, ({ database }) => model.deleteJob(database, userId, jobId));
 }
 
 /** Returns the job as the app sees it. */

@@ -4,9 +4,6 @@ import * as plans from "../plans/plans.service.js";
 import * as progress from "../progress/progress.service.js";
 import * as model from "./users.model.js";
 
-const DEADLOCK_DETECTED = "40P01";
-const MAX_DELETE_ATTEMPTS = 3;
-
 /** @param address `{ email }` or `{ phone }` */
 export function findUser({ database }, address) {
   return model.findUser(database, address);
@@ -32,15 +29,9 @@ export async function updateUser(context, user, changes) {
 }
 
 /** Every table of user data references `users` with ON DELETE CASCADE, except sign-in codes. */
-export async function deleteUser(context, user, attemptNumber = 1) {
-  try {
-    await runInTransaction(context, async (transaction) => {
-      await signInCodes.deleteCode(transaction, user.email ?? user.phone);
-      await model.deleteUser(transaction.database, user.id);
-    });
-  } catch (error) {
-    // A write in flight can hold one of the user's rows while it waits for the user's own.
-    if (error.code !== DEADLOCK_DETECTED || attemptNumber === MAX_DELETE_ATTEMPTS) throw error;
-    await deleteUser(context, user, attemptNumber + 1);
-  }
+export function deleteUser(context, user) {
+  return runInTransaction(context, async (transaction) => {
+    await signInCodes.deleteCode(transaction, user.email ?? user.phone);
+    await model.deleteUser(transaction.database, user.id);
+  });
 }
