@@ -30,6 +30,11 @@ module.exports = ({ projectRoot }) => {
       package: "app.stepwell.mobile",
       versionCode: 1,
       allowBackup: false,
+      // Expo's template asks for these, but the system's file picker needs neither.
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+      ],
       adaptiveIcon: {
         foregroundImage: getAssetPath("adaptiveForeground.png"),
         monochromeImage: getAssetPath("adaptiveForeground.png"),
