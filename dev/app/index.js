@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { getApiUrl } from "./apiUrl";
 import { DevSignInTools } from "./DevSignInTools";
+import { LazyPhonePager } from "./LazyPhonePager";
 import { createLocalAuthSession } from "./localAuthSession";
 import { createLocalBilling } from "./localBilling";
 
@@ -10,7 +11,7 @@ import { createLocalBilling } from "./localBilling";
 const deviceServices =
   Platform.OS === "web"
     ? require("./browser").browserServices
-    : require("@stepwell/mobileapp/src/services/phone").phoneServices;
+    : { ...require("@stepwell/mobileapp/src/services/phone").phoneServices, Pager: LazyPhonePager };
 
 const apiUrl = getApiUrl();
 

@@ -4,7 +4,6 @@ import * as SecureStore from "expo-secure-store";
 import * as TaskManager from "expo-task-manager";
 import { authSession } from "./authSession";
 import { Share } from "react-native";
-import PagerView from "react-native-pager-view";
 import { phoneReminders } from "./phoneReminders";
 
 const TOKEN_KEY = "stepwell.token";
@@ -52,5 +51,4 @@ export const phoneServices = {
   connectivity,
   backgroundSync,
   reminders: phoneReminders,
-  Pager: PagerView,
 };

@@ -1,4 +1,4 @@
-import PagerView from "react-native-pager-view";
+import { PhonePager } from "../../src/services/phonePager";
 
 export const TEST_USER = {
   id: "user-1",
@@ -26,7 +26,7 @@ export function createFakeServices({ token = null } = {}) {
       },
     },
     connectivity: { subscribe: () => () => {} },
-    Pager: PagerView,
+    Pager: PhonePager,
     backgroundSync: { register: jest.fn() },
     reminders: {
       getPermission: jest.fn(async () => ({ isGranted: true, canAskAgain: true })),
