@@ -6,6 +6,8 @@ import { subDays } from "date-fns/subDays";
 export const REMINDER_LEAD_DAYS = 30;
 const REMINDER_HOUR = 9;
 
+export const FUTURE_ISSUE_DATE_MESSAGE = "The issue date can't be in the future";
+
 /**
  * Returns `{ status, daysLeft, reminderAt }` in the time zone of the caller. `status` is
  * `permanent`, `valid`, `expiring` or `expired`; `reminderAt` is null unless it is after `now`.

@@ -180,3 +180,24 @@ describe("known certifications", () => {
     );
   });
 });
+
+describe("an issue date in the future", () => {
+  const FUTURE_FIELDS = { issuedOn: "2999-01-01" };
+
+  test("is refused in a new certification", async () => {
+    const { api } = await backend.signIn();
+
+    const response = await api.post("/certifications").send(buildCertification(FUTURE_FIELDS));
+
+    expect(response).toMatchObject({ status: 400, body: { field: "issuedOn" } });
+  });
+
+  test("is refused in an edit", async () => {
+    const { api } = await backend.signIn();
+    const { id } = await createCertification(api);
+
+    const response = await api.put(`/certifications/${id}`).send(buildCertification(FUTURE_FIELDS));
+
+    expect(response).toMatchObject({ status: 400, body: { field: "issuedOn" } });
+  });
+});

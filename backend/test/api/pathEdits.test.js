@@ -64,13 +64,23 @@ test("a tick counts for the device's date, not the day it syncs", async () => {
   expect((await fetchMe(api)).lastLearnDate).toBe("2026-03-01");
 });
 
-test("a tick from a device whose clock is years ahead counts for the server's date", async () => {
+test.each([
+  ["2026-06-02", "2026-06-02"],
+  ["2026-06-03", "2026-06-01"],
+  ["2099-01-01", "2026-06-01"],
+])("at noon UTC on 2026-06-01, a tick dated %s counts for %s", async (localDate, expectedDate) => {
   backend.clock.setTime("2026-06-01T12:00:00Z");
   onTestFinished(() => backend.clock.setTime(new Date()));
 
-  await tickStep(api, path, "Python Basics", { localDate: "2099-01-01" });
+  await tickStep(api, path, "Python Basics", { localDate });
 
-  expect((await fetchMe(api)).lastLearnDate).toBe("2026-06-01");
+  expect((await fetchMe(api)).lastLearnDate).toBe(expectedDate);
+});
+
+test("a tick dated in year 0 is refused", async () => {
+  const { status } = await tickStep(api, path, "Python Basics", { localDate: "0000-01-01" });
+
+  expect(status).toBe(400);
 });
 
 test("a swapped course takes the step's position", async () => {

@@ -1,7 +1,7 @@
 import { OPTION_COUNT, QUESTION_COUNT } from "@stepwell/rules/assessments.js";
 import { contentIdSchema } from "@stepwell/rules/schemas/common.js";
 import { z } from "zod";
-import { isTimeZone } from "./localDate.js";
+import { isTimeZone } from "../../localDates.js";
 
 const optionIndexSchema = z.int().min(0).lt(OPTION_COUNT);
 

@@ -1,9 +1,9 @@
 import { describeScore, scoreAnswers } from "@stepwell/rules/assessments.js";
 import { runInTransaction } from "../../config/database.js";
+import { formatLocalDate } from "../../localDates.js";
 import * as earnedClaims from "../inventory/earnedClaims.service.js";
 import * as progress from "../progress/progress.service.js";
 import * as model from "./assessments.model.js";
-import { formatLocalDate } from "./localDate.js";
 
 export function isOverdue({ status, endsAt }, now) {
   return status === "in_progress" && endsAt <= now;

@@ -1,8 +1,13 @@
 import { createHash } from "node:crypto";
-import { mergeHeldCertifications, sortCertifications } from "@stepwell/rules/certifications.js";
+import {
+  FUTURE_ISSUE_DATE_MESSAGE,
+  mergeHeldCertifications,
+  sortCertifications,
+} from "@stepwell/rules/certifications.js";
 import { isExpired } from "@stepwell/rules/credentials/checkCertification.js";
-import { requireRecord } from "../../apiError.js";
+import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
+import { getLatestLocalDate } from "../../localDates.js";
 import { normalizeSkillName } from "../../reading/skills/names.js";
 import * as earnedClaims from "../inventory/earnedClaims.service.js";
 import * as progress from "../progress/progress.service.js";
@@ -22,6 +27,12 @@ function describeCertification(certification, certifiedSkills) {
 function getEventKey({ name, issuer, issuedOn }) {
   const identity = JSON.stringify([normalizeSkillName(name), normalizeSkillName(issuer), issuedOn]);
   return createHash("sha256").update(identity).digest("base64url");
+}
+
+function assertIssueDate({ clock }, issuedOn) {
+  if (issuedOn > getLatestLocalDate(clock.now())) {
+    throw new ApiError(400, "invalid_input", FUTURE_ISSUE_DATE_MESSAGE, { field: "issuedOn" });
+  }
 }
 
 async function getCertification(context, userId, id) {
@@ -50,6 +61,7 @@ export async function listCertifications(context, userId) {
 
 /** `fields.id` is made on the device. A repeated call changes nothing. */
 export function createCertification(context, userId, { skillIds, ...fields }) {
+  assertIssueDate(context, fields.issuedOn);
   return runInTransaction(context, async (transaction) => {
     const { database, taxonomy, clock } = transaction;
     const isNew = await model.insertCertification(database, {
@@ -68,6 +80,7 @@ export function createCertification(context, userId, { skillIds, ...fields }) {
 }
 
 export function updateCertification(context, userId, id, { skillIds, ...fields }) {
+  assertIssueDate(context, fields.issuedOn);
   return runInTransaction(context, async (transaction) => {
     const { database, taxonomy } = transaction;
     const changes = { ...fields, ...identifyCertification(taxonomy, fields) };

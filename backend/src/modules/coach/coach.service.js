@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { ApiError } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
+import { formatUtcDate } from "../../localDates.js";
 import { requireLanguageModel } from "../../services/languageModel.js";
 import { fitInput } from "../../services/promptFitting.js";
 import * as coachQuota from "../plans/coachQuota.service.js";
@@ -43,7 +44,7 @@ async function generateReply(context, user, message) {
     model.listMessages(database, user.id, { limit: PROMPT_MESSAGE_COUNT }),
   ]);
   const input = fitInput(languageModel, coachReplyPrompt, {
-    today: clock.now().toISOString().split("T")[0],
+    today: formatUtcDate(clock.now()),
     ...record,
     earlierMessages: rows.map(({ role, textEncrypted }) => ({
       role,

@@ -1,13 +1,12 @@
 import { isTargetDateAllowed, PAST_DATE_MESSAGE } from "@stepwell/rules/goals.js";
-import { subDays } from "date-fns/subDays";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
+import { getEarliestLocalDate } from "../../localDates.js";
 import * as progress from "../progress/progress.service.js";
 import * as model from "./goals.model.js";
 
 function assertTargetDate({ clock }, targetDate, savedDate) {
-  // The device's date can be a day behind UTC.
-  const [today] = subDays(clock.now(), 1).toISOString().split("T");
+  const today = getEarliestLocalDate(clock.now());
   if (!isTargetDateAllowed(targetDate, { today, savedDate })) {
     throw new ApiError(400, "invalid_input", PAST_DATE_MESSAGE, { field: "targetDate" });
   }

@@ -1,6 +1,7 @@
 import { measureTrajectory } from "@stepwell/rules/trajectories.js";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
+import { formatUtcDate } from "../../localDates.js";
 import { isGrounded } from "../../services/grounding.js";
 import { requireLanguageModel } from "../../services/languageModel.js";
 import { ModelError } from "../../services/modelError.js";
@@ -29,7 +30,7 @@ async function buildPromptInput(context, userId, targetRole) {
   }
   const { roles, education } = resumes.summarizeProfile(profile);
   return {
-    today: context.clock.now().toISOString().split("T")[0],
+    today: formatUtcDate(context.clock.now()),
     targetRole,
     neighbouringRoles: listNeighbouringRoles(getCurrentTitle(roles), targetRole, context.taxonomy),
     // Employers and schools are left out, so that the stored reasons can't quote them.

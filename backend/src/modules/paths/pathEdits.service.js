@@ -1,7 +1,7 @@
 import { isSwappable } from "@stepwell/rules/paths.js";
-import { addDays } from "date-fns/addDays";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
+import { formatUtcDate, getLatestLocalDate } from "../../localDates.js";
 import * as courses from "../courses/courses.service.js";
 import * as courseSearch from "../courses/courseSearch.service.js";
 import * as inventory from "../inventory/inventory.service.js";
@@ -14,7 +14,6 @@ import { insertStep } from "./planner/stepOrder.js";
 
 const MAX_STEP_COUNT = 40;
 const ALTERNATIVE_CANDIDATE_COUNT = 24;
-const MAX_CLOCK_SKEW_DAYS = 7;
 
 function getStep(steps, stepId) {
   return requireRecord(
@@ -55,10 +54,9 @@ function getEventKey({ course, activity, skillIds }) {
   return course ? course.id : `${activity}:${skillIds.toSorted().join()}`;
 }
 
-/** A date far in the future would stay the streak's last day, and so hold the streak at 1. */
+/** A future date would stay the streak's last day, and so hold the streak at 1. */
 function correctLocalDate(localDate, now) {
-  const isPlausible = new Date(localDate) <= addDays(now, MAX_CLOCK_SKEW_DAYS);
-  return isPlausible ? localDate : now.toISOString().split("T")[0];
+  return localDate <= getLatestLocalDate(now) ? localDate : formatUtcDate(now);
 }
 
 /** Idempotent. `localDate` is the device's date at the moment of the tick. */

@@ -1,4 +1,5 @@
 import { INTENSITY_PERCENTS, MAX_PACE, MIN_PACE } from "@stepwell/rules/paths.js";
+import { createDateSchema } from "@stepwell/rules/schemas/common.js";
 import { z } from "zod";
 
 const PACE_MESSAGE = `Choose a pace from ${MIN_PACE} to ${MAX_PACE} hours a week`;
@@ -16,5 +17,5 @@ export const courseChoiceSchema = z.object({ courseId: z.guid("Choose a course")
 
 export const stepStatusSchema = z.object({
   done: z.boolean("Say whether the step is done"),
-  localDate: z.iso.date("Give the date as YYYY-MM-DD"),
+  localDate: createDateSchema("Give the date as YYYY-MM-DD"),
 });

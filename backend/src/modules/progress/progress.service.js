@@ -10,9 +10,8 @@ import {
   XP_BY_EVENT_TYPE,
 } from "@stepwell/rules/progress.js";
 import { runInTransaction } from "../../config/database.js";
+import { getEarliestLocalDate } from "../../localDates.js";
 import * as model from "./progress.model.js";
-
-const MIN_UTC_OFFSET_MS = -12 * 60 * 60 * 1000;
 
 /**
  * Adds an event to the user's ledger and awards the achievements that it completes. A second event
@@ -42,8 +41,7 @@ export function recordEvent(context, userId, event) {
 export async function getTotals({ database, clock }, userId) {
   const { learningDates, ...totals } = await model.findTotals(database, userId);
   const streaks = computeStreaks(learningDates);
-  const earliestLocalTime = new Date(clock.now().getTime() + MIN_UTC_OFFSET_MS);
-  const [earliestLocalDate] = earliestLocalTime.toISOString().split("T");
+  const earliestLocalDate = getEarliestLocalDate(clock.now());
   return { ...totals, ...streaks, streakCurrent: getActiveStreak(streaks, earliestLocalDate) };
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { FUTURE_ISSUE_DATE_MESSAGE } from "@stepwell/rules/certifications.js";
 import {
   certificationFieldsSchema,
   MAX_CERTIFICATION_TEXT_LENGTH,
@@ -10,10 +11,15 @@ import { z } from "zod";
 import { Button, ControlledField, DateField, Screen, SuggestionField } from "../../components";
 import { useSaveCertification } from "../../hooks/useCertifications";
 import { useZodForm } from "../../hooks/useZodForm";
+import { formatIsoDate } from "../../utils/format";
 import { LinkedSkillsField } from "./LinkedSkillsField";
 
-// The form holds each skill's name too, so that an unsynced certification can show it.
 const formSchema = certificationFieldsSchema.safeExtend({
+  issuedOn: certificationFieldsSchema.shape.issuedOn.refine(
+    (date) => date <= formatIsoDate(new Date()),
+    FUTURE_ISSUE_DATE_MESSAGE,
+  ),
+  // The form holds each skill's name too, so that an unsynced certification can show it.
   skills: z.array(z.object({ id: z.string(), name: z.string() })),
 });
 
