@@ -1,3 +1,5 @@
+import { MAX_FAILED_RESUME_COUNT, MAX_RESUME_SKILL_COUNT } from "@stepwell/rules/limits.js";
+import { formatCount } from "@stepwell/rules/text.js";
 import { runInTransaction } from "../../config/database.js";
 import { PARSE_RESUME } from "../../queues/jobTypes.js";
 import { ReadingError } from "../../reading/readingError.js";
@@ -34,11 +36,20 @@ export async function resolveReadSkills(context, userId, readSkills) {
 }
 
 /** Returns the reader's result, or throws a ReadingError. */
-function readStoredResume({ encryption, resumeParser, clock }, resume) {
+async function readStoredResume({ encryption, resumeParser, clock }, resume) {
   if (resume.parseAttemptCount > MAX_PARSE_ATTEMPTS) {
     throw new ReadingError("parse_interrupted", "We couldn't finish reading this file. Try again.");
   }
-  return resumeParser.parse(encryption.decryptBytes(resume.fileEncrypted), { now: clock.now() });
+  const file = encryption.decryptBytes(resume.fileEncrypted);
+  const result = await resumeParser.parse(file, { now: clock.now() });
+  if (result.skills.length > MAX_RESUME_SKILL_COUNT) {
+    const limit = formatCount(MAX_RESUME_SKILL_COUNT, "skill");
+    throw new ReadingError(
+      "too_many_skills",
+      `This file shows over ${limit}. Upload a shorter one.`,
+    );
+  }
+  return result;
 }
 
 /**
@@ -76,5 +87,6 @@ export async function parseResume(context, { resumeId }) {
     if (!(error instanceof ReadingError)) throw error;
     const failure = { status: "failed", error: error.message, errorCode: error.code };
     await model.finishParsing(context.database, resumeId, failure);
+    await model.deleteOldFailedResumes(context.database, resume.userId, MAX_FAILED_RESUME_COUNT);
   }
 }

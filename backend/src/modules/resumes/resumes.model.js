@@ -81,3 +81,10 @@ export async function markParsing(database, id) {
 export function finishParsing(database, id, changes) {
   return database("resumes").where({ id, status: "parsing" }).update(changes);
 }
+
+/** Deletes the user's failed resumes, except the newest `keptCount`. */
+export function deleteOldFailedResumes(database, userId, keptCount) {
+  const selectFailed = () => database("resumes").where({ userId, status: "failed" });
+  const oldIds = selectFailed().orderBy("createdAt", "desc").offset(keptCount).select("id");
+  return selectFailed().whereIn("id", oldIds).delete();
+}

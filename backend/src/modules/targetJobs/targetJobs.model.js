@@ -67,3 +67,21 @@ export async function updateJob(database, id, changes) {
 export function deleteJob(database, userId, id) {
   return database("targetJobs").where({ id, userId }).delete();
 }
+
+export async function countJobs(database, userId) {
+  const [{ count }] = await database("targetJobs").where({ userId }).count();
+  return count;
+}
+
+/** Deletes at most `limit` jobs that have no analysis, oldest first, and returns their number. */
+export function deleteUnanalysedJobs(database, userId, limit) {
+  const jobIds = database("targetJobs")
+    .where({ userId })
+    .whereNotIn("id", database("analyses").where({ userId }).select("targetJobId"))
+    .orderBy("createdAt")
+    .limit(limit)
+    .forUpdate()
+    .skipLocked()
+    .select("id");
+  return database("targetJobs").whereRaw("id = ANY(ARRAY?)", [jobIds]).delete();
+}

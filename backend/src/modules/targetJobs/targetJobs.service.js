@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from "node:crypto";
+import { MAX_TARGET_JOB_COUNT } from "@stepwell/rules/limits.js";
 import { formatAlternatives } from "@stepwell/rules/text.js";
-import { requireRecord } from "../../apiError.js";
+import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
 import { readPosting } from "../../reading/posting/readPosting.js";
 import { fetchPostingPage } from "../../reading/posting/postingPage.js";
@@ -28,8 +29,22 @@ function computeFingerprint({ text, roleId }) {
     .digest("base64url");
 }
 
+/** At the limit, deletes the oldest job that was never analysed, or throws if there is none. */
+async function enforceJobLimit({ database }, userId) {
+  const excessCount = (await model.countJobs(database, userId)) + 1 - MAX_TARGET_JOB_COUNT;
+  if (excessCount <= 0) return;
+  if ((await model.deleteUnanalysedJobs(database, userId, excessCount)) === 0) {
+    throw new ApiError(
+      409,
+      "too_many_jobs",
+      "Your list of jobs is full. Delete an analysis first.",
+    );
+  }
+}
+
 export async function createJob(context, userId, source) {
   const posting = await readSource(context, source);
+  await enforceJobLimit(context, userId);
   const readSkills = posting.requirements.flatMap((requirement) => requirement.anyOf);
   const resolveSkillId = await skills.createSkillIdResolver(context, userId, readSkills);
   const { roleId, employer, qualities } = posting;
