@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { readSample } from "../../../dev/samples/samples.js";
+import { setPlan } from "../../src/modules/plans/plans.service.js";
 import {
   createAnalysis,
   createSavedResume,
@@ -183,4 +184,14 @@ describe("several targets", () => {
 
     expect((await api.get("/analysis")).body.sharedGaps).toBeNull();
   });
+});
+
+test("after a downgrade the history stays readable and stops growing", async () => {
+  const { api, user } = await backend.signInPremium();
+  const analysis = await createAnalysis(api);
+  await setPlan(backend.context, user.id, { plan: "premium", planExpiresAt: backend.clock.now() });
+
+  await setLevels(api, { tableau: 90 });
+
+  expect((await fetchAnalysis(api, analysis)).history).toEqual(analysis.history);
 });

@@ -11,7 +11,13 @@ function buildRequirement(...names) {
 
 const REQUIREMENTS = [buildRequirement("SQL"), buildRequirement("Tableau", "Looker")];
 
-async function renderAnalysis({ requirements = REQUIREMENTS, credentials, fields, api } = {}) {
+async function renderAnalysis({
+  requirements = REQUIREMENTS,
+  credentials,
+  fields,
+  api,
+  user,
+} = {}) {
   const analysis = {
     id: "analysis-1",
     title: "Data Analyst",
@@ -27,6 +33,7 @@ async function renderAnalysis({ requirements = REQUIREMENTS, credentials, fields
     ...fields,
   };
   const result = await renderWithApp(AnalysisScreen, {
+    user,
     params: { analysisId: analysis.id },
     api: { "GET /analysis/analysis-1": analysis, ...api },
   });
@@ -88,6 +95,7 @@ test("a failed comparison leaves the chart and offers a retry", async () => {
   const failure = failWith(503, { code: "model_timeout", message: "It took too long." });
 
   await renderAnalysis({
+    user: { plan: "premium" },
     fields: { history: [] },
     api: { "POST /analysis/analysis-1/comparison": failure },
   });

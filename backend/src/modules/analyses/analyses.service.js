@@ -11,7 +11,7 @@ import * as targetJobs from "../targetJobs/targetJobs.service.js";
 import * as model from "./analyses.model.js";
 import { buildComparisonFacts } from "./comparisonFacts.js";
 import { computeExplainedGap, loadUserFacts } from "./explainedGap.js";
-import { createSnapshot, updateSnapshot } from "./snapshots.js";
+import { createSnapshot, selectVisibleHistory, updateSnapshot } from "./snapshots.js";
 
 function describeAnalysis(user, { analysis, job, facts, gap }) {
   const { title, employer, sourceUrl, hasPosting, isThin, qualities } = job;
@@ -26,7 +26,7 @@ function describeAnalysis(user, { analysis, job, facts, gap }) {
     resumeId: facts.profile?.resumeId ?? null,
     createdAt: analysis.createdAt,
     isFrozen: !facts.profile,
-    history: hasPremiumAccess(user.plan) ? analysis.history : null,
+    history: selectVisibleHistory(user, analysis.history),
     comparison: isComparisonCurrent ? comparison.text : null,
     title,
     employer,

@@ -1,6 +1,7 @@
 // An analysis is computed when it is read. What is stored is its readiness history, and the levels
 // it last showed, which it keeps showing while the user has no saved resume.
 import { isDeepStrictEqual } from "node:util";
+import { hasPremiumAccess } from "@stepwell/rules/plans.js";
 import * as model from "./analyses.model.js";
 
 /** Returns `{ lastLevels, history }` for `gap`, extending `history` if readiness has changed. */
@@ -22,4 +23,11 @@ export async function updateSnapshot({ database, clock }, analysis, gap) {
 
   await model.updateAnalysis(database, analysis.userId, analysis.id, snapshot);
   return { ...analysis, ...snapshot };
+}
+
+/** A user whose plan has lapsed keeps the points recorded until then. Other free users get null. */
+export function selectVisibleHistory({ plan, planExpiresAt }, history) {
+  if (hasPremiumAccess(plan)) return history;
+  if (!planExpiresAt) return null;
+  return history.filter(({ recordedAt }) => new Date(recordedAt) <= planExpiresAt);
 }

@@ -4,14 +4,14 @@ import { useUpgrade } from "../../context/UpgradeContext";
 import { ComparisonSection } from "./ComparisonSection";
 import { HistorySection } from "./HistorySection";
 
-/** The server sends `history` as null to a free user; a comparison already written stays readable. */
+/** After a downgrade the history so far and a comparison already written stay readable. */
 export function PremiumInsights({ analysis }) {
-  const { openUpgradeSheet } = useUpgrade();
-  const isLocked = analysis.history === null;
+  const { isPremium, openUpgradeSheet } = useUpgrade();
   return (
     <>
-      {(!isLocked || analysis.comparison) && <ComparisonSection analysis={analysis} />}
-      {isLocked ? (
+      {(isPremium || analysis.comparison) && <ComparisonSection analysis={analysis} />}
+      {analysis.history && <HistorySection history={analysis.history} />}
+      {!isPremium && (
         <ListCard>
           <ListRow
             icon={Lock}
@@ -20,8 +20,6 @@ export function PremiumInsights({ analysis }) {
             onPress={() => openUpgradeSheet("insights")}
           />
         </ListCard>
-      ) : (
-        <HistorySection history={analysis.history} />
       )}
     </>
   );
