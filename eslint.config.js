@@ -17,13 +17,6 @@ export default defineConfig([
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "max-lines": ["error", { max: 300 }],
       "no-nested-ternary": "error",
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector: "CallExpression[callee.property.name='pluck'][arguments.0.value!=/^[a-z]+$/]",
-          message: "pluck() bypasses the camelCase mapping and gives undefined; use select().",
-        },
-      ],
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",
     },
@@ -32,4 +25,16 @@ export default defineConfig([
   { files: ["**/*.config.js"], languageOptions: { globals: globals.node } },
   { files: ["mobileapp/test/**"], languageOptions: { globals: globals.jest } },
   { files: ["backend/src/**", "mobileapp/src/**", "rules/*.js"], rules: { "no-console": "error" } },
+  {
+    files: ["backend/src/**", "backend/scripts/**"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          property: "pluck",
+          message: "The camelCase mapping breaks it for multi-word and JSON columns; use select.",
+        },
+      ],
+    },
+  },
 ]);

@@ -48,14 +48,14 @@ async function rotateValue(context, column, id) {
  * @returns `{ rotatedCount, remainingCount }`; a remaining value is still under another key
  */
 export async function rotateColumn(context, column, batchSize = DEFAULT_BATCH_SIZE) {
-  const selectIds = () =>
-    selectOutdatedRows(context, column).orderBy("id").limit(batchSize).pluck("id");
+  const selectBatch = () =>
+    selectOutdatedRows(context, column).orderBy("id").limit(batchSize).select("id");
 
   let rotatedCount = 0;
-  let ids = await selectIds();
-  while (ids.length > 0) {
-    for (const id of ids) rotatedCount += await rotateValue(context, column, id);
-    ids = await selectIds().where("id", ">", ids.at(-1));
+  let rows = await selectBatch();
+  while (rows.length > 0) {
+    for (const { id } of rows) rotatedCount += await rotateValue(context, column, id);
+    rows = await selectBatch().where("id", ">", rows.at(-1).id);
   }
 
   const [{ count: remainingCount }] = await selectOutdatedRows(context, column).count();

@@ -2,11 +2,12 @@ export function listProviders(database) {
   return database("providers").orderBy("id");
 }
 
-export function listProviderIds(database, lowerCaseNamesOrIds) {
-  return database("providers")
+export async function listProviderIds(database, lowerCaseNamesOrIds) {
+  const rows = await database("providers")
     .whereIn("id", lowerCaseNamesOrIds)
     .orWhereRaw("lower(name) = ANY(?)", [lowerCaseNamesOrIds])
-    .pluck("id");
+    .select("id");
+  return rows.map(({ id }) => id);
 }
 
 function selectProviderSummaries(database) {

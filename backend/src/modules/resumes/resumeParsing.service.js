@@ -21,8 +21,8 @@ export async function enqueueParsing({ jobQueues, logger }, resumeId) {
 
 /** Queues every resume whose job was lost, so that none stays "parsing". */
 export async function requeueUnparsedResumes(context) {
-  for (const resumeId of await model.listUnparsedResumeIds(context.database)) {
-    await enqueueParsing(context, resumeId);
+  for (const { id } of await model.listUnparsedResumes(context.database)) {
+    await enqueueParsing(context, id);
   }
 }
 

@@ -63,8 +63,8 @@ export async function deleteResume(database, userId, id) {
   return row;
 }
 
-export function listUnparsedResumeIds(database) {
-  return database("resumes").whereIn("status", UNPARSED_STATUSES).pluck("id");
+export function listUnparsedResumes(database) {
+  return database("resumes").whereIn("status", UNPARSED_STATUSES).select("id");
 }
 
 /** Returns the resume with its file, or undefined if it was deleted or is already done. */
