@@ -1,5 +1,5 @@
 import { createServices } from "../backend/src/services/createServices.js";
-import { createPageFetcher } from "../backend/src/services/pageFetcher.js";
+import { createPageReader } from "../backend/src/services/pageReader.js";
 import { startBackend } from "../backend/src/startBackend.js";
 import { createLocalIssuer, ISSUER_PATH } from "./identity/localIssuer.js";
 import { startInbox } from "./inbox.js";
@@ -28,7 +28,7 @@ export async function startDevBackend({
   const inbox = await startInbox({ onMessage });
   const url = `http://localhost:${settings.PORT}`;
   const realServices = createServices({ ...settings, SMTP_URL: inbox.url });
-  const clock = services?.clock ?? realServices.clock;
+  const { clock, logger } = { ...realServices, ...services };
   const issuer = createLocalIssuer(url, clock);
   const store = createLocalStore(clock, storeFilePath);
 
@@ -38,7 +38,7 @@ export async function startDevBackend({
     services: {
       ...realServices,
       languageModel: realServices.languageModel ?? createStandInModel(),
-      pageFetcher: createPageFetcher({ allowedOrigins: [url] }),
+      pageReader: createPageReader(logger, { allowedOrigins: [url] }),
       identityProviders: issuer.identityProviders,
       purchaseVerifier: store,
       ...services,

@@ -7,7 +7,7 @@ import { createSessionTokens } from "./services/sessionTokens.js";
 /**
  * Returns the `context` that every service function takes.
  *
- * @param services `logger`, `clock`, `mail`, `pageFetcher`, `identityProviders`, and the optional
+ * @param services `logger`, `clock`, `mail`, `pageReader`, `identityProviders`, and the optional
  *   `languageModel`, `sms` and `purchaseVerifier`
  */
 export async function openContext(settings, services) {

@@ -4,7 +4,6 @@ import { formatAlternatives } from "@stepwell/rules/text.js";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
 import { readPosting } from "../../reading/posting/readPosting.js";
-import { fetchPostingPage } from "../../reading/posting/postingPage.js";
 import * as skills from "../skills/skills.service.js";
 import * as suggestionRequests from "../suggestions/suggestionRequests.service.js";
 import { buildRequirements } from "./requirements.js";
@@ -13,12 +12,12 @@ import * as model from "./targetJobs.model.js";
 const DEFAULT_TITLE = "Target job";
 
 /** Returns the reader's result and the posting's `text`, from a link, pasted text or a role. */
-async function readSource({ taxonomy, pageFetcher }, { text, url, roleId, title }) {
+async function readSource({ taxonomy, pageReader }, { text, url, roleId, title }) {
   if (roleId) {
     const role = requireRecord(taxonomy.roles.get(roleId), "role");
     return { title: role.name, roleId, text: "", requirements: [], credentials: [], qualities: [] };
   }
-  const source = url ? await fetchPostingPage(url, pageFetcher) : { text, title };
+  const source = url ? await pageReader.readPage(url) : { text, title };
   return { ...readPosting(source, taxonomy), text: source.text };
 }
 
