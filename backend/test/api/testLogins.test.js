@@ -6,9 +6,13 @@ import { setUpBackend } from "../support/testBackend.js";
 import { dumpTables } from "../support/testDatabase.js";
 
 const languageModel = { contextTokens: 8192, generateReply: vi.fn() };
-const { context, signIn } = await setUpBackend({ services: { languageModel } });
-const addJob = vi.spyOn(context.jobQueues, "addJob");
-await createTestLogins(context);
+const { context, signIn } = await setUpBackend({
+  services: { languageModel },
+  seedDatabase(backendContext) {
+    vi.spyOn(backendContext.jobQueues, "addJob");
+    return createTestLogins(backendContext);
+  },
+});
 
 async function fetchBody(email, url) {
   const { api } = await signIn(email);
@@ -55,7 +59,7 @@ test("the path is partly done", async () => {
 
 test("nothing reaches the configured model, directly or through a worker", () => {
   expect(languageModel.generateReply).not.toHaveBeenCalled();
-  expect(addJob).not.toHaveBeenCalled();
+  expect(context.jobQueues.addJob).not.toHaveBeenCalled();
 });
 
 test("a second start changes nothing", async () => {

@@ -17,8 +17,9 @@ import { createTestDatabase } from "./testDatabase.js";
  *
  * @param environment overrides settings
  * @param services replaces services, such as `{ languageModel: null }`
+ * @param seedDatabase called with the context before the workers and the API start
  */
-export async function startTestBackend({ environment, services } = {}) {
+export async function startTestBackend({ environment, services, seedDatabase } = {}) {
   const database = await createTestDatabase();
   const clock = createTestClock();
   const logLines = [];
@@ -31,6 +32,7 @@ export async function startTestBackend({ environment, services } = {}) {
       ...environment,
     }),
     services: { clock, logger, ...services },
+    seedDatabase,
   });
   const { url, context, inbox } = backend;
 
