@@ -1,6 +1,7 @@
 // The backend's dev entry. start.js runs it and restarts it when a source file changes.
 import { loadSettings } from "../backend/src/config/environment.js";
 import { createLogger } from "../backend/src/config/logger.js";
+import { warmUpIndexes } from "../backend/src/reading/warmUp.js";
 import { stopOnSignal } from "../backend/src/shutdown.js";
 import { consoleLog } from "./consoleLog.js";
 import { migrateAndLoadContent } from "./database.js";
@@ -22,6 +23,7 @@ const backend = await startDevBackend({
   onMessage: ({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`),
 });
 stopOnSignal(backend.stop, logger);
+warmUpIndexes(backend.context.taxonomy);
 
 console.log(`
 Stepwell is running. Ctrl-C stops it.

@@ -13,18 +13,25 @@ const STRENGTH_COUNT = 5;
 // Most of a year at ten hours a week.
 const MAX_LEADING_TOTAL_HOURS = 400;
 
-function compareRequirement(requirement, levels) {
-  const anyOf = requirement.anyOf.map((skill) => ({ ...skill, level: levels[skill.skillId] ?? 0 }));
-  const bestSkill = anyOf.reduce((best, skill) => (skill.level > best.level ? skill : best));
-  return {
-    ...requirement,
-    anyOf,
-    name: formatAlternatives(anyOf),
-    skillId: bestSkill.skillId,
-    level: bestSkill.level,
-    status: getGapStatus(bestSkill.level, requirement.minLevel),
-    estHours: estimateGapHours(bestSkill.level, requirement.minLevel),
-  };
+// Runs for each requirement of each of a user's jobs, so it avoids the slower object spread.
+function scoreRequirement(requirement, levels) {
+  const { importance, minLevel } = requirement;
+  const anyOf = requirement.anyOf.map(({ skillId, name }) => ({
+    skillId,
+    name,
+    level: levels[skillId] ?? 0,
+  }));
+  const { skillId, level } = anyOf.reduce((best, skill) =>
+    skill.level > best.level ? skill : best,
+  );
+  const status = getGapStatus(level, minLevel);
+  const estHours = estimateGapHours(level, minLevel);
+  return { requirement, anyOf, importance, minLevel, skillId, level, status, estHours };
+}
+
+function describeItem({ requirement, ...score }) {
+  const anyOf = requirement.anyOf.map((skill, index) => ({ ...skill, ...score.anyOf[index] }));
+  return { ...requirement, ...score, anyOf, name: formatAlternatives(anyOf) };
 }
 
 function computeReadinessIfClosed(items, closedItems) {
@@ -62,27 +69,42 @@ function countStatuses(items) {
 }
 
 /**
- * Compares a user with a job. `readiness` is null when there are no requirements.
+ * Returns the `readiness`, `totalHours`, `counts` and `items` of a user's skills against a job's.
+ * `readiness` is null when there are no requirements.
  *
- * @param requirements `{ id, anyOf: [{ skillId, name }], importance, minLevel }`; other keys are kept
+ * @param requirements `{ anyOf: [{ skillId, name }], importance, minLevel }`
  * @param levels the user's level by skill id; an absent skill is level 0
+ */
+export function scoreRequirements(requirements, levels) {
+  const items = requirements
+    .map((requirement) => scoreRequirement(requirement, levels))
+    .sort(compareByWorkOrder);
+  return {
+    readiness: computeReadiness(items),
+    totalHours: items.reduce((sum, item) => sum + item.estHours, 0),
+    counts: countStatuses(items),
+    items,
+  };
+}
+
+/**
+ * Compares a user with a job: `scoreRequirements`, with priorities, strengths and credentials.
+ *
+ * @param requirements as for `scoreRequirements`, each with an `id`; other keys are kept
  * @param credentials degrees, licences and years asked for; they stay out of the formula
  * @param profile `{ roles, education, certifications }`, needed only with `credentials`
  * @param now the current date, needed only with `credentials`
  */
 export function analyseGap({ requirements, levels, credentials = [], profile, now }) {
-  const items = requirements
-    .map((requirement) => compareRequirement(requirement, levels))
-    .sort(compareByWorkOrder);
+  const { items: scores, ...totals } = scoreRequirements(requirements, levels);
+  const items = scores.map(describeItem);
   const priorities = items.filter(isGap).sort(compareByGainPerHour).slice(0, PRIORITY_COUNT);
   const strengths = items
     .filter((item) => !isGap(item) && item.level >= LEVELS.working)
     .slice(0, STRENGTH_COUNT);
 
   return {
-    readiness: computeReadiness(items),
-    totalHours: items.reduce((sum, item) => sum + item.estHours, 0),
-    counts: countStatuses(items),
+    ...totals,
     items: items.map((item) => ({
       ...item,
       readinessIfClosed: computeReadinessIfClosed(items, [item]),

@@ -1,11 +1,14 @@
 import escapeHtml from "escape-html";
 import { Router } from "express";
-import { buildDocx } from "../documents/buildDocx.js";
-import { buildPdf } from "../documents/buildPdf.js";
 import { listSampleNames, readSample } from "../samples/samples.js";
 import { renderPage } from "./renderPage.js";
 
-const BUILDERS_BY_EXTENSION = { pdf: buildPdf, docx: buildDocx, txt: (text) => Buffer.from(text) };
+// Imported on use, so that starting a backend doesn't load the document libraries.
+const BUILDERS_BY_EXTENSION = {
+  pdf: async (text) => (await import("../documents/buildPdf.js")).buildPdf(text),
+  docx: async (text) => (await import("../documents/buildDocx.js")).buildDocx(text),
+  txt: (text) => Buffer.from(text),
+};
 
 function renderResumeLinks(name) {
   const links = Object.keys(BUILDERS_BY_EXTENSION).map(

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
-import { analyseGap } from "@stepwell/rules/analysis.js";
+import { scoreRequirements } from "@stepwell/rules/analysis.js";
 import { NO_REQUIREMENTS_MESSAGE } from "@stepwell/rules/limits.js";
 import { hasPremiumAccess } from "@stepwell/rules/plans.js";
 import { findSharedGaps } from "@stepwell/rules/sharedGaps.js";
 import { ApiError, requireRecord } from "../../apiError.js";
+import { runInTransaction } from "../../config/database.js";
 import * as inventory from "../inventory/inventory.service.js";
 import * as progress from "../progress/progress.service.js";
 import * as resumes from "../resumes/resumes.service.js";
@@ -38,6 +39,22 @@ function describeAnalysis(user, { analysis, job, facts, gap }) {
   };
 }
 
+function storeAnalysis(context, userId, { job, resumeId, levels }) {
+  return runInTransaction(context, async (transaction) => {
+    const now = context.clock.now();
+    const analysis = await model.upsertAnalysis(transaction.database, {
+      userId,
+      targetJobId: job.id,
+      resumeId,
+      activatedAt: now,
+      createdAt: now,
+      ...createSnapshot(scoreRequirements(job.requirements, levels), now),
+    });
+    await progress.recordEvent(transaction, userId, { type: "analysis", key: job.fingerprint });
+    return analysis;
+  });
+}
+
 /** A job has one analysis: running it again returns that one, and makes it the active one. */
 export async function createAnalysis(context, user, { resumeId, targetJobId }) {
   const job = await targetJobs.getJob(context, user.id, targetJobId);
@@ -52,16 +69,11 @@ export async function createAnalysis(context, user, { resumeId, targetJobId }) {
     facts = await loadUserFacts(context, user.id, job, resumeId);
   }
 
-  const now = context.clock.now();
-  const storedAnalysis = await model.upsertAnalysis(context.database, {
-    userId: user.id,
-    targetJobId,
+  const storedAnalysis = await storeAnalysis(context, user.id, {
+    job,
     resumeId,
-    activatedAt: now,
-    createdAt: now,
-    ...createSnapshot(analyseGap({ requirements: job.requirements, levels: facts.levels }), now),
+    levels: facts.levels,
   });
-  await progress.recordEvent(context, user.id, { type: "analysis", key: job.fingerprint });
   return evaluateAnalysis(context, user, { storedAnalysis, job, facts });
 }
 
@@ -113,7 +125,7 @@ export async function listAnalyses(context, user) {
     analyses.map(async (analysis) => {
       const job = jobsById.get(analysis.targetJobId);
       const levels = hasResume ? currentLevels : { ...currentLevels, ...analysis.lastLevels };
-      const gap = analyseGap({ requirements: job.requirements, levels });
+      const gap = scoreRequirements(job.requirements, levels);
       return { analysis: await updateSnapshot(context, analysis, gap), job, gap };
     }),
   );

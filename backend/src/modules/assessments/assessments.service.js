@@ -64,7 +64,7 @@ export async function getSkillOverview(context, userId, skillId) {
     skills.requireSkills(context, userId, [skillId]),
     loadAssessments(context, { userId, skillId }),
   ]);
-  const levels = await inventory.getLevels(context, userId);
+  const levels = await inventory.getLevels(context, userId, [skillId]);
   const [newest] = assessments;
   return {
     skill: { ...skill, level: levels[skillId] ?? LEVELS.none },

@@ -1,19 +1,23 @@
-export function listClaimLevels(database, userId) {
-  return database("skillClaims")
+// A user can have hundreds of claims, and converting each time to a Date and back to JSON would be
+// the largest cost of reading them.
+const CLAIMED_AT_AS_ISO_STRING = `to_char(claimed_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS claimed_at`;
+
+/** @param skillIds limits the claims to these skills; all when omitted */
+export function listClaimLevels(database, userId, skillIds) {
+  const query = database("skillClaims")
     .where({ userId })
-    .select("skillId", "source", "level", "claimedAt");
+    .select("skillId", "source", "level", database.raw(CLAIMED_AT_AS_ISO_STRING));
+  return skillIds ? query.whereRaw("skill_id = ANY(?)", [skillIds]) : query;
 }
 
-export function listClaims(database, userId) {
-  return listClaimLevels(database, userId)
+export function listClaims(database, userId, skillIds) {
+  return listClaimLevels(database, userId, skillIds)
     .join("skills", "skills.id", "skillClaims.skillId")
     .select("name", "nameEncrypted", "category", "confidence");
 }
 
 export function listDetailedClaims(database, userId, skillIds) {
-  return listClaims(database, userId)
-    .whereRaw("skill_id = ANY(?)", [skillIds])
-    .select("detailsEncrypted");
+  return listClaims(database, userId, skillIds).select("detailsEncrypted");
 }
 
 export function listResumeClaims(database, userId, resumeId) {

@@ -33,9 +33,9 @@ export async function listEntries({ database, encryption }, userId) {
     .sort((first, second) => second.level - first.level || first.name.localeCompare(second.name));
 }
 
-/** Returns the user's level by skill id. */
-export async function getLevels({ database }, userId) {
-  const claims = await model.listClaimLevels(database, userId);
+/** Returns the user's level by skill id, for `skillIds` or, when omitted, for every skill. */
+export async function getLevels({ database }, userId, skillIds) {
+  const claims = await model.listClaimLevels(database, userId, skillIds);
   const decidingClaims = groupClaimsBySkill(claims).map(resolveClaims);
   return Object.fromEntries(decidingClaims.map((claim) => [claim.skillId, claim.level]));
 }

@@ -137,9 +137,9 @@ export function removeStep(context, userId, { pathId, stepId }) {
 
 /** Lists the courses that could replace a step, within the user's preferences. */
 export async function listAlternatives(context, userId, { pathId, stepId }) {
-  const path = await getStoredPath(context, userId, pathId);
-  const [steps, levels, preferences] = await Promise.all([
-    listSteps(context, path),
+  const [path, steps, levels, preferences] = await Promise.all([
+    getStoredPath(context, userId, pathId),
+    model.listSteps(context.database, userId, pathId),
     inventory.getLevels(context, userId),
     courses.getPreferences(context, userId),
   ]);

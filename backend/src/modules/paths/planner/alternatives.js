@@ -9,7 +9,7 @@ const MAX_ALTERNATIVE_COUNT = 6;
 export function selectAlternatives(skill, steps, request) {
   const courses = rankCourses({ anyOf: [skill], estHours: Infinity }, request)
     .map((option) => option.course)
-    .filter((course) => !steps.some((step) => step.course?.id === course.id));
+    .filter((course) => !steps.some((step) => step.courseId === course.id));
   const bestOfEachProvider = courses.filter(
     (course) => course === courses.find((other) => other.providerId === course.providerId),
   );
