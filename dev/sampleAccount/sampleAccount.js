@@ -1,14 +1,13 @@
 // Two months in the account of a fictional reporting analyst who wants to be a data analyst.
 import fs from "node:fs";
 import { LEVELS } from "@stepwell/rules/levels.js";
-import { subDays } from "date-fns/subDays";
 import * as analyses from "../../backend/src/modules/analyses/analyses.service.js";
 import * as coach from "../../backend/src/modules/coach/coach.service.js";
 import * as inventory from "../../backend/src/modules/inventory/inventory.service.js";
 import * as pathPlanning from "../../backend/src/modules/paths/pathPlanning.service.js";
 import * as users from "../../backend/src/modules/users/users.service.js";
 import { readSample } from "../samples/samples.js";
-import { createSeedingContext } from "./seedingContext.js";
+import { backdateContext, createSeedingContext } from "./seedingContext.js";
 import * as actions from "./userActions.js";
 
 const PROFILE = { displayName: "Alex", region: "US-OH", tourDone: true };
@@ -30,10 +29,6 @@ const GOALS = [
 
 function readPostingText(name) {
   return fs.readFileSync(new URL(`postings/${name}.txt`, import.meta.url), "utf8");
-}
-
-function backdateContext(context, dayCount) {
-  return { ...context, clock: { now: () => subDays(context.clock.now(), dayCount) } };
 }
 
 /** Returns the analysis that is the user's target. */

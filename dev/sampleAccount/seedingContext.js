@@ -1,3 +1,4 @@
+import { subDays } from "date-fns/subDays";
 import { readResume } from "../../backend/src/reading/resume/readResume.js";
 import { JOB_HANDLERS } from "../../backend/src/workers/jobHandlers.js";
 import { createStandInModel } from "../languageModel/standInModel.js";
@@ -27,4 +28,8 @@ export function createSeedingContext(context) {
   }
 
   return seedingContext;
+}
+
+export function backdateContext(context, dayCount) {
+  return { ...context, clock: { now: () => subDays(context.clock.now(), dayCount) } };
 }

@@ -29,6 +29,10 @@ function findChromium() {
   return executablePath;
 }
 
-export function launchBrowser() {
-  return chromium.launch({ executablePath: findChromium(), args: LAUNCH_ARGUMENTS });
+export function launchBrowser(launchOptions) {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: LAUNCH_ARGUMENTS,
+    ...launchOptions,
+  });
 }

@@ -2,10 +2,9 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { afterAll, afterEach, expect } from "vitest";
 import { startTestBackend } from "../../backend/test/support/testBackend.js";
 import { launchBrowser } from "./browser.js";
+import { openDevice } from "./device.js";
 import { startWebServer } from "./webServer.js";
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-const ACTION_TIMEOUT_MS = 20_000;
 const FAILING_IMPACTS = ["serious", "critical"];
 
 // Chromium logs every refused or aborted request. Journeys cause those on purpose, but never a 500.
@@ -39,37 +38,20 @@ export async function startJourney(backendOptions) {
 
   /**
    * Opens the app at `path` on a new device, signed in when `email` is given.
-   *
-   * @param options.isFirstRun Opens a device that has not been through the intro and tour.
-   * @param options.storage Initial localStorage entries. Other options go to `browser.newContext`.
+   * Other options go to `openDevice`.
    */
-  async function openPage({
-    email,
-    path = "/",
-    isFirstRun = false,
-    storage = {},
-    ...contextOptions
-  } = {}) {
-    const tokenEntry = email && { "stepwell.token": (await backend.signIn(email)).token };
-    const tourEntry = !isFirstRun && { "stepwell.device.tourDone": "true" };
-    const entries = Object.entries({ ...tokenEntry, ...tourEntry, ...storage });
-    const localStorage = entries.map(([name, value]) => ({ name, value }));
-    const context = await browser.newContext({
-      baseURL: webServer.url,
-      viewport: PHONE_VIEWPORT,
-      reducedMotion: "reduce",
-      storageState: { cookies: [], origins: [{ origin: webServer.url, localStorage }] },
-      ...contextOptions,
+  async function openPage({ email, path = "/", ...deviceOptions } = {}) {
+    const context = await openDevice(browser, {
+      appUrl: webServer.url,
+      apiUrl: backend.url,
+      token: email && (await backend.signIn(email)).token,
+      ...deviceOptions,
     });
-    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     context.on("weberror", (webError) => pageErrors.push(webError.error().stack));
     context.on("console", (message) => {
       const isError = message.type() === "error" && !isExpectedRequestFailure(message.text());
       if (isError) pageErrors.push(message.text());
     });
-    await context.addInitScript((apiUrl) => {
-      globalThis.STEPWELL_API_URL = apiUrl;
-    }, backend.url);
 
     const page = await context.newPage();
     await page.goto(path);

@@ -1,5 +1,4 @@
 import { expect, test } from "vitest";
-import { PROTECTED_ROUTERS, PUBLIC_ROUTERS } from "../../src/modules/routers.js";
 import {
   CONTENT_ROUTES,
   createFullAccount,
@@ -7,34 +6,16 @@ import {
   listRequestsWithIds,
   PUBLIC_ROUTES,
 } from "../support/accountFixtures.js";
+import { isRequestFor, ROUTES } from "../support/routeTable.js";
 import { setUpBackend } from "../support/testBackend.js";
 import { dumpTables } from "../support/testDatabase.js";
 
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-function listRoutes([mountPath, router]) {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (handle.stack) {
-      throw new Error(`${mountPath} nests a router, whose path Express doesn't keep. Flatten it.`);
-    }
-    return Object.keys(route?.methods ?? {}).map((methodName) => {
-      const method = methodName.toUpperCase();
-      const path = `${mountPath}${route.path}`.replace(/\/$/, "");
-      return { method, path, name: `${method} ${path}` };
-    });
-  });
-}
-
-function isRequestFor(route, [method, url]) {
-  const pathPattern = new RegExp(`^${route.path.replace(/:\w+/g, "[^/]+")}$`);
-  return method === route.method && pathPattern.test(url);
-}
-
 function sendRequest(api, [method, url, body]) {
   return api[method.toLowerCase()](url).send(body);
 }
 
-const routes = Object.entries({ ...PUBLIC_ROUTERS, ...PROTECTED_ROUTERS }).flatMap(listRoutes);
 const backend = await setUpBackend();
 const owner = await createFullAccount(backend);
 const ownerRequests = listRequestsWithIds(owner);
@@ -42,7 +23,7 @@ const { api: otherApi } = await createFullAccount(backend);
 
 test("every route that is not public refuses a missing token", async () => {
   const openRouteNames = [];
-  for (const { method, path, name } of routes) {
+  for (const { method, path, name } of ROUTES) {
     const { status } = await sendRequest(backend.anonymousApi, [method, path]);
     if (status !== 401) openRouteNames.push(name);
   }
@@ -51,8 +32,9 @@ test("every route that is not public refuses a missing token", async () => {
 });
 
 test("every route with an id has a fixture", () => {
-  const uncoveredRouteNames = routes
-    .filter(({ path, name }) => path.includes(":") && !CONTENT_ROUTES.includes(name))
+  const uncoveredRouteNames = ROUTES.filter(
+    ({ path, name }) => path.includes(":") && !CONTENT_ROUTES.includes(name),
+  )
     .filter((route) => !ownerRequests.some((request) => isRequestFor(route, request)))
     .map(({ name }) => name);
 
@@ -74,7 +56,7 @@ test("every route refuses another user's ids, and changes nothing", async () => 
 
 test("no list holds another user's ids", async () => {
   const ownerIds = ownerRequests.flatMap(([, url]) => url.match(UUID_PATTERN) ?? []);
-  const listingRoutes = routes.filter(
+  const listingRoutes = ROUTES.filter(
     ({ method, path }) => method === "GET" && !path.includes(":"),
   );
 
