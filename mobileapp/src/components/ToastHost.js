@@ -8,6 +8,9 @@ import { Row } from "./Row";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// Clears a footer's button, and the tab bar with its raised button.
+const FOOTER_CLEARANCE = 84;
+
 const TOAST_CONFIG = {
   // The library only moves a hidden toast off screen, where a screen reader would still find it.
   notice: ({ isVisible, text1, props, hide }) =>
@@ -17,7 +20,8 @@ const TOAST_CONFIG = {
 /** Draws the toasts of services/toasts.js. The host that mounted last is the one in use. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+  const bottomOffset = Math.max(insets.bottom, SPACING.lg) + FOOTER_CLEARANCE;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
 }
 
 function Notice({ message, icon, action, isError, onHide }) {
@@ -49,7 +53,7 @@ function Notice({ message, icon, action, isError, onHide }) {
 
 const styles = StyleSheet.create({
   column: { ...CENTERED_COLUMN, paddingHorizontal: SPACING.sm },
-  // A toast covers the title bar, whose buttons must keep working.
+  // The controls under a toast must keep working.
   passThrough: { pointerEvents: "none" },
   notice: {
     paddingHorizontal: SPACING.md,

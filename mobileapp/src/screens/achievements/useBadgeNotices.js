@@ -6,7 +6,7 @@ import { useEffect } from "react";
 import { useMe } from "../../hooks/useMe";
 import { accountStore } from "../../services/localStores";
 import { markBadgesSeen } from "../../services/progressApi";
-import { showToast } from "../../services/toasts";
+import { queueToast } from "../../services/toasts";
 
 // Kept on the device too, so that a notice isn't repeated while the server can't be told.
 const SHOWN_CODES_KEY = "shownBadgeCodes";
@@ -21,7 +21,7 @@ function showNotice(newCodes) {
   accountStore.set(SHOWN_CODES_KEY, [...shownCodes, ...badges.map((badge) => badge.code)]);
   const titles = badges.map((badge) => `“${badge.title}”`);
   const label = badges.length === 1 ? "New badge" : "New badges";
-  showToast(`${label}: ${joinNames(titles, "and")}`, { icon: Trophy });
+  queueToast(`${label}: ${joinNames(titles, "and")}`, { icon: Trophy });
 }
 
 /** Shows a notice once for each badge that the user has earned and not seen on any device. */
