@@ -30,16 +30,18 @@ export function Banner({ message, tone = "primary", icon, action, onDismiss }) {
       style={[styles.banner, { backgroundColor: tint }]}
     >
       <Icon size={18} color={color} />
-      <Text variant="captionStrong" color={color} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="captionStrong" color={color} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <Row wrap style={styles.content}>
+        <Text variant="captionStrong" color={color} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="captionStrong" color={color} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
       {onDismiss && (
         <IconButton
           variant="plain"
@@ -60,8 +62,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.button,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
-  action: { alignItems: "center", justifyContent: "center" },
+  content: { flex: 1, paddingVertical: SPACING.sm },
+  // The action moves under a message that would be narrower than this.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  action: { alignItems: "center", justifyContent: "center", marginVertical: -SPACING.sm },
   actionLabel: { fontWeight: "800", textDecorationLine: "underline" },
   dismiss: { marginHorizontal: -10 },
 });

@@ -14,5 +14,5 @@ export function ButtonPair({ children }) {
 }
 
 const styles = StyleSheet.create({
-  slot: { flexGrow: 1, minWidth: "45%" },
+  slot: { flexGrow: 1, minWidth: "48%" },
 });

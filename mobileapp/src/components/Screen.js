@@ -5,6 +5,7 @@ import { useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CENTERED_COLUMN, COLORS, LAYOUT, SPACING } from "../constants/theme";
+import { OfflineNotice } from "./OfflineNotice";
 import { TitleBar } from "./TitleBar";
 
 /** `goBack` for a stack screen that has another under it; otherwise undefined. */
@@ -46,6 +47,7 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View role="main" style={[styles.column, { paddingTop: Math.max(insets.top, SPACING.sm) }]}>
         <View style={styles.header}>
+          <OfflineNotice />
           <TitleBar
             title={title}
             subtitle={subtitle}

@@ -84,7 +84,8 @@ test("the level is set for the chosen member of an any-of group", async () => {
 test("the shared summary names the job and the score", async () => {
   const { services } = await renderAnalysis();
 
-  fireEvent.press(screen.getByLabelText("Share a summary"));
+  fireEvent.press(screen.getByLabelText("More actions"));
+  fireEvent.press(screen.getByText("Share a summary"));
 
   expect(services.shareText).toHaveBeenCalledWith(
     expect.stringContaining("Data Analyst: 50% ready"),

@@ -8,7 +8,7 @@ import Share from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { View } from "react-native";
-import { ConfirmDialog, IconButton, ListRow, Row, Sheet } from "../../components";
+import { ConfirmDialog, IconButton, ListRow, Sheet } from "../../components";
 import { useServices } from "../../context/ServicesContext";
 import { useActivateAnalysis, useAnalyses, useDeleteAnalysis } from "../../hooks/useAnalyses";
 import { useAnalysisPath } from "../../hooks/usePaths";
@@ -17,21 +17,13 @@ import { showToast } from "../../services/toasts";
 import { RenameJobSheet } from "../targetJob/RenameJobSheet";
 import { formatShareSummary } from "./analysisText";
 
-/** The title bar's share button and menu. */
+/** The title bar's menu. */
 export function AnalysisActions({ analysis, onEditJob }) {
-  const { shareText } = useServices();
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
 
   return (
-    <Row>
-      {analysis.items.length > 0 && (
-        <IconButton
-          icon={Share}
-          label="Share a summary"
-          onPress={() => shareText(formatShareSummary(analysis))}
-        />
-      )}
+    <>
       <IconButton icon={Ellipsis} label="More actions" onPress={() => setOverlay("menu")} />
       {overlay === "menu" && (
         <ActionMenu
@@ -50,11 +42,12 @@ export function AnalysisActions({ analysis, onEditJob }) {
         />
       )}
       {overlay === "delete" && <DeleteAnalysisDialog analysis={analysis} onClose={closeOverlay} />}
-    </Row>
+    </>
   );
 }
 
 function ActionMenu({ analysis, onEditJob, onRename, onDelete, onClose }) {
+  const { shareText } = useServices();
   const activateAnalysis = useActivateAnalysis();
   const isActive = useAnalyses().data?.activeId === analysis.id;
 
@@ -72,6 +65,13 @@ function ActionMenu({ analysis, onEditJob, onRename, onDelete, onClose }) {
   return (
     <Sheet title="This analysis" onClose={onClose}>
       <View>
+        {analysis.items.length > 0 && (
+          <ListRow
+            icon={Share}
+            title="Share a summary"
+            onPress={() => closeAndRun(() => shareText(formatShareSummary(analysis)))}
+          />
+        )}
         <ListRow
           icon={ListChecks}
           title="Edit what the job asks for"
@@ -79,7 +79,12 @@ function ActionMenu({ analysis, onEditJob, onRename, onDelete, onClose }) {
         />
         <ListRow icon={Pencil} title="Rename" onPress={onRename} />
         {!isActive && (
-          <ListRow icon={House} title="Make it my target on Home" onPress={showOnHome} />
+          <ListRow
+            requiresNetwork
+            icon={House}
+            title="Make it my target on Home"
+            onPress={showOnHome}
+          />
         )}
         {analysis.sourceUrl && (
           <ListRow

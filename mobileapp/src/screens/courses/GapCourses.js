@@ -45,7 +45,7 @@ export function GapCourses({ skillIds, level, name, onNavigate }) {
               <IconButton
                 variant="plain"
                 icon={ExternalLink}
-                label={`Open ${course.title} at ${course.provider}`}
+                label={`Open ${course.title} on ${course.provider}`}
                 onPress={() => openLink(course.url)}
                 style={styles.linkButton}
               />

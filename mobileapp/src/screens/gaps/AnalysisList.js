@@ -72,7 +72,9 @@ function AnalysisCard({ analysis, isActive }) {
               <Pill uppercase label="Your target" />
             </Row>
           )}
-          <Text variant="heading">{analysis.title}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {analysis.title}
+          </Text>
           <Text variant="caption" color="muted">
             {formatJobOrigin(analysis)}
           </Text>

@@ -12,7 +12,7 @@ export function TargetCard({ analysis: { title, counts, readiness, readinessChan
           <Row>
             <Pill uppercase tone="onDark" label="Your target" />
           </Row>
-          <Text variant="title" color="onDark">
+          <Text variant="title" color="onDark" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="caption" color="onDarkMuted">

@@ -26,7 +26,7 @@ export function PathHeading({ summary, summaries }) {
 
   return (
     <Row style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+      <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
         {summary.title}
       </Text>
       <IconButton
@@ -69,6 +69,7 @@ function PathMenu({ summary: { analysisId }, otherSummaries, onRebuild, onDelete
               onPress={() => openScreen("Analysis", { analysisId })}
             />
             <ListRow
+              requiresNetwork
               icon={RefreshCw}
               title="Plan it again"
               subtitle="From today's levels and preferences"
@@ -100,5 +101,5 @@ function PathMenu({ summary: { analysisId }, otherSummaries, onRebuild, onDelete
 
 const styles = StyleSheet.create({
   heading: { marginTop: -SPACING.xxs, marginBottom: -SPACING.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xxs },
 });

@@ -5,6 +5,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { Banner } from "../../components";
 import { useCoursePreferences } from "../../hooks/useCourses";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRequestAdvice } from "../../hooks/usePaths";
 import { usePathAccess } from "./usePathAccess";
 
@@ -43,7 +44,9 @@ export function PathNotices({ path, totalCost }) {
 export function AdviceNotice({ path }) {
   const { requirePremium } = usePathAccess();
   const requestAdvice = useRequestAdvice();
+  const isOffline = useIsOffline();
 
+  if (isOffline) return null;
   if (path.adviceStatus === "pending" || requestAdvice.isPending) {
     return <Banner icon={Sparkles} message="AI is adding a tip to each step. You can start now." />;
   }

@@ -23,8 +23,9 @@ export function StepSheet({ step, onSwap, onRemove, onClose }) {
 
   const linkButton = course && !course.isRetired && (
     <Button
+      requiresNetwork
       trailingIcon={ExternalLink}
-      label={`Open at ${course.provider}`}
+      label={`Open on ${course.provider}`}
       onPress={() => openLink(course.url)}
     />
   );
@@ -60,6 +61,7 @@ export function StepSheet({ step, onSwap, onRemove, onClose }) {
         )}
         {canSwap && (
           <ListRow
+            requiresNetwork
             icon={Repeat}
             title={course ? "Swap for another course" : "Look for a course"}
             onPress={onSwap}

@@ -3,25 +3,18 @@ import { ActivityIndicator } from "react-native";
 import { ListRow } from "../../components";
 import { COLORS } from "../../constants/theme";
 import { useCanPurchase, useRestorePurchases } from "../../hooks/useBilling";
-import { useIsOffline } from "../../hooks/useIsOffline";
-
-function useUnavailableReason() {
-  const canPurchase = useCanPurchase();
-  const isOffline = useIsOffline();
-  if (!canPurchase) return "Purchases are unavailable";
-  return isOffline ? "Offline" : null;
-}
 
 export function RestorePurchasesRow() {
   const restoration = useRestorePurchases();
-  const unavailableReason = useUnavailableReason();
+  const canPurchase = useCanPurchase();
   return (
     <ListRow
       icon={RotateCcw}
       title="Restore purchases"
-      subtitle={unavailableReason ?? "If you already pay for Premium"}
+      subtitle={canPurchase ? "If you already pay for Premium" : "Purchases are unavailable"}
+      requiresNetwork={canPurchase}
       trailing={restoration.isPending && <ActivityIndicator aria-hidden color={COLORS.primary} />}
-      disabled={Boolean(unavailableReason) || restoration.isPending}
+      disabled={!canPurchase || restoration.isPending}
       onPress={() => restoration.mutate()}
     />
   );

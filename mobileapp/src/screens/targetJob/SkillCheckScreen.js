@@ -34,7 +34,16 @@ export function SkillCheckScreen({ route }) {
   return (
     <Screen
       title="Have you used these?"
-      action={<Button variant="plain" compact label="Skip" disabled={isBusy} onPress={showScore} />}
+      action={
+        <Button
+          variant="plain"
+          compact
+          requiresNetwork
+          label="Skip"
+          disabled={isBusy}
+          onPress={showScore}
+        />
+      }
       footer={
         <Button
           label="See my score"

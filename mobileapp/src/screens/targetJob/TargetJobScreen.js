@@ -109,6 +109,7 @@ export function TargetJobScreen({ navigation }) {
       )}
       <ListCard>
         <ListRow
+          requiresNetwork
           icon={Briefcase}
           title="No posting? Pick a role"
           subtitle="Compare with its typical skills"
