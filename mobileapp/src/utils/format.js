@@ -16,3 +16,13 @@ export function formatCountdown(totalSeconds) {
   const seconds = String(totalSeconds % 60).padStart(2, "0");
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
 }
+
+/** ["Coursera", null, "6 h"] -> "Coursera · 6 h" */
+export function joinFacts(facts, separator = " · ") {
+  return facts.filter(Boolean).join(separator);
+}
+
+/** Makes the spaces of `text` non-breaking, so that "about 3 h" wraps as one word. */
+export function preventWrapping(text) {
+  return text.replaceAll(" ", "\u00a0");
+}

@@ -1,6 +1,15 @@
 import { XP_BY_EVENT_TYPE } from "@stepwell/rules/progress.js";
 import { StyleSheet, View } from "react-native";
-import { EaseIn, HeroCard, QueryView, Row, Screen, SectionLabel, Text } from "../../components";
+import {
+  EaseIn,
+  HeroCard,
+  HeroFigure,
+  QueryView,
+  Row,
+  Screen,
+  SectionLabel,
+  Text,
+} from "../../components";
 import { SPACING } from "../../constants/theme";
 import { useAchievements, useProgressTotals } from "../../hooks/useProgress";
 import { BadgeCard } from "./BadgeCard";
@@ -17,10 +26,10 @@ export function AchievementsScreen() {
   return (
     <Screen title="Achievements">
       <HeroCard>
-        <Row spread wrap>
-          <Total label="total XP" value={xp} />
-          <Total label="day streak" value={streak} />
-          <Total label="best streak" value={bestStreak} />
+        <Row spread wrap gap={SPACING.sm}>
+          <HeroFigure label="total XP" value={xp.toLocaleString("en-US")} />
+          <HeroFigure label="day streak" value={streak} />
+          <HeroFigure label="best streak" value={bestStreak} />
         </Row>
       </HeroCard>
       <Text variant="caption" color="muted">
@@ -30,19 +39,6 @@ export function AchievementsScreen() {
         {({ items }) => <BadgeSections badges={items} />}
       </QueryView>
     </Screen>
-  );
-}
-
-function Total({ label, value }) {
-  return (
-    <View accessible>
-      <Text variant="display" color="onDark">
-        {value.toLocaleString("en-US")}
-      </Text>
-      <Text variant="caption" color="onDarkMuted">
-        {label}
-      </Text>
-    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { Banner, Card, SectionLabel, Text } from "../../components";
+import { Banner, Card, RetryBanner, SectionLabel, Text } from "../../components";
 import { useRequestComparison } from "../../hooks/useAnalyses";
 import { useIsOffline } from "../../hooks/useIsOffline";
 
@@ -34,16 +34,7 @@ function PendingComparison({ analysisId }) {
   }, [analysisId, isOffline, requestComparison]);
 
   if (isOffline) return <Banner message="Offline. The comparison is written once you reconnect." />;
-  if (error?.code === "model_unavailable") return <Banner message={error.message} />;
-  if (error) {
-    return (
-      <Banner
-        tone="warning"
-        message={error.message}
-        action={{ label: "Try again", onPress: () => requestComparison(analysisId) }}
-      />
-    );
-  }
+  if (error) return <RetryBanner error={error} onRetry={() => requestComparison(analysisId)} />;
   return (
     <Card aria-busy>
       <Text color="muted">Writing your comparison…</Text>

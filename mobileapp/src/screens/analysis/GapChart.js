@@ -1,10 +1,9 @@
 import { isGap } from "@stepwell/rules/analysis.js";
-import { IMPORTANCE_LABELS } from "@stepwell/rules/levels.js";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FilterChips, GapBar, ListCard, Row, StatusPill, Text, Touchable } from "../../components";
 import { SPACING } from "../../constants/theme";
-import { formatGapHours, formatStatusCounts } from "./analysisText";
+import { formatGapDetails, formatGapHours, formatStatusCounts } from "./analysisText";
 
 const FILTER_LABELS = { all: "All", missing: "Missing", partial: "Partial", have: "Have" };
 
@@ -39,8 +38,7 @@ export function GapChart({ analysis: { items, counts }, onSelectItem }) {
 
 function GapRow({ item, onPress }) {
   const { name, status, level, minLevel, estHours } = item;
-  const source = item.typical ? "Typical for the role" : IMPORTANCE_LABELS[item.importance];
-  const details = `${source} · you ${level}, needs ${minLevel}`;
+  const details = formatGapDetails(item);
   const spokenHours = isGap(item) ? `, about ${estHours} hours` : "";
 
   return (

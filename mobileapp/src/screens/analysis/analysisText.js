@@ -1,18 +1,27 @@
+import { IMPORTANCE_LABELS } from "@stepwell/rules/levels.js";
 import { formatCount } from "@stepwell/rules/text.js";
 import { isToday } from "date-fns/isToday";
-import { formatDate } from "../../utils/format";
+import { formatDate, joinFacts, preventWrapping } from "../../utils/format";
 
 export function formatGapHours(hours) {
   return `${hours.toLocaleString("en-US")} h`;
 }
 
 export function formatStatusCounts({ have, partial, missing }) {
-  return `${have} have · ${partial} partial · ${missing} missing`;
+  return joinFacts(
+    [`${have} have`, `${partial} partial`, `${missing} missing`].map(preventWrapping),
+  );
+}
+
+/** "Must have · you 35, needs 60" */
+export function formatGapDetails({ typical, importance, level, minLevel }) {
+  const source = typical ? "Typical for the role" : IMPORTANCE_LABELS[importance];
+  return `${source} · you ${level}, needs ${minLevel}`;
 }
 
 /** "Example Health · today" */
 export function formatJobOrigin({ employer, createdAt }) {
-  const date = isToday(createdAt) ? "today" : formatDate(createdAt);
+  const date = isToday(createdAt) ? "today" : preventWrapping(formatDate(createdAt));
   return employer ? `${employer} · ${date}` : `Added ${date}`;
 }
 

@@ -1,6 +1,7 @@
 import { formatCoursePrice } from "@stepwell/rules/coursePrices.js";
 import { ListRow } from "../../components";
-import { formatUnbrokenHours, joinFacts } from "./courseText";
+import { joinFacts } from "../../utils/format";
+import { formatUnbrokenHours } from "./courseText";
 import { ProviderTile } from "./ProviderTile";
 
 /** A course as a ListRow, which takes the other props. */

@@ -3,7 +3,6 @@ import {
   COURSE_LEVEL_LABELS,
   findCoveredGaps,
 } from "@stepwell/rules/courses.js";
-import { IMPORTANCE_LABELS } from "@stepwell/rules/levels.js";
 import { formatMonth } from "@stepwell/rules/months.js";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import {
@@ -24,6 +23,7 @@ import {
 } from "../../components";
 import { useActiveGaps, useCourse, useCourseSaving } from "../../hooks/useCourses";
 import { openLink } from "../../services/links";
+import { formatGapDetails } from "../analysis/analysisText";
 import { CourseFacts } from "./CourseFacts";
 import { CourseRow } from "./CourseRow";
 import { SaveCourseButton } from "./SaveCourseButton";
@@ -134,7 +134,7 @@ function CoveredGaps({ course }) {
             <ListRow
               key={gap.id}
               title={gap.name}
-              subtitle={`${IMPORTANCE_LABELS[gap.importance]} · you ${gap.level}, needs ${gap.minLevel}`}
+              subtitle={formatGapDetails(gap)}
               trailing={<StatusPill status={gap.status} />}
             />
           ))}

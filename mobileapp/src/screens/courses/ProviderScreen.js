@@ -4,8 +4,9 @@ import ExternalLink from "lucide-react-native/icons/external-link";
 import { Card, IconButton, ListRow, QueryView, Screen, SectionLabel, Text } from "../../components";
 import { useCourseSearch, useProvider } from "../../hooks/useCourses";
 import { openLink } from "../../services/links";
+import { joinFacts } from "../../utils/format";
 import { PagedCourseList } from "./CourseList";
-import { formatOfferCount, joinFacts } from "./courseText";
+import { formatOfferCount } from "./courseText";
 import { ProviderTile } from "./ProviderTile";
 
 const ISSUER_SUMMARY =

@@ -1,7 +1,8 @@
 import { PRICING_LABELS } from "@stepwell/rules/coursePrices.js";
 import { CardSectionList, ListRow, QueryView, Screen } from "../../components";
 import { useProviders } from "../../hooks/useCourses";
-import { formatOfferCount, joinFacts } from "./courseText";
+import { joinFacts } from "../../utils/format";
+import { formatOfferCount } from "./courseText";
 import { ProviderTile } from "./ProviderTile";
 
 const SECTION_TITLES = { platform: "Course providers", issuer: "Certifying bodies" };

@@ -5,11 +5,9 @@ import {
   formatCourseHours,
 } from "@stepwell/rules/courses.js";
 import { formatCount } from "@stepwell/rules/text.js";
+import { joinFacts, preventWrapping } from "../../utils/format";
 
-export const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
-
-/** The hours with non-breaking spaces, so that "about 3 h" wraps as one word. */
-export const formatUnbrokenHours = (course) => formatCourseHours(course).replaceAll(" ", "\u00a0");
+export const formatUnbrokenHours = (course) => preventWrapping(formatCourseHours(course));
 
 /** "Coursera · Beginner · 6 h" */
 export function formatCourseFacts(course) {

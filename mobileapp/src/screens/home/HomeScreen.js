@@ -1,6 +1,6 @@
 import Settings from "lucide-react-native/icons/settings";
 import { EaseIn, IconButton, QueryView, Screen, Skeleton } from "../../components";
-import { useAnalyses, useAnalysis } from "../../hooks/useAnalyses";
+import { useActiveAnalysis, useAnalyses, useAnalysis } from "../../hooks/useAnalyses";
 import { useCurrentGoal } from "../../hooks/useGoals";
 import { useMe } from "../../hooks/useMe";
 import { useProgressTotals } from "../../hooks/useProgress";
@@ -21,7 +21,7 @@ export function HomeScreen({ navigation }) {
   const { data: user } = useMe();
   const analysesQuery = useAnalyses();
   const { items: analyses, activeId } = analysesQuery.data ?? {};
-  const activeAnalysis = analyses?.find((analysis) => analysis.id === activeId);
+  const activeAnalysis = useActiveAnalysis();
   const isNewUser = analyses?.length === 0;
   // Loaded ahead, so that the target's chart opens at once and offline.
   useAnalysis(activeId);

@@ -1,21 +1,15 @@
-import { Screen, SegmentedTabs } from "../../components";
-import { LEARN_SEGMENTS } from "./segments";
+import { SegmentedScreen } from "../../components";
+import { CertificationList } from "../certifications/CertificationList";
+import { CourseBrowser } from "../courses/CourseBrowser";
+import { CourseShortcuts } from "../courses/CourseShortcuts";
+import { PathSegment } from "../paths/PathSegment";
 
-export function LearnScreen({ route, navigation }) {
-  const selected = LEARN_SEGMENTS.find(({ value }) => value === route.params?.segment);
-  const { value, component: Content, action: Action } = selected ?? LEARN_SEGMENTS[0];
-  const selectSegment = (segment) => navigation.setParams({ segment });
-  const tabs = (
-    <SegmentedTabs
-      label="Learn sections"
-      options={LEARN_SEGMENTS}
-      value={value}
-      onChange={selectSegment}
-    />
-  );
-  return (
-    <Screen title="Learn" action={Action && <Action />} header={tabs} scroll={false}>
-      <Content />
-    </Screen>
-  );
+const SEGMENTS = [
+  { value: "path", label: "My path", component: PathSegment },
+  { value: "courses", label: "Courses", component: CourseBrowser, action: CourseShortcuts },
+  { value: "certifications", label: "Certifications", component: CertificationList },
+];
+
+export function LearnScreen() {
+  return <SegmentedScreen title="Learn" segments={SEGMENTS} />;
 }

@@ -2,7 +2,7 @@ import Award from "lucide-react-native/icons/award";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Hammer from "lucide-react-native/icons/hammer";
 import { ListCard, ListRow, SectionLabel } from "../../components";
-import { joinFacts } from "../courses/courseText";
+import { joinFacts } from "../../utils/format";
 import { formatStepFacts } from "./pathText";
 
 const ICONS_BY_KIND = { course: BookOpen, certification: Award, project: Hammer };

@@ -1,10 +1,18 @@
 import { formatMoney } from "@stepwell/rules/coursePrices.js";
 import { formatCount } from "@stepwell/rules/text.js";
 import { addWeeks } from "date-fns/addWeeks";
-import { StyleSheet, View } from "react-native";
-import { HeroCard, ProgressBar, Row, Text } from "../../components";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { HeroCard, HeroFigure, ProgressBar, Row, Text } from "../../components";
 import { SPACING } from "../../constants/theme";
 import { formatDate, formatIsoDate } from "../../utils/format";
+
+const MIN_WIDTH_FOR_LARGE_FIGURES = 360;
+
+function describeTotalCost({ totalCost, isCostMinimum }) {
+  if (!isCostMinimum) return { value: formatMoney(totalCost) };
+  // "from $0" would read as free.
+  return totalCost > 0 ? { prefix: "from", value: formatMoney(totalCost) } : { value: "Unknown" };
+}
 
 function formatFinishDate(remainingWeeks) {
   if (remainingWeeks === 0) return "Finished";
@@ -13,17 +21,19 @@ function formatFinishDate(remainingWeeks) {
 
 /** @param props.totals The result of `computePathTotals`. */
 export function PathTotalsCard({ totals }) {
-  const { estWeeks, studyHours, totalCost, isCostMinimum, doneCount, steps } = totals;
+  const { estWeeks, studyHours, doneCount, steps } = totals;
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width / fontScale < MIN_WIDTH_FOR_LARGE_FIGURES ? "title" : "display";
   return (
     <HeroCard>
       <Row spread wrap gap={SPACING.sm}>
-        <Figure value={estWeeks} unit={estWeeks === 1 ? "week" : "weeks"} />
-        <Figure value={studyHours} unit={studyHours === 1 ? "hour" : "hours"} />
-        <Figure
-          prefix={isCostMinimum ? "from " : ""}
-          value={formatMoney(totalCost)}
-          unit="total cost"
+        <HeroFigure variant={variant} value={estWeeks} label={estWeeks === 1 ? "week" : "weeks"} />
+        <HeroFigure
+          variant={variant}
+          value={studyHours}
+          label={studyHours === 1 ? "hour" : "hours"}
         />
+        <HeroFigure variant={variant} label="total cost" {...describeTotalCost(totals)} />
       </Row>
       <ProgressBar
         tone="onDark"
@@ -41,22 +51,6 @@ export function PathTotalsCard({ totals }) {
         </Text>
       </Row>
     </HeroCard>
-  );
-}
-
-function Figure({ prefix = "", value, unit }) {
-  return (
-    <View accessible role="group" aria-label={`${prefix}${value} ${unit}`}>
-      <Text variant="display" color="onDark">
-        <Text variant="captionStrong" color="onDarkMuted">
-          {prefix}
-        </Text>
-        {value}
-      </Text>
-      <Text variant="caption" color="onDarkMuted">
-        {unit}
-      </Text>
-    </View>
   );
 }
 

@@ -8,7 +8,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 import { Banner, Button, ListRow, SectionLabel, Sheet, Text } from "../../components";
 import { openLink } from "../../services/links";
-import { joinFacts } from "../courses/courseText";
+import { joinFacts } from "../../utils/format";
 import { formatStepFacts, formatStepHeading } from "./pathText";
 
 export function StepSheet({ step, onSwap, onRemove, onClose }) {

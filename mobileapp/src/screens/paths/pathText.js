@@ -1,7 +1,8 @@
 import { formatCoursePrice, formatMoney } from "@stepwell/rules/coursePrices.js";
 import { COURSE_KIND_LABELS } from "@stepwell/rules/courses.js";
 import { formatCount } from "@stepwell/rules/text.js";
-import { formatUnbrokenHours, joinFacts } from "../courses/courseText";
+import { joinFacts, preventWrapping } from "../../utils/format";
+import { formatUnbrokenHours } from "../courses/courseText";
 
 const ACTIVITIES = {
   project: { label: "Project", source: "Your own work" },
@@ -21,7 +22,6 @@ export function formatStepHeading(step) {
 }
 
 function formatStepCost({ course, cost, billedMonths }) {
-  if (!course) return null;
   if (cost === 0 && billedMonths === 0) return "No extra cost";
   if (!cost) return formatCoursePrice(course);
   const amount = `${course.costMax ? "from " : ""}${formatMoney(cost)}`;
@@ -34,8 +34,14 @@ export function formatStepFacts(step) {
   return joinFacts([
     course ? course.provider : ACTIVITIES[activity].source,
     formatUnbrokenHours({ hours, isHoursEstimated: course ? course.isHoursEstimated : true }),
-    formatStepCost(step)?.replaceAll(" ", "\u00a0"),
+    course && preventWrapping(formatStepCost(step)),
   ]);
+}
+
+function describeUnknownPrices(unknownCount, totalCost) {
+  return totalCost > 0
+    ? `The total leaves out ${formatCount(unknownCount, "unknown price")}.`
+    : `We don't know the price of ${formatCount(unknownCount, "step")}, so check with the provider.`;
 }
 
 /** Says how sure the total is. Empty for a path that is free. */
@@ -45,7 +51,7 @@ export function formatCostNote({ steps, totalCost }) {
     totalCost > 0 && "Prices are typical ones, so check before you pay.",
     steps.some((step) => step.billedMonths > 0) &&
       "A provider's courses share one subscription, counted only for the months you need it.",
-    unknownCount > 0 && `The total leaves out ${formatCount(unknownCount, "unknown price")}.`,
+    unknownCount > 0 && describeUnknownPrices(unknownCount, totalCost),
     steps.some((step) => step.activity === "supervised") &&
       "Supervised training may have fees of its own.",
   ];

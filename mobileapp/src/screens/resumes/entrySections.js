@@ -1,12 +1,16 @@
+import { isExpired } from "@stepwell/rules/credentials/checkCertification.js";
 import { formatMonth } from "@stepwell/rules/months.js";
 import { getRegionName } from "@stepwell/rules/regions.js";
 import Award from "lucide-react-native/icons/award";
 import Briefcase from "lucide-react-native/icons/briefcase";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import { joinFacts } from "../../utils/format";
 import { CertificationFields, EducationFields, RoleFields } from "./EntryFields";
 
-function joinDetails(details, separator = " · ") {
-  return details.filter(Boolean).join(separator);
+function formatValidity(certification) {
+  const { issuedOn, expiresOn } = certification;
+  if (!expiresOn) return formatMonth(issuedOn);
+  return `${isExpired(certification, new Date()) ? "Expired" : "Until"} ${formatMonth(expiresOn)}`;
 }
 
 /**
@@ -23,10 +27,7 @@ export const ENTRY_SECTIONS = {
     Fields: RoleFields,
     getTitle: (role) => role.title,
     getDetails: ({ employer, start, end }) =>
-      joinDetails(
-        [employer, joinDetails([start, end].map(formatMonth), " – ") || "No dates"],
-        "\n",
-      ),
+      joinFacts([employer, joinFacts([start, end].map(formatMonth), " – ") || "No dates"], "\n"),
     getFormValues: ({ title = "", employer, start, end }) => ({
       title,
       employer,
@@ -43,7 +44,7 @@ export const ENTRY_SECTIONS = {
     Fields: EducationFields,
     getTitle: (entry) => entry.degree ?? entry.institution,
     getDetails: ({ degree, institution, year, inProgress }) =>
-      joinDetails([degree && institution, year, inProgress && "In progress"]),
+      joinFacts([degree && institution, year, inProgress && "In progress"]),
     getFormValues: ({ degree, institution, year, inProgress = false }) => ({
       degree,
       institution,
@@ -59,11 +60,11 @@ export const ENTRY_SECTIONS = {
     purpose: "Your certifications and licenses are checked against those that a job asks for.",
     Fields: CertificationFields,
     getTitle: (certification) => certification.name,
-    getDetails: ({ issuer, region, issuedOn, expiresOn }) =>
-      joinDetails([
-        issuer,
-        getRegionName(region),
-        expiresOn ? `Until ${formatMonth(expiresOn)}` : formatMonth(issuedOn),
+    getDetails: (certification) =>
+      joinFacts([
+        certification.issuer,
+        getRegionName(certification.region),
+        formatValidity(certification),
       ]),
     getFormValues: ({ name = "", issuer, region, issuedOn, expiresOn }) => ({
       name,

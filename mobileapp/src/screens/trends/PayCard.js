@@ -1,7 +1,7 @@
 import { formatMoney } from "@stepwell/rules/coursePrices.js";
 import { formatMonth } from "@stepwell/rules/months.js";
 import { StyleSheet, View } from "react-native";
-import { Banner, HeroCard, Row, Text } from "../../components";
+import { Banner, HeroCard, HeroFigure, Row, Text } from "../../components";
 import { COLORS, SPACING } from "../../constants/theme";
 import { RegionLabel } from "./RegionLabel";
 import { formatAskingRoles } from "./trendText";
@@ -40,14 +40,12 @@ export function PayCard({ market: { subject, region, salary } }) {
 
 function Percentile({ label, amount, currency }) {
   return (
-    <View accessible style={styles.percentile}>
-      <Text variant="heading" color="onDark">
-        {amount === null ? "Not published" : formatMoney(amount, currency)}
-      </Text>
-      <Text variant="caption" color="onDarkMuted">
-        {label}
-      </Text>
-    </View>
+    <HeroFigure
+      variant="heading"
+      value={amount === null ? "Not published" : formatMoney(amount, currency)}
+      label={label}
+      style={styles.percentile}
+    />
   );
 }
 
