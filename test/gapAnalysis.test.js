@@ -128,6 +128,7 @@ test("removing a requirement after the analysis changes the score", async () => 
   await getButton(page, "Edit what the job asks for").click();
   await getButton(page, "Tableau or Power BI").click();
   await page.getByRole("dialog").getByRole("button", { name: "Remove" }).click();
+  await getButton(page, "Remove from the job").click();
   await getButton(page, "Done").click();
 
   await expect.poll(() => readReadiness(page)).toBeGreaterThan(analysis.readiness);

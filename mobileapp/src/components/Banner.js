@@ -17,7 +17,7 @@ const ICON_BY_TONE = { success: CircleCheck, warning: TriangleAlert, danger: Tri
  *
  * @param props.action `{ label, onPress }`, shown as a text button.
  */
-export function Banner({ message, tone = "primary", icon, action, onDismiss }) {
+export function Banner({ message, tone = "primary", icon, action, onDismiss, style }) {
   const { text: color, tint } = TONES[tone];
   const Icon = icon ?? ICON_BY_TONE[tone] ?? Info;
   const isError = tone === "danger";
@@ -27,7 +27,7 @@ export function Banner({ message, tone = "primary", icon, action, onDismiss }) {
     <Row
       gap={10}
       role={isError ? "alert" : undefined}
-      style={[styles.banner, { backgroundColor: tint }]}
+      style={[styles.banner, { backgroundColor: tint }, style]}
     >
       <Icon size={18} color={color} />
       <Row wrap style={styles.content}>

@@ -8,7 +8,7 @@ import { Banner } from "./Banner";
  *
  * @param props.name Stored on the device; renaming it shows the hint again.
  */
-export function OneTimeHint({ name, message }) {
+export function OneTimeHint({ name, message, style }) {
   const storeKey = `hintShown.${name}`;
   const [isVisible, setIsVisible] = useState(() => !deviceStore.get(storeKey));
   useEffect(() => {
@@ -16,5 +16,12 @@ export function OneTimeHint({ name, message }) {
   }, [storeKey]);
 
   if (!isVisible) return null;
-  return <Banner icon={Lightbulb} message={message} onDismiss={() => setIsVisible(false)} />;
+  return (
+    <Banner
+      icon={Lightbulb}
+      message={message}
+      style={style}
+      onDismiss={() => setIsVisible(false)}
+    />
+  );
 }

@@ -4,22 +4,27 @@ import { playSelectionHaptic } from "../services/haptics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** Switches between `options`, each `{ value, label }`. `label` names the group. */
-export function SegmentedTabs({ label, options, value, onChange }) {
+/**
+ * Switches between `options`, each `{ value, label }`. `label` names the group.
+ *
+ * @param props.isRadioGroup For options that answer a question and switch no view.
+ */
+export function SegmentedTabs({ label, options, value, isRadioGroup = false, onChange }) {
   function selectOption(option) {
     playSelectionHaptic();
     onChange(option.value);
   }
 
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role={isRadioGroup ? "radiogroup" : "tablist"} aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Touchable
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            {...(isRadioGroup
+              ? { role: "radio", "aria-checked": isSelected }
+              : { role: "tab", "aria-selected": isSelected })}
             onPress={() => selectOption(option)}
             style={styles.target}
           >

@@ -9,6 +9,7 @@ export { Chip, ChipGroup, ChipScroller, FilterChips } from "./Chip";
 export { ConfirmDialog } from "./ConfirmDialog";
 export { ControlledField } from "./ControlledField";
 export { DateField } from "./DateField";
+export { DiscardButton } from "./DiscardButton";
 export { EaseIn } from "./EaseIn";
 export { FieldFrame } from "./FieldFrame";
 export { GapBar } from "./GapBar";

@@ -6,8 +6,11 @@ import { SPACING } from "../../constants/theme";
 import { JobEvidence } from "../targetJob/JobEvidence";
 import { formatGapHours } from "./analysisText";
 
+const NOT_FOUND_MESSAGE = "We didn't find it. If you've used it, set your level.";
+const RESUME_DELETED_MESSAGE = "You deleted the resume, so only your last level is kept.";
+
 /** Why one row of the chart has its status: what the job says and what the user has shown. */
-export function GapReasons({ item }) {
+export function GapReasons({ item, isFrozen = false }) {
   const { level, minLevel, claims, closeSkill, anyOf } = item;
   const outlook = ` · about ${formatGapHours(item.estHours)} · takes you to ${item.readinessIfClosed}%`;
   const isFromResumeOnly = claims.every((claim) => claim.source === "resume");
@@ -22,7 +25,7 @@ export function GapReasons({ item }) {
       <JobEvidence requirement={item} />
       <SectionLabel>{isFromResumeOnly ? "Your resume says" : "Your level"}</SectionLabel>
       {claims.length === 0 && (
-        <Text color="muted">We didn’t find it. If you’ve used it, set your level.</Text>
+        <Text color="muted">{isFrozen ? RESUME_DELETED_MESSAGE : NOT_FOUND_MESSAGE}</Text>
       )}
       {claims.length > 0 && anyOf.length > 1 && (
         <Text color="muted">Any one will do, and your best is {getBestSkill(item).name}.</Text>

@@ -61,7 +61,7 @@ export function GapSheet({ item, isFrozen, onClose }) {
       footer={!isFrozen && footer}
       onClose={onClose}
     >
-      {!isEditing && <GapReasons item={item} />}
+      {!isEditing && <GapReasons item={item} isFrozen={isFrozen} />}
       {!isEditing && isGap(item) && (
         <GapCourses
           skillIds={item.anyOf.map((skill) => skill.skillId)}

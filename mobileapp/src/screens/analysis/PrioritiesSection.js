@@ -1,6 +1,11 @@
 import { selectItems, shouldLeadWithPriorities } from "@stepwell/rules/analysis.js";
+import { formatCount } from "@stepwell/rules/text.js";
 import { ListCard, ListRow, Pill, SectionLabel, Text } from "../../components";
 import { formatGapHours } from "./analysisText";
+
+function formatGain(pointCount) {
+  return pointCount > 0 ? formatCount(pointCount, "point") : "under 1 point";
+}
 
 export function PrioritiesSection({ analysis, onSelectItem }) {
   const items = selectItems(analysis, analysis.priorities.itemIds);
@@ -14,7 +19,7 @@ export function PrioritiesSection({ analysis, onSelectItem }) {
             key={item.id}
             leading={<Pill label={String(index + 1)} />}
             title={item.name}
-            subtitle={`About ${formatGapHours(item.estHours)} · takes you to ${item.readinessIfClosed}%`}
+            subtitle={`About ${formatGapHours(item.estHours)} · adds ${formatGain(item.readinessIfClosed - analysis.readiness)}`}
             onPress={() => onSelectItem(item)}
           />
         ))}

@@ -8,7 +8,14 @@ import {
 import Link from "lucide-react-native/icons/link";
 import { useState } from "react";
 import { z } from "zod";
-import { Button, ControlledField, DateField, Screen, SuggestionField } from "../../components";
+import {
+  Button,
+  ControlledField,
+  DateField,
+  DiscardButton,
+  Screen,
+  SuggestionField,
+} from "../../components";
 import { useSaveCertification } from "../../hooks/useCertifications";
 import { useZodForm } from "../../hooks/useZodForm";
 import { formatIsoDate } from "../../utils/format";
@@ -39,10 +46,11 @@ export function CertificationForm({ title, initialValues = {}, draftKey }) {
   const navigation = useNavigation();
   const saveCertification = useSaveCertification();
   const [suggestedSkills, setSuggestedSkills] = useState([]);
+  const defaultValues = buildDefaultValues(initialValues);
   const { control, formState, getValues, setValue, handleSubmit, clearDraft } = useZodForm(
     formSchema,
     {
-      defaultValues: buildDefaultValues(initialValues),
+      defaultValues,
       draftKey,
     },
   );
@@ -115,7 +123,7 @@ export function CertificationForm({ title, initialValues = {}, draftKey }) {
         autoCorrect={false}
       />
       <ControlledField control={control} as={LinkedSkillsField} name="skills" />
-      <Button compact variant="plain" label="Discard changes" onPress={closeForm} />
+      <DiscardButton control={control} initialValues={defaultValues} onDiscard={closeForm} />
     </Screen>
   );
 }

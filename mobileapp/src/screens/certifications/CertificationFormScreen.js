@@ -2,11 +2,42 @@ import { NotFoundState, QueryView, Screen } from "../../components";
 import { useCertifications } from "../../hooks/useCertifications";
 import { CertificationForm } from "./CertificationForm";
 
-/** Edits `certificationId`, or adds one: blank, or from the resume's entry `suggestionName`. */
-export function CertificationFormScreen({ route }) {
-  const { certificationId, suggestionName } = route.params ?? {};
+const ADD_TITLE = "Add a certification";
+
+/**
+ * Edits `certificationId`, or adds one: blank, from the resume's entry `suggestionName`, or from
+ * the catalog's entry `courseId` with its `name` and `issuer`.
+ */
+export function CertificationFormScreen({ route: { params } }) {
+  return params?.courseId ? (
+    <CatalogCertificationForm {...params} />
+  ) : (
+    <AccountCertificationForm {...params} />
+  );
+}
+
+function CatalogCertificationForm({ courseId, name, issuer }) {
+  // Only the skills need the request, so the form still opens offline.
+  const { data: course, isLoading } = useCourse(courseId);
+  if (isLoading) {
+    return (
+      <Screen title={ADD_TITLE}>
+        <Skeleton />
+      </Screen>
+    );
+  }
+  return (
+    <CertificationForm
+      title={ADD_TITLE}
+      initialValues={{ name, issuer, skills: course?.skills }}
+      draftKey={`certification.${courseId}`}
+    />
+  );
+}
+
+function AccountCertificationForm({ certificationId, suggestionName }) {
   const query = useCertifications();
-  const title = certificationId ? "Edit certification" : "Add a certification";
+  const title = certificationId ? "Edit certification" : ADD_TITLE;
   const initialValues = certificationId
     ? query.data?.items.find(({ id }) => id === certificationId)
     : query.data?.suggestions.find(({ name }) => name === suggestionName);

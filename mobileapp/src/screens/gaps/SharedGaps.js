@@ -1,11 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import Lock from "lucide-react-native/icons/lock";
-import { Card, ListCard, ListRow, Pill, Row, Text } from "../../components";
+import { Chip, ChipScroller, ListCard, ListRow, SectionLabel, Text } from "../../components";
 import { useUpgrade } from "../../context/UpgradeContext";
 
 const TITLE = "Gaps your jobs share";
 
 /** @param props.gaps Null on the free plan. */
 export function SharedGaps({ gaps, targetCount }) {
+  const navigation = useNavigation();
   const { openUpgradeSheet } = useUpgrade();
   if (!gaps) {
     return (
@@ -20,26 +23,23 @@ export function SharedGaps({ gaps, targetCount }) {
     );
   }
   return (
-    <Card>
-      <Text role="heading" aria-level={2} variant="heading">
-        {TITLE}
-      </Text>
-      <Text variant="caption" color="muted">
-        {gaps.length > 0
-          ? "Learn one of these and several scores rise."
-          : "None so far: each job has gaps of its own."}
-      </Text>
-      {gaps.length > 0 && (
-        <Row wrap>
-          {gaps.map((gap) => (
-            <Pill
-              key={gap.skillId}
-              tone="warning"
-              label={`${gap.name} · ${gap.targetCount} of ${targetCount}`}
+    <>
+      <SectionLabel>{TITLE}</SectionLabel>
+      {gaps.length > 0 ? (
+        <ChipScroller>
+          {gaps.map(({ skillId, name, targetCount: sharingCount }) => (
+            <Chip
+              key={skillId}
+              icon={GraduationCap}
+              label={`${name} · ${sharingCount} of ${targetCount} jobs`}
+              onPress={() => navigation.navigate("SkillCourses", { skillIds: skillId, name })}
             />
           ))}
-        </Row>
+        </ChipScroller>
+      ) : (
+        <Text color="muted">None so far: each job has gaps of its own.</Text>
       )}
-    </Card>
+      <SectionLabel>Your jobs, closest first</SectionLabel>
+    </>
   );
 }

@@ -2,7 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { isTargetDateAllowed, PAST_DATE_MESSAGE } from "@stepwell/rules/goals.js";
 import { MAX_TITLE_LENGTH } from "@stepwell/rules/limits.js";
 import { goalSchema } from "@stepwell/rules/schemas/goals.js";
-import { Button, ControlledField, DateField, Screen, SuggestionField } from "../../components";
+import {
+  Button,
+  ControlledField,
+  DateField,
+  DiscardButton,
+  Screen,
+  SuggestionField,
+} from "../../components";
 import { useSaveGoal } from "../../hooks/useGoals";
 import { useZodForm } from "../../hooks/useZodForm";
 import { formatIsoDate } from "../../utils/format";
@@ -20,8 +27,9 @@ export function GoalForm({ goal = {} }) {
   const { id, title = "", targetRole = "", targetDate = "", notes = "", trajectories = [] } = goal;
   const navigation = useNavigation();
   const saveGoal = useSaveGoal();
+  const defaultValues = { title, targetRole, targetDate, notes };
   const { control, handleSubmit, clearDraft } = useZodForm(createFormSchema(targetDate), {
-    defaultValues: { title, targetRole, targetDate, notes },
+    defaultValues,
     draftKey: `goal.${id ?? "new"}`,
   });
 
@@ -74,7 +82,7 @@ export function GoalForm({ goal = {} }) {
         label="Notes (optional)"
         placeholder="Why it matters, and what would help"
       />
-      <Button compact variant="plain" label="Discard changes" onPress={discardChanges} />
+      <DiscardButton control={control} initialValues={defaultValues} onDiscard={discardChanges} />
     </Screen>
   );
 }

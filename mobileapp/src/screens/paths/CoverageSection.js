@@ -15,15 +15,15 @@ const COVERAGE_PILLS = {
 };
 
 /** Says how much of each gap the steps amount to, and what the path leaves out. */
-export function CoverageSection({ path }) {
+export function CoverageSection({ path, omittedCredentials }) {
   const gaps = computeCoverage(path);
   const plannedGaps = gaps.filter((gap) => gap.coverage !== "omitted");
   const omittedGaps = gaps.filter((gap) => gap.coverage === "omitted");
   return (
     <>
       {plannedGaps.length > 0 && <PlannedGaps gaps={plannedGaps} />}
-      {omittedGaps.length + path.omittedCredentials.length > 0 && (
-        <Omissions gaps={omittedGaps} credentials={path.omittedCredentials} />
+      {omittedGaps.length + omittedCredentials.length > 0 && (
+        <Omissions gaps={omittedGaps} credentials={omittedCredentials} />
       )}
     </>
   );
@@ -70,7 +70,7 @@ function Omissions({ gaps, credentials }) {
     gaps.filter((gap) => gap.importance === importance).map((gap) => gap.name);
   return (
     <>
-      <SectionLabel large>What it leaves</SectionLabel>
+      <SectionLabel large>What it leaves out</SectionLabel>
       <ListCard>
         {credentials.map(({ name, reason, courseId }) => (
           <ListRow

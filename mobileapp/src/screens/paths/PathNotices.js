@@ -9,22 +9,26 @@ import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRequestAdvice } from "../../hooks/usePaths";
 import { usePathAccess } from "./usePathAccess";
 
-export function PathNotices({ path, totalCost }) {
+export function ReadOnlyNotice() {
   const { isPremium, offerUpgrade } = usePathAccess();
+  if (isPremium) return null;
+  return (
+    <Banner
+      icon={Lock}
+      message="On the free plan you can read your path, but not change it."
+      action={{ label: "Upgrade", onPress: offerUpgrade }}
+    />
+  );
+}
+
+export function PathNotices({ omittedCredentials, totalCost }) {
   const budget = useCoursePreferences().data?.budget;
-  const requiredNames = path.omittedCredentials
+  const requiredNames = omittedCredentials
     .filter(({ importance }) => importance === IMPORTANCE.mustHave)
     .map(({ name }) => name);
 
   return (
     <>
-      {!isPremium && (
-        <Banner
-          icon={Lock}
-          message="On the free plan you can read your path, but not change it."
-          action={{ label: "Upgrade", onPress: offerUpgrade }}
-        />
-      )}
       {requiredNames.length > 0 && (
         <Banner
           tone="warning"

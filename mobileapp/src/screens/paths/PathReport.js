@@ -4,10 +4,11 @@ import { EaseIn, Text } from "../../components";
 import { useSetSchedule } from "../../hooks/usePaths";
 import { CoverageSection } from "./CoverageSection";
 import { PaceCard } from "./PaceCard";
-import { AdviceNotice, PathNotices } from "./PathNotices";
+import { AdviceNotice, PathNotices, ReadOnlyNotice } from "./PathNotices";
 import { formatCostNote } from "./pathText";
 import { PathTotalsCard } from "./PathTotalsCard";
 import { StepList } from "./StepList";
+import { useOmittedCredentials } from "./useOmittedCredentials";
 import { usePathAccess } from "./usePathAccess";
 
 export function PathReport({ path }) {
@@ -19,6 +20,7 @@ export function PathReport({ path }) {
 
   const pace = draftPace ?? path.pace;
   const totals = computePathTotals({ ...path, pace });
+  const omittedCredentials = useOmittedCredentials(path);
   const costNote = formatCostNote(totals);
 
   function savePace(newPace) {
@@ -29,6 +31,7 @@ export function PathReport({ path }) {
   return (
     <>
       <EaseIn>
+        <ReadOnlyNotice />
         <PathTotalsCard totals={totals} />
         <PaceCard
           pace={pace}
@@ -37,7 +40,7 @@ export function PathReport({ path }) {
           onPaceChangeEnd={savePace}
           onIntensityChange={(intensity) => saveSchedule({ intensity })}
         />
-        <PathNotices path={path} totalCost={totals.totalCost} />
+        <PathNotices omittedCredentials={omittedCredentials} totalCost={totals.totalCost} />
       </EaseIn>
       <EaseIn index={1}>
         <StepList path={path} steps={totals.steps} />
@@ -49,7 +52,7 @@ export function PathReport({ path }) {
         )}
       </EaseIn>
       <EaseIn index={2}>
-        <CoverageSection path={path} />
+        <CoverageSection path={path} omittedCredentials={omittedCredentials} />
       </EaseIn>
     </>
   );

@@ -33,7 +33,7 @@ export function StepList({ path, steps }) {
   }
 
   function renderSwapButton(step) {
-    if (step.done || !isSwappable(step)) return null;
+    if (step.done || !step.course || !isSwappable(step)) return null;
     return (
       <IconButton
         variant="plain"

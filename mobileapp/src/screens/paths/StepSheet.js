@@ -49,7 +49,13 @@ export function StepSheet({ step, onSwap, onRemove, onClose }) {
           <ListRow
             icon={Award}
             title="Add it to my certifications"
-            onPress={() => openScreen("CertificationForm")}
+            onPress={() =>
+              openScreen("CertificationForm", {
+                courseId: course.id,
+                name: step.title,
+                issuer: course.provider,
+              })
+            }
           />
         )}
         {course && (

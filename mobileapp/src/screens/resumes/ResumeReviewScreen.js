@@ -1,6 +1,6 @@
 import { formatCount } from "@stepwell/rules/text.js";
 import { useState } from "react";
-import { Button, OneTimeHint, QueryView, Screen, SegmentedTabs } from "../../components";
+import { Button, QueryView, Screen, SegmentedTabs } from "../../components";
 import { useResume, useSaveSkills } from "../../hooks/useResumes";
 import { useIsAnsweringSuggestion } from "../../hooks/useSuggestions";
 import { showToast } from "../../services/toasts";
@@ -15,8 +15,6 @@ const TABS = [
   { value: "education", label: "Education", title: "Check your education" },
   { value: "certifications", label: "Certs", title: "Check your certs" },
 ];
-
-const REVIEW_HINT = "Tap a skill to see the line it came from, or to change its level.";
 
 export function ResumeReviewScreen({ navigation, route }) {
   const resumeQuery = useResume(route.params.resumeId);
@@ -63,15 +61,12 @@ function Review({ resume, navigation }) {
       subtitle={`${resume.fileName} · ${storedCountText} ${resume.savedAt ? "saved" : "found"}`}
       scroll={section !== "skills"}
       header={
-        <>
-          <SegmentedTabs
-            label="Resume sections"
-            options={TABS}
-            value={section}
-            onChange={setSection}
-          />
-          <OneTimeHint name="review" message={REVIEW_HINT} />
-        </>
+        <SegmentedTabs
+          label="Resume sections"
+          options={TABS}
+          value={section}
+          onChange={setSection}
+        />
       }
       footer={
         <Button

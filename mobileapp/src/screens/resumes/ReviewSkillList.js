@@ -4,12 +4,17 @@ import { formatCount } from "@stepwell/rules/text.js";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner, Button, CardSectionList, SkillPicker, Text } from "../../components";
+import { Banner, Button, CardSectionList, OneTimeHint, SkillPicker, Text } from "../../components";
 import { SPACING } from "../../constants/theme";
 import { showUndoToast } from "../../services/toasts";
 import { Suggestions } from "../suggestions/Suggestions";
+import { ImpliedSkillsToggle } from "./ImpliedSkillsToggle";
 import { DoubtfulSkillRow, RemovedSkillRow, SkillRow } from "./ReviewSkillRows";
 import { ReviewSkillSheet } from "./ReviewSkillSheet";
+
+const REVIEW_HINT = "Tap a skill to see the line it came from, or to change its level.";
+
+const isImplied = (skill) => skill.impliedBy?.length > 0;
 
 /** Returns `[category, skills]` pairs, in the order in which the categories first occur. */
 function groupByCategory(skills) {
@@ -30,6 +35,9 @@ export function ReviewSkillList({ resume, draft }) {
   const { skills, removedSkills, editSkill } = draft;
   const [openSkillId, setOpenSkillId] = useState(null);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [showsImpliedSkills, setShowsImpliedSkills] = useState(false);
+  const impliedSkills = skills.filter(isImplied);
+  const directSkills = skills.filter((skill) => !isImplied(skill));
   const openSkill = skills.find((skill) => skill.skillId === openSkillId);
   const restoreSkill = (skillId) => editSkill(skillId, { isRemoved: false });
 
@@ -51,7 +59,7 @@ export function ReviewSkillList({ resume, draft }) {
   const doubtfulSection = {
     key: "doubtful",
     title: "Worth a look",
-    rows: skills.filter(isDoubtfulSkill),
+    rows: directSkills.filter(isDoubtfulSkill),
     rowType: "doubtfulRow",
     renderRow: (skill) => (
       <DoubtfulSkillRow
@@ -73,12 +81,28 @@ export function ReviewSkillList({ resume, draft }) {
       />
     ),
   };
-  const categorySections = groupByCategory(skills).map(([category, categorySkills]) => ({
+  const renderSkillRow = (skill) => (
+    <SkillRow skill={skill} onOpen={() => setOpenSkillId(skill.skillId)} />
+  );
+  const categorySections = groupByCategory(directSkills).map(([category, categorySkills]) => ({
     key: `category/${category}`,
     title: category,
     rows: categorySkills.filter((skill) => !isDoubtfulSkill(skill)),
-    renderRow: (skill) => <SkillRow skill={skill} onOpen={() => setOpenSkillId(skill.skillId)} />,
+    renderRow: renderSkillRow,
   }));
+  const impliedSections = [
+    {
+      key: "impliedToggle",
+      content: impliedSkills.length > 0 && (
+        <ImpliedSkillsToggle
+          skills={impliedSkills}
+          isExpanded={showsImpliedSkills}
+          onChange={setShowsImpliedSkills}
+        />
+      ),
+    },
+    { key: "implied", rows: showsImpliedSkills ? impliedSkills : [], renderRow: renderSkillRow },
+  ];
   const removedSection = {
     key: "removed",
     title: "Removed",
@@ -92,8 +116,18 @@ export function ReviewSkillList({ resume, draft }) {
   return (
     <>
       <CardSectionList
-        sections={[doubtfulSection, suggestionSection, ...categorySections, removedSection]}
+        sections={[
+          doubtfulSection,
+          suggestionSection,
+          ...categorySections,
+          ...impliedSections,
+          removedSection,
+        ]}
         getRowKey={(skill) => skill.skillId}
+        ListHeaderComponent={
+          <OneTimeHint name="review" message={REVIEW_HINT} style={styles.hint} />
+        }
+        ListHeaderComponentStyle={null}
         ListFooterComponent={
           <ListFooter
             isEmpty={skills.length === 0}
@@ -135,6 +169,7 @@ function ListFooter({ isEmpty, qualities, onAddSkill }) {
 }
 
 const styles = StyleSheet.create({
+  hint: { marginBottom: SPACING.xs },
   suggestions: { paddingBottom: SPACING.sm },
   footer: { gap: SPACING.sm },
 });

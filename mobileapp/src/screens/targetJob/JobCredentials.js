@@ -1,13 +1,12 @@
 import Close from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ConfirmDialog, IconButton, Row, SectionLabel, Text } from "../../components";
+import { IconButton, Row, SectionLabel, Text } from "../../components";
 import { COLORS, SPACING } from "../../constants/theme";
-import { useRemoveRequirement } from "../../hooks/useTargetJobs";
+import { RemoveRequirementDialog } from "./RemoveRequirementDialog";
 
 /** The degrees, licences and years that a job asks for. */
 export function JobCredentials({ job }) {
-  const removeRequirement = useRemoveRequirement(job.id);
   const [credentialToRemove, setCredentialToRemove] = useState(null);
   const closeDialog = () => setCredentialToRemove(null);
 
@@ -28,16 +27,10 @@ export function JobCredentials({ job }) {
         </Row>
       ))}
       {credentialToRemove && (
-        <ConfirmDialog
-          title="Remove this from the job?"
-          message={credentialToRemove.name}
-          confirmLabel="Remove"
-          destructive
-          requiresNetwork
-          loading={removeRequirement.isPending}
-          onConfirm={() =>
-            removeRequirement.mutate(credentialToRemove.id, { onSuccess: closeDialog })
-          }
+        <RemoveRequirementDialog
+          jobId={job.id}
+          requirement={credentialToRemove}
+          onRemoved={closeDialog}
           onCancel={closeDialog}
         />
       )}

@@ -1,16 +1,28 @@
 import { getLevelLabel, LEVELS } from "@stepwell/rules/levels.js";
 import { useState } from "react";
 import { Button, ButtonPair, SectionLabel, SegmentedTabs, Sheet, Slider } from "../../components";
-import { useRemoveRequirement, useUpdateRequirement } from "../../hooks/useTargetJobs";
+import { useUpdateRequirement } from "../../hooks/useTargetJobs";
 import { IMPORTANCE_OPTIONS } from "./importanceOptions";
 import { JobEvidence } from "./JobEvidence";
+import { RemoveRequirementDialog } from "./RemoveRequirementDialog";
 
 export function RequirementSheet({ jobId, requirement, onClose }) {
   const updateRequirement = useUpdateRequirement(jobId);
-  const removeRequirement = useRemoveRequirement(jobId);
+  const [isRemoving, setIsRemoving] = useState(false);
   const [importance, setImportance] = useState(requirement.importance);
   const [minLevel, setMinLevel] = useState(requirement.minLevel);
   const { id } = requirement;
+
+  if (isRemoving) {
+    return (
+      <RemoveRequirementDialog
+        jobId={jobId}
+        requirement={requirement}
+        onRemoved={onClose}
+        onCancel={() => setIsRemoving(false)}
+      />
+    );
+  }
 
   return (
     <Sheet
@@ -19,11 +31,10 @@ export function RequirementSheet({ jobId, requirement, onClose }) {
       footer={
         <ButtonPair>
           <Button
-            variant="tonal"
+            variant="danger"
             label="Remove"
-            loading={removeRequirement.isPending}
             requiresNetwork
-            onPress={() => removeRequirement.mutate(id, { onSuccess: onClose })}
+            onPress={() => setIsRemoving(true)}
           />
           <Button
             label="Save"
@@ -36,9 +47,9 @@ export function RequirementSheet({ jobId, requirement, onClose }) {
         </ButtonPair>
       }
     >
-      <JobEvidence requirement={requirement} />
       <SectionLabel>How much it matters</SectionLabel>
       <SegmentedTabs
+        isRadioGroup
         label="How much it matters"
         options={IMPORTANCE_OPTIONS}
         value={importance}
@@ -52,6 +63,7 @@ export function RequirementSheet({ jobId, requirement, onClose }) {
         step={5}
         onChange={setMinLevel}
       />
+      <JobEvidence requirement={requirement} />
     </Sheet>
   );
 }

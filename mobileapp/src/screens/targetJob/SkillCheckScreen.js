@@ -1,7 +1,7 @@
 import { LEVELS } from "@stepwell/rules/levels.js";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, Chip, ChipGroup, ListCard, QueryView, Screen, Text } from "../../components";
+import { Button, ListCard, QueryView, Screen, SegmentedTabs, Text } from "../../components";
 import { SPACING } from "../../constants/theme";
 import { useInventory, useSetLevels } from "../../hooks/useInventory";
 import { useDraft } from "../../hooks/useStoredState";
@@ -10,10 +10,10 @@ import { findUnlistedSkills } from "./unlistedSkills";
 import { useRunAnalysis } from "./useRunAnalysis";
 
 const ANSWER_OPTIONS = [
-  { level: LEVELS.none, label: "No" },
-  { level: LEVELS.basic, label: "A little" },
-  { level: LEVELS.working, label: "Often" },
-  { level: LEVELS.strong, label: "For years" },
+  { value: LEVELS.none, label: "No" },
+  { value: LEVELS.basic, label: "A little" },
+  { value: LEVELS.working, label: "Often" },
+  { value: LEVELS.strong, label: "For years" },
 ];
 
 export function SkillCheckScreen({ route }) {
@@ -54,8 +54,8 @@ export function SkillCheckScreen({ route }) {
       }
     >
       <Text color="muted">
-        The job asks for these, and your resume doesn’t show them. Any that you have count towards
-        your score.
+        The job asks for these, and your resume doesn't show them. Each one you've used raises your
+        score.
       </Text>
       <QueryView query={jobQuery}>
         {(job) => (
@@ -83,17 +83,13 @@ function SkillQuestions({ job, inventory, answers, onChange }) {
       {skills.map(({ skillId, name }) => (
         <View key={skillId} style={styles.question}>
           <Text variant="bodyStrong">{name}</Text>
-          <ChipGroup role="radiogroup" aria-label={name}>
-            {ANSWER_OPTIONS.map(({ level, label }) => (
-              <Chip
-                key={level}
-                role="radio"
-                label={label}
-                selected={answers[skillId] === level}
-                onPress={() => onChange({ ...answers, [skillId]: level })}
-              />
-            ))}
-          </ChipGroup>
+          <SegmentedTabs
+            isRadioGroup
+            label={name}
+            options={ANSWER_OPTIONS}
+            value={answers[skillId]}
+            onChange={(level) => onChange({ ...answers, [skillId]: level })}
+          />
         </View>
       ))}
     </ListCard>
@@ -101,5 +97,5 @@ function SkillQuestions({ job, inventory, answers, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  question: { gap: SPACING.xxs, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  question: { gap: SPACING.xs, paddingVertical: SPACING.sm },
 });
