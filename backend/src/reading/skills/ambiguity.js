@@ -16,6 +16,7 @@ import {
   isInMainDomain,
   isSupportedByProfile,
 } from "./documentProfile.js";
+import { sumSignals } from "./signals.js";
 import { isCompoundContinued, isEnumeratedPair, isWholeItem } from "./syntax.js";
 import { isAbbreviation } from "./terms.js";
 import { Casing } from "./tokens.js";
@@ -25,11 +26,6 @@ const MIN_SCORE = 2;
 function isProperName(term) {
   const isNamedType = term.record.type === "tool" || term.record.type === "language";
   return isAbbreviation(term) || (isNamedType && term.tokens[0].casing !== Casing.LOWER);
-}
-
-/** @param {[isPresent: boolean, weight: number][]} signals */
-function sumSignals(signals) {
-  return signals.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
 }
 
 function isSameKind(skill, otherSkill, taxonomy) {
@@ -65,11 +61,12 @@ function scoreProperName(term, match, { tokens, isList, profile }) {
   ]);
 }
 
-function scoreCommonNoun({ record }, match, { tokens, isList, profile }) {
+function scoreCommonNoun({ record }, match, { tokens, isList, isQualification, profile }) {
   const isModifier = isCompoundContinued(tokens, match.lastIndex);
   return sumSignals([
     [isList, isWholeItem(tokens, match) ? 2 : 1],
     [match.lastIndex > match.firstIndex && isInMainDomain(profile, record), 1],
+    [isQualification && !isModifier && isInMainDomain(profile, record), 1],
     [hasProficiencyCue(tokens, match), isModifier ? 1 : 2],
     [!isModifier && hasDutyCue(tokens, match), 1],
     [isSupportedByProfile(profile, record), 1],
@@ -115,7 +112,7 @@ function resolveMatch(match, context) {
  * @param {{ profile, previousSegment, nextSegment }} documentContext
  */
 export function resolveAmbiguousMatches(segment, documentContext) {
-  const { tokens, isList } = segment;
+  const { tokens, isList, isQualification } = segment;
   const { profile } = documentContext;
   const matches = [...segment.termMatches];
   const indexes = [...matches.keys()].filter((index) => matches[index].isAmbiguous);
@@ -123,7 +120,13 @@ export function resolveAmbiguousMatches(segment, documentContext) {
   for (const index of [...indexes, ...indexes.toReversed().slice(1)]) {
     if (!matches[index].isAmbiguous) continue;
     const neighbours = listNeighbours(segment, matches, index, documentContext);
-    matches[index] = resolveMatch(matches[index], { tokens, isList, neighbours, profile });
+    matches[index] = resolveMatch(matches[index], {
+      tokens,
+      isList,
+      isQualification,
+      neighbours,
+      profile,
+    });
   }
   return matches.filter((match) => !match.isAmbiguous);
 }

@@ -2,6 +2,7 @@
 // "accounts payable/receivable" (a shared modifier).
 import {
   getNextWord,
+  getPreviousWord,
   isCompoundContinued,
   isConjunction,
   isContentWord,
@@ -76,9 +77,10 @@ export function addCoordinatedMatches(root, tokens, termMatches) {
   for (let index = 0; index < tokens.length - 2; index += 1) {
     const modifierNode = root.children?.get(tokens[index].key);
     if (!modifierNode?.children) continue;
-    const findMatches = isContentWord(getNextWord(tokens, index))
-      ? findSharedModifierMatches
-      : findSharedHeadMatches;
+    const hasOwnHead = isContentWord(getNextWord(tokens, index));
+    // In "contract review and case management", "review" ends a compound and modifies nothing.
+    if (!hasOwnHead && getPreviousWord(tokens, index) && matchesByTokenIndex[index - 1]) continue;
+    const findMatches = hasOwnHead ? findSharedModifierMatches : findSharedHeadMatches;
     for (const match of findMatches({ root, modifierNode }, tokens, index)) {
       const overlapping = matchesByTokenIndex.slice(match.firstIndex, match.lastIndex + 1);
       if (overlapping.every(isReplaceable)) {

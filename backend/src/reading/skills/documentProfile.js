@@ -42,6 +42,10 @@ export function isInMainDomain(profile, skill) {
   return hasDomainRatio(profile, skill, MAIN_DOMAIN_RATIO);
 }
 
+export function isSoftwareProfile({ skillIds, domainCounts }) {
+  return (domainCounts.get(SOFTWARE_DOMAIN) ?? 0) > skillIds.size * MAIN_DOMAIN_RATIO;
+}
+
 /** Tests whether the document has skills of the same domain as `skill`, or linked to it. */
 export function isSupportedByProfile(profile, skill) {
   return hasDomainRatio(profile, skill, MIN_DOMAIN_RATIO) || countLinkedSkills(profile, skill) > 0;

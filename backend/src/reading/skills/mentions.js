@@ -20,7 +20,7 @@ function removeOrganizations(tokens, matches) {
   );
 }
 
-function findCandidates({ text, isList = false }, taxonomy) {
+function findCandidates({ text, isList = false, isQualification = false }, taxonomy) {
   const tokens = tokenizeText(text);
   const termTrie = getTermTrie(taxonomy);
   const termMatches = addCoordinatedMatches(termTrie, tokens, findTermMatches(termTrie, tokens));
@@ -28,6 +28,7 @@ function findCandidates({ text, isList = false }, taxonomy) {
     text,
     tokens,
     isList,
+    isQualification,
     termMatches: removeOrganizations(tokens, termMatches),
     phraseMatches: findPhraseMatches(getPhraseIndex(taxonomy), tokens),
   };
@@ -89,8 +90,9 @@ function resolveMentions(candidates, context) {
 /**
  * Finds the taxonomy's skills and personal qualities in a document.
  *
- * @param {{ text: string, isList?: boolean }[]} segments the whole document, since all of it is
- *   context for an ambiguous term; `isList` marks a segment of a skills list
+ * @param {{ text: string, isList?: boolean, isQualification?: boolean }[]} segments the whole
+ *   document, since all of it is context for an ambiguous term. `isList` marks a segment of a
+ *   skills list, and `isQualification` one in which a posting states what it asks for.
  * @returns {{ skillId, start, end, matchType, isNegated }[][]} for each segment, its mentions by
  *   `start`. `matchType` is "name", "alias", "phrase" or "ambiguous". Only a phrase can overlap
  *   another mention.

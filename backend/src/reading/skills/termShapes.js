@@ -10,7 +10,8 @@ const MAX_WORD_COUNT = 3;
 const MAX_WORD_LENGTH = 16;
 const MIN_NAME_LENGTH = 3;
 // Two sentences that lost the break between them: "ExcelStrong communication".
-const RUN_ON_WORDS = /[a-z]{3}[A-Z][a-z]+ [a-z]|(?:^| )[a-z]{4,16}[A-Z]|[a-z]{5}\d$/;
+const RUN_ON_WORDS =
+  /[a-z]{3}[A-Z][a-z]+ [a-z]|(?:^| )[a-z]{4,16}[A-Z]|[a-z]{5}\.?\d$|\w{2}[A-Z][a-z]{9}/;
 const ACTIVITY_NOUN_ENDING = /(?:ing|tion|sion|ment|ance|ysis|design|control|repair|review)$/;
 
 const getTaxonomyWords = memoizeIndex((taxonomy) => {
@@ -33,7 +34,11 @@ export function isWellFormedName(name, words) {
     (isContentWord(word) || word.text === "&") &&
     !NON_SKILL_WORDS.has(word.key) &&
     word.text.length <= MAX_WORD_LENGTH;
-  return words.every(isAllowedWord) && !/^\d|['’]|^e\.g/.test(name) && !RUN_ON_WORDS.test(name);
+  return words.every(isAllowedWord) && !/^\d|['’]|^e\.g/.test(name) && !hasRunOnWords(name);
+}
+
+export function hasRunOnWords(name) {
+  return RUN_ON_WORDS.test(name);
 }
 
 function isCoinedWord({ lower, key }) {

@@ -48,12 +48,12 @@ function findCandidates(statement) {
       statement,
       range,
       options: mergeOptions(
-        terms.map(({ key, name, skill, matchType, start, end }) => ({
+        terms.map(({ key, name, skill, matchType, start, end, fullWording }) => ({
           key,
           name,
           skill,
           matchType,
-          matched: [text.slice(start, end)],
+          matched: [text.slice(start, end), fullWording].filter(Boolean),
         })),
       ),
       importance: isCapped ? Math.min(importance, IMPORTANCE.expected) : importance,

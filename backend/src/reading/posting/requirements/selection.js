@@ -4,11 +4,12 @@ import {
   countLinkedSkills,
   getDomain,
 } from "../../skills/documentProfile.js";
+import { sumSignals } from "../../skills/signals.js";
 import { getImpliedSkillIds } from "../../skills/taxonomy.js";
 import { createWordSet } from "../../skills/wordSet.js";
 
 /** Skills from duties fill the chart up to this many rows. Stated qualifications always count. */
-const TARGET_ROW_COUNT = 16;
+const TARGET_ROW_COUNT = 18;
 const MAX_ROW_COUNT = 50;
 const MIN_RELEVANCE = 3;
 const MIN_DOMAIN_SKILL_COUNT = 3;
@@ -86,7 +87,7 @@ function rateRelevance(row, context) {
   if (row.kinds.has("title")) return 0;
   const { role, profile, impliedIds } = context;
   const [skill] = listSkills(row);
-  const signals = [
+  return sumSignals([
     [isInJobField(skill, context), 2],
     [hasProperName(skill), 2],
     [role && [...role.coreSkills, ...role.typicalSkills].includes(skill.id), 2],
@@ -98,6 +99,5 @@ function rateRelevance(row, context) {
     [profile.skillIds.size <= SMALL_POSTING_SKILL_COUNT, 1],
     // A more specific row covers it.
     [impliedIds.has(skill.id), -1],
-  ];
-  return signals.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
+  ]);
 }

@@ -1,21 +1,29 @@
 import { buildDocumentProfile } from "../../skills/documentProfile.js";
 import { findSkillMentions } from "../../skills/mentions.js";
+import { tokenizeText } from "../../skills/tokens.js";
 import { findCertificationTerms } from "../credentials/certifications.js";
 import { findDegreeTerms } from "../credentials/degrees.js";
 import { findIndustryTerms } from "../credentials/industries.js";
 import { overlapsAny, sortRanges } from "../ranges.js";
 import { isQualification } from "../statements/statements.js";
+import { findAskedPhrases } from "./askedPhrases.js";
+import { findFullWording } from "./fullWording.js";
 import { isIncidentalMention } from "./incidentalMentions.js";
 import { findOtherTerms } from "./otherTerms.js";
 
 /**
  * Adds to each statement what it names, each with its `start` and `end`:
- * - `skillTerms`: `{ key, name, skill }`, where `skill` is null for a term the taxonomy lacks
+ * - `skillTerms`: `{ key, name, skill, fullWording? }`, where `skill` is null for a term the
+ *   taxonomy lacks
  * - `credentialTerms`: `{ kind, key, option }` for degrees, licences, certifications and industries
  * - `qualities`: skill records
  */
 export function annotateStatements(statements, employer, taxonomy) {
-  const termLists = findSkillMentions(statements, taxonomy).map((mentions) =>
+  const segments = statements.map((statement) => ({
+    ...statement,
+    isQualification: isQualification(statement),
+  }));
+  const termLists = findSkillMentions(segments, taxonomy).map((mentions) =>
     mentions.map((mention) => {
       const skill = taxonomy.skills.get(mention.skillId);
       return { ...mention, key: skill.id, name: skill.name, skill };
@@ -25,10 +33,15 @@ export function annotateStatements(statements, employer, taxonomy) {
     new Set(termLists.flat().map(({ skill }) => skill)),
     taxonomy,
   );
-  return statements.map((statement, index) => ({
-    ...statement,
-    ...findTerms(statement, termLists[index], { employer, profile }),
-  }));
+  const isSkillLine = (index) =>
+    statements[index]?.isList && termLists[index].some((term) => !isQuality(term));
+  return statements.map((statement, index) => {
+    const isBetweenSkills = isSkillLine(index - 1) && isSkillLine(index + 1);
+    return {
+      ...statement,
+      ...findTerms({ ...statement, isBetweenSkills }, termLists[index], { employer, profile }),
+    };
+  });
 }
 
 export function listQualities(statements) {
@@ -36,11 +49,14 @@ export function listQualities(statements) {
   return [...qualities].map(({ id, name }) => ({ skillId: id, name }));
 }
 
+function isQuality(term) {
+  return term.skill?.type === "quality";
+}
+
 function findTerms(statement, mentionTerms, { employer, profile }) {
-  const otherTerms = isQualification(statement)
-    ? findOtherTerms(statement, mentionTerms, profile)
-    : [];
-  const allTerms = [...mentionTerms, ...otherTerms];
+  const allTerms = isQualification(statement)
+    ? findQualificationTerms(statement, mentionTerms, profile)
+    : mentionTerms;
   const knownTerms = allTerms.filter((term) => term.skill);
   const credentialTerms = findCredentialTerms(statement, knownTerms, profile);
   const terms = allTerms.filter(
@@ -51,12 +67,20 @@ function findTerms(statement, mentionTerms, { employer, profile }) {
       !overlapsAny(term, credentialTerms) &&
       !isIncidentalMention(term, statement, employer),
   );
-  const isQuality = (term) => term.skill?.type === "quality";
   return {
     skillTerms: sortRanges(terms.filter((term) => !isQuality(term))),
     credentialTerms,
     qualities: terms.filter(isQuality).map((term) => term.skill),
   };
+}
+
+function findQualificationTerms(statement, mentionTerms, profile) {
+  const tokens = tokenizeText(statement.text);
+  const phrases = findAskedPhrases(statement, tokens, mentionTerms);
+  return [
+    ...mentionTerms.map((term) => ({ ...term, fullWording: findFullWording(term, phrases) })),
+    ...findOtherTerms(statement, mentionTerms, { tokens, phrases, profile }),
+  ];
 }
 
 // "Oversee store operations" would otherwise give both operations and store management.

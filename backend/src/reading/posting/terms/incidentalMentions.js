@@ -1,7 +1,7 @@
 import { buildAlternation, compilePhrases, compilePrefixes, compileSuffixes } from "../phrases.js";
 import { getTextAfter, getTextBefore } from "../ranges.js";
 import { isQualification } from "../statements/statements.js";
-import { KNOWLEDGE_CUE } from "./cuedLists.js";
+import { KNOWLEDGE_CUE } from "./askedPhrases.js";
 
 const DEPARTMENTS = `
   accounting, analytics, bi, business development, communications, compliance, customer service,
@@ -46,9 +46,7 @@ export function isIncidentalMention(term, statement, employer) {
 
   if (employer && isInEmployerName(term, text, employer)) {
     // A vendor can ask for "experience with" its own product.
-    return (
-      !term.skill || before.search(KNOWLEDGE_CUE) < 0 || /['’]s/.test(words + after.slice(0, 2))
-    );
+    return !term.skill || !KNOWLEDGE_CUE.test(before) || /['’]s/.test(words + after.slice(0, 2));
   }
   if (statement.kind === "title" || term.matchType === "phrase") return false;
   if (JOB_TITLE_BEFORE.test(before)) return true;

@@ -1,118 +1,166 @@
+// Decides whether a phrase that the taxonomy lacks is a subject worth a row of the chart.
 import { MAX_SKILL_NAME_LENGTH } from "@stepwell/rules/limits.js";
 import { findRegion } from "../../regions.js";
-import { isSkillNounPhrase, isWellFormedName } from "../../skills/termShapes.js";
-import { tokenizeText } from "../../skills/tokens.js";
-import { isDictionaryWord, isFunctionWord } from "../../skills/vocabulary.js";
-import { countWords, splitWords } from "../phrases.js";
-import { findRanges, getTextBefore } from "../ranges.js";
+import { isSoftwareProfile } from "../../skills/documentProfile.js";
+import { isFieldWord } from "../../skills/fieldWords.js";
+import { findSkillByName } from "../../skills/names.js";
+import { sumSignals } from "../../skills/signals.js";
+import { isInUpperCaseRun, isPlural, listIndexes } from "../../skills/syntax.js";
+import { tagTokens } from "../../skills/tagger/skillSpans.js";
+import { hasRunOnWords } from "../../skills/termShapes.js";
+import { Casing, tokenizeText } from "../../skills/tokens.js";
+import { isDictionaryWord, isEverydayWord, isFunctionWord } from "../../skills/vocabulary.js";
+import { createWordSet } from "../../skills/wordSet.js";
+import { countWords } from "../phrases.js";
 import { isDutyVerb } from "../vocabulary/openers.js";
 import {
+  CARRIER_NOUNS,
   DISCIPLINE_NOUNS,
-  GENERIC_NOUNS,
+  GENERIC_WORDS,
   NON_SKILL_NAMES,
-  SETTING_WORDS,
+  NON_SUBJECT_NOUNS,
   VAGUE_WORDS,
+  VENDOR_NAMES,
 } from "../vocabulary/subjects.js";
 import { hasRoleNoun } from "../vocabulary/titles.js";
+import { Cue } from "./askedPhrases.js";
 
 const MAX_SUBJECT_WORDS = 3;
-const TRAILING_CUE = / experience(?=[.,;)]|$| (?:is|a plus|preferred|required|desired|highly|\())/g;
-const MODIFIER_WORDS = /(?:[\p{L}-]+ ){0,3}[\p{L}-]+$/u;
-const ADJECTIVE_ENDING = /(?:ed|ly|al|ive|ous|ble|ant|ent|facing|level|on)$/;
-const NOUN_ENDING = /(?:ment|tion|sion)$/;
+const MIN_NAME_LENGTH = 3;
+const NAME_FORMAT = /^[a-z][a-z\d .&/+#‑-]*[a-z\d+#]$/i;
+const MIN_SCORE = 5;
+/** What the span tagger adds to a score when it is certain. */
+const TAGGER_WEIGHT = 3;
+const CUE_WEIGHTS = {
+  [Cue.KNOWLEDGE]: 2.5,
+  [Cue.TRAILING]: 2.5,
+  [Cue.DETAIL]: 2,
+  [Cue.OBJECT]: 2,
+  [Cue.LINE]: 1.5,
+};
+const NON_SUBJECT_DETERMINERS = createWordSet("a an our your their its this these each every");
+const MODIFIER_ENDING = /(?:[^e]ed|ly|al|ive|ous|ble|ic|ary|ful|less|[^m]ent|ant|facing)$/;
+const TECHNICAL_ENDING = /(?:ology|iatry|graphy|urgy|metry|scopy|emia|itis|osis|tomy)$/;
+const NOUNS_WITH_MODIFIER_ENDING = createWordSet(`
+  appraisal assembly cable coolant disposal logic manual metal removal retrieval supply`);
 
 /**
- * Skills that the taxonomy lacks, where the wording leaves no doubt that one is meant:
+ * Skills that the taxonomy lacks, where the wording leaves little doubt that one is meant:
  * "Knowledge of soil-structure interaction", "construction loan experience preferred".
  *
- * @param {{ cued, other }} lists see cuedLists.js
- * @param {{ start, end, skill }[]} knownTerms the taxonomy's skills in `text`
- * @returns {{ name, start, end }[]}
+ * @param phrases those of `findAskedPhrases` that hold no known skill
  */
-export function findNamedSubjects(text, lists, knownTerms, taxonomy) {
-  const tools = knownTerms.filter(({ skill }) => skill.type === "tool");
-  const toolLists = [...lists.cued, ...lists.other].filter((items) =>
-    items.some((item) => tools.some((tool) => isSameRange(item, tool))),
+export function findNamedSubjects(phrases, { tokens, mentionTerms, profile }) {
+  let tags;
+  return phrases.filter((phrase) => {
+    if (!isCandidate(phrase, profile.taxonomy)) return false;
+    const score = scoreSubject(phrase, { tokens, profile });
+    if (score >= MIN_SCORE) return true;
+    if (score + TAGGER_WEIGHT <= MIN_SCORE) return false;
+    tags ??= tagTokens(tokens, mentionTerms, profile.taxonomy);
+    const probability = Math.min(...listIndexes(phrase).map((index) => tags[index].skill));
+    return score + TAGGER_WEIGHT * probability >= MIN_SCORE;
+  });
+}
+
+function isCandidate(phrase, taxonomy) {
+  const { name, cue, siblings, previousWord, nextWord } = phrase;
+  return (
+    (cue !== null || siblings.length > 0) &&
+    !siblings.some(({ skill }) => skill.type === "quality") &&
+    !NON_SUBJECT_DETERMINERS.has(previousWord) &&
+    nextWord !== "of" &&
+    !phrase.hasExamples &&
+    isNounPhrase(phrase) &&
+    isPlausibleName(name) &&
+    !findSkillByName(name, taxonomy)
   );
-  return [
-    ...lists.cued
-      .flat()
-      .filter(
-        ({ name }) => isCoinedName(name) || isDiscipline(name) || isSubjectMatter(name, taxonomy),
-      ),
-    // A capital at the start of a statement says nothing.
-    ...toolLists.flat().filter(({ name, start }) => start > 0 && isProperName(name)),
-    ...findRanges(text, TRAILING_CUE).flatMap((cue) => findModifier(text, cue)),
-  ].filter(({ name }) => isPlausibleName(name));
 }
 
-function isSameRange(left, right) {
-  return left.start === right.start && left.end === right.end;
+// A capital at the start of a statement says nothing.
+function isListedProduct({ words, siblings, firstIndex }) {
+  return (
+    isCapitalized(words) && firstIndex > 0 && siblings.some(({ skill }) => skill.type === "tool")
+  );
 }
 
-/** The noun phrase that modifies "experience" at `cue`, if it names something specific. */
-function findModifier(text, cue) {
-  const words =
-    MODIFIER_WORDS.exec(getTextBefore(text, cue, MAX_SKILL_NAME_LENGTH))?.[0].split(" ") ?? [];
-  const name = words.slice(words.findLastIndex((word) => !isPlausibleName(word)) + 1).join(" ");
-  const isNoun = NOUN_ENDING.test(name) || !ADJECTIVE_ENDING.test(name);
-  const isSpecific =
-    isCoinedName(name) || (countWords(name) > 1 && isNoun && !startsWithVerb(name));
-  if (!isSpecific || splitWords(name).some((word) => SETTING_WORDS.has(word))) return [];
-  return { name, start: cue.start - name.length, end: cue.start };
+function isCapitalized(words) {
+  return words.every(({ text }) => /[\p{Lu}\d]/u.test(text));
+}
+
+function isNounPhrase(phrase) {
+  const [first, head] = [phrase.words[0], phrase.words.at(-1)];
+  if (isListedProduct(phrase)) return true;
+  if (isDutyVerb(first.lower) && !DISCIPLINE_NOUNS.has(first.lower)) return false;
+  if (head.casing !== Casing.LOWER && isCoinedWord(head)) return true;
+  return !MODIFIER_ENDING.test(head.lower) || NOUNS_WITH_MODIFIER_ENDING.has(head.lower);
 }
 
 /** Whether `name` is specific enough, and no place or job title, to be a row of the chart. */
 export function isPlausibleName(name) {
-  const isExcludedWord = (word) =>
-    isFunctionWord(word) || VAGUE_WORDS.has(word) || NON_SKILL_NAMES.has(word);
+  if (name.length < MIN_NAME_LENGTH || name.length > MAX_SKILL_NAME_LENGTH) return false;
+  if (countWords(name) > MAX_SUBJECT_WORDS || !NAME_FORMAT.test(name)) return false;
+  const words = tokenizeText(name);
+  const isExcludedWord = ({ lower }) =>
+    isFunctionWord(lower) || VAGUE_WORDS.has(lower) || NON_SKILL_NAMES.has(lower);
   return (
-    /^\p{L}[^'’]*[\p{L}\d+#]$/u.test(name) &&
-    name.length <= MAX_SKILL_NAME_LENGTH &&
-    countWords(name) <= MAX_SUBJECT_WORDS &&
-    !splitWords(name).some(isExcludedWord) &&
-    (isCapitalized(name) || !GENERIC_NOUNS.has(tokenizeText(name).at(-1)?.key)) &&
+    !words.some(isExcludedWord) &&
+    !words.every(isGenericWord) &&
+    !NON_SUBJECT_NOUNS.has(words.at(-1).key) &&
+    !hasRunOnWords(name) &&
     !hasRoleNoun(name) &&
     !findRegion(name)
   );
 }
 
-function isCapitalized(name) {
-  return name.split(" ").every((word) => /[\p{Lu}\d]/u.test(word));
-}
-
-function isCoinedName(name) {
-  return (
-    isCapitalized(name) &&
-    splitWords(name).some((word) => word.length > 2 && !isDictionaryWord(word))
+function isGenericWord({ key }) {
+  return [GENERIC_WORDS, CARRIER_NOUNS, NON_SUBJECT_NOUNS, VENDOR_NAMES].some((wordSet) =>
+    wordSet.has(key),
   );
 }
 
-function isProperName(name) {
-  return (
-    name.length > 2 &&
-    (isCapitalized(name) || (/^[a-z\d]+[^sg]$/.test(name) && !isDictionaryWord(name)))
-  );
+function isCoinedWord({ lower, key }) {
+  return /^\p{L}{3}/u.test(lower) && !isDictionaryWord(lower) && !isDictionaryWord(key);
 }
 
-function isDiscipline(name) {
-  const head = splitWords(name).at(-1) ?? "";
-  if (countWords(name) === 1) return /(?:ology|iatry|graphy|urgy)$/.test(head);
-  return DISCIPLINE_NOUNS.has(head) && !startsWithVerb(name);
+function isUncommonWord({ lower, key }) {
+  return /^\p{L}{3}/u.test(lower) && !isEverydayWord(lower) && !isEverydayWord(key);
 }
 
-function isSubjectMatter(name, taxonomy) {
-  const tokens = tokenizeText(name);
-  return (
-    tokens.length > 1 &&
-    !tokens.some(({ key }) => SETTING_WORDS.has(key)) &&
-    !tokens[0].lower.endsWith("ing") &&
-    isWellFormedName(name, tokens) &&
-    isSkillNounPhrase(tokens, taxonomy)
-  );
+// "Minimizing costs", as opposed to "billing systems".
+function isLikelyVerb({ key }, profile) {
+  return key.endsWith("ing") && !DISCIPLINE_NOUNS.has(key) && !isFieldWord(key, profile);
 }
 
-function startsWithVerb(name) {
-  const [firstWord] = name.split(" ");
-  return firstWord.endsWith("ing") && isDutyVerb(firstWord);
+function scoreSubject(phrase, { tokens, profile }) {
+  const { words, cue, siblings, firstIndex } = phrase;
+  const head = words.at(-1);
+  const specificWords = words.filter((word) => !isGenericWord(word));
+  const hasCoinedName =
+    words.some((word) => word.casing !== Casing.LOWER && isCoinedWord(word)) &&
+    !isInUpperCaseRun(tokens, firstIndex);
+  const isName = hasCoinedName || isListedProduct(phrase);
+  const hasUncommonWord = specificWords.some(isUncommonWord);
+  const isLoneWord = words.length === 1 && !isName;
+  return sumSignals([
+    [cue !== null, CUE_WEIGHTS[cue]],
+    [siblings.length > 0, 0.5],
+    [siblings.length > 1, 0.5],
+    [hasCoinedName, 1.5],
+    [isListedProduct(phrase), 1.5],
+    [specificWords.some(({ key }) => isFieldWord(key, profile)), 1],
+    [hasUncommonWord, 1],
+    [cue === Cue.KNOWLEDGE && words.length > 1 && isCapitalized(words), 0.5],
+    [words.length > 1, 0.5],
+    [specificWords.length > 1, 1],
+    [words.length > 1 && DISCIPLINE_NOUNS.has(head.key), 1],
+    [TECHNICAL_ENDING.test(head.lower), 2],
+    // Alone, a singular noun tends to modify a later one: "gas, steam and water lines".
+    [isLoneWord && !isPlural(head), -1.5],
+    [isLoneWord && !hasUncommonWord, -1.5],
+    [!isName && isGenericWord(head) && !DISCIPLINE_NOUNS.has(head.key), -0.5],
+    [words.slice(0, -1).some((word) => isLikelyVerb(word, profile)), -1.5],
+    // The taxonomy covers software so densely that what it lacks there is mostly paraphrase.
+    [!isName && isSoftwareProfile(profile), -1.5],
+  ]);
 }

@@ -1,44 +1,42 @@
-import { isSupportedByProfile } from "../../skills/documentProfile.js";
-import { findSkillByName, normalizeSkillName } from "../../skills/names.js";
+import { MAX_SKILL_NAME_LENGTH } from "@stepwell/rules/limits.js";
+import { normalizeSkillName } from "../../skills/names.js";
 import { findUnknownTerms } from "../../skills/unknownTerms.js";
 import { compilePhrases } from "../phrases.js";
-import { overlapsAny } from "../ranges.js";
+import { findRanges, overlapsAny } from "../ranges.js";
 import { QUALIFICATION_WORD } from "../vocabulary/statements.js";
-import { findCuedLists, findNounPhrases, findOtherLists } from "./cuedLists.js";
+import { KNOWLEDGE_CUE } from "./askedPhrases.js";
 import { findNamedSubjects, isPlausibleName } from "./namedSubjects.js";
+import { findPhraseSkill } from "./phraseSkills.js";
 
-const EVERYDAY_FIELDS = new Set(["general", "management"]);
 const NEGATION = compilePhrases("no, not, don't, without");
+const STATUTE_NAME = /\b(?:(?!Act )[A-Z][a-z]{1,20} (?:and )?){1,5}Act\b/g;
 
 /**
  * What a qualification names beyond the matcher's `mentionTerms`: skills that the taxonomy lacks,
  * and ambiguous names ("sales", "German") that being asked for settles.
  *
- * @param profile the posting's line of work, from `buildDocumentProfile`
+ * @param {{ tokens, phrases, profile }} context the statement's tokens, its phrases from
+ *   `findAskedPhrases`, and the posting's line of work from `buildDocumentProfile`
  */
-export function findOtherTerms(statement, mentionTerms, profile) {
+export function findOtherTerms(statement, mentionTerms, { tokens, phrases, profile }) {
   const { text } = statement;
   const { taxonomy } = profile;
-  const lists = { cued: findCuedLists(text), other: findOtherLists(text) };
-  const listItems = [...lists.cued, ...lists.other]
-    .flat()
-    .map((item) => ({ ...item, isListed: true }));
-  const settledTerms = [...listItems, ...findNounPhrases(text)].flatMap((item) => {
-    const skill = findSkillByName(item.name, taxonomy);
-    return skill && isSettled(item, skill, profile)
-      ? { ...item, key: skill.id, name: skill.name, skill }
-      : [];
+  const newPhrases = phrases.filter((phrase) => !overlapsAny(phrase, mentionTerms));
+  const settledTerms = newPhrases.flatMap((phrase) => {
+    const skill = findPhraseSkill(phrase, text, profile);
+    const { start, end } = phrase;
+    return skill ? { key: skill.id, name: skill.name, skill, start, end } : [];
   });
   const unknownTerms = [
+    ...findStatuteNames(text),
     ...findEnumeratedTerms(statement, mentionTerms, taxonomy),
-    ...findNamedSubjects(text, lists, mentionTerms, taxonomy).filter(
-      ({ name }) => !findSkillByName(name, taxonomy),
-    ),
+    ...findNamedSubjects(newPhrases, { tokens, mentionTerms, profile }),
   ].map(buildUnknownTerm);
 
   const terms = [];
   for (const term of [...settledTerms, ...unknownTerms]) {
-    const isNew = !overlapsAny(term, mentionTerms) && !overlapsAny(term, terms);
+    const earlierTerms = [...mentionTerms, ...terms];
+    const isNew = !overlapsAny(term, earlierTerms) && !abbreviatesAny(term, earlierTerms, text);
     if (isNew && !isDenied(text, term)) terms.push(term);
   }
   return terms;
@@ -56,18 +54,22 @@ function findEnumeratedTerms(statement, mentionTerms, taxonomy) {
   );
 }
 
-// A product or an alias can be another field's: a therapist's "DBT", an engineer's "telemetry".
-function isSettled({ name, isListed }, skill, profile) {
-  const isOwnName = normalizeSkillName(name) === normalizeSkillName(skill.name);
-  if ((skill.type === "language" || skill.type === "tool") && !/\p{Lu}/u.test(name)) return false;
-  // Outside a list these are everyday words: "in writing", "with leadership".
-  if (!isListed && EVERYDAY_FIELDS.has(skill.field)) return false;
-  const signals = [
-    isListed,
-    isOwnName && skill.type !== "tool",
-    isSupportedByProfile(profile, skill),
-  ];
-  return signals.filter(Boolean).length >= 2;
+/** "Knowledge of the Toxic Substances Control Act" */
+function findStatuteNames(text) {
+  const cueStart = text.includes(" Act") ? text.search(KNOWLEDGE_CUE) : -1;
+  if (cueStart < 0) return [];
+  return findRanges(text, STATUTE_NAME)
+    .filter(({ start }) => start > cueStart)
+    .map((range) => ({ ...range, name: text.slice(range.start, range.end) }))
+    .filter(({ name }) => name.length <= MAX_SKILL_NAME_LENGTH);
+}
+
+/** "(SHG)" after "second-harmonic generation" */
+function abbreviatesAny({ start, end }, terms, text) {
+  return (
+    /^ \([A-Z]+\)$/.test(text.slice(start - 2, end + 1)) &&
+    terms.some((term) => term.end === start - 2 && text[term.start].toUpperCase() === text[start])
+  );
 }
 
 function isDenied(text, { end }) {

@@ -15,7 +15,8 @@ export const BOILERPLATE = compilePhrases(`
   salary range, pay range, base salary, base pay, compensation range, compensation package,
   benefits package, benefit package, benefits include, we offer, we also offer,
   competitive salary, competitive pay, competitive compensation, competitive benefits,
-  commensurate with, internet connection, high speed internet, free from distractions,
+  commensurate with, internet connection, high speed internet, internet speed*,
+  ethernet connection*, ethernet cord, wired connection*, free from distractions,
   extended periods, prolonged periods, diverse workforce,
   this is not a, this isn't a, vaccination card,
   proof of vaccination, fully vaccinated, keywords, scam*`);

@@ -1,43 +1,116 @@
 import { createWordSet } from "../../skills/wordSet.js";
 
-/** Nouns that end the name of something one can learn. */
+/** Nouns, in the singular, that end the name of something one can learn. */
 export const DISCIPLINE_NOUNS = createWordSet(`
-  accounting adjustment administration algorithms analysis analytics architecture architectures
-  assembly assessment auditing automation billing calibration care codes coding compliance
-  control coordination design detection development engineering estimation evaluation
-  fabrication financing forecasting inspection installation integration interaction law
-  litigation maintenance management marketing modeling modelling monitoring optimization
-  planning processing programming protocols repair reporting research security simulation
-  surgery testing theory therapy tracking treatment tuning underwriting validation welding`);
+  accounting adjustment administration algorithm analysis analytics architecture assembly
+  assessment auditing automation billing calibration care code coding compliance control
+  coordination design detection development engineering equipment estimation evaluation
+  fabrication financing forecasting inspection installation integration interaction investigation
+  law litigation maintenance management marketing modeling modelling monitoring optimization
+  planning preparation processing programming protocol regulation repair reporting research
+  security simulation surgery testing theory therapy tracking treatment tuning underwriting
+  validation welding`);
 
-/** Nouns, in the singular, that end a phrase without making it a subject: "financial systems". */
-export const GENERIC_NOUNS = createWordSet(`
-  ai app application approach benefit capability card child copy course culture data element
-  facility flow format function guideline home information lab market matter media metric model
-  operation policy portal procedure process program requirement responsibility result room scene
-  service software standard strategy structure system template tooling volume workflow`);
+/** Nouns, in the singular, that leave the subject to their modifier: "payroll systems". */
+export const CARRIER_NOUNS = createWordSet(`
+  application code device equipment guideline law package platform procedure process product
+  program protocol regulation rule software standard suite system technology terminology tool
+  tooling`);
 
-/** Words that make a phrase too general, or a matter of character, to be a row of the chart. */
+/** Nouns, in the singular, for where or with whom the experience was, or for what it achieved. */
+export const NON_SUBJECT_NOUNS = createWordSet(`
+  agency arena brand business capacity center channel city clinic community company conference
+  consortium context corporation country county department district domain ecosystem enterprise
+  environment facility field firm function group home hospital house industry institution job lab
+  landscape level location market marketplace office organization position realm region role room
+  scene school sector segment setting shop site space stage startup state store studio team
+  territory unit university vertical world
+
+  adolescent adult applicant audience buyer candidate child client colleague consumer contact
+  contractor customer distributor employee employer expert family founder guest individual
+  investor kid maker manufacturer member official other partner patient payer payor people person
+  personnel player population professional provider regulator resident speaker staff stakeholder
+  student subcontractor supplier teen user vendor visitor volunteer youth
+
+  account activity acumen approach area aspect asset attitude availability awareness benefit
+  bootcamp capability case challenge change clearance climate comprehension concern condition
+  conduct consideration constraint copy cost criticism culture cycle deadline deal decision
+  deliverable demand demeanor detail dexterity discipline discussion driver duty dynamics effort
+  element expectation expression factor feature feedback format garden goal grad guidance hazard
+  history idea impact incident information initiative insight interest intricacy involvement
+  issue journey laboratory linkage literacy matter mentality metrics mindset narrative need
+  nuance objective obstacle odor offering opportunity option org outcome passion pattern
+  perspective phase philosophy plan point polish portfolio priority problem profile project
+  question range ranking rate record relationship request requirement resource responsibility
+  result rollout satisfaction scope sense service session situation size society solution source
+  speed story strategy stream style subject success suggestion target task thing thinking tier
+  timeline topic track transition trend type value variety way weather work workflow
+
+  certificate certification course coursework credential day degree diploma hour internship
+  license licensure month qualification week`);
+
+/** Words, in the singular, that postings of every field use. A subject needs some other word. */
+export const GENERIC_WORDS = createWordSet(`
+  admin administration administrative adoption ai alignment analysis analytical analytics app
+  architecture assessment automated automation b2b b2c based benchmark building business call
+  client cloud collaboration commercial communication company compliance component computer
+  configuration consumer content control coordination corporate creation creative critical cross
+  custom customer daily dashboard data database dataset delivery deployment design desktop dev
+  development digital document documentation driven ecommerce electrical electronic email
+  employee enablement end engagement engineering enterprise evaluation execution executive
+  exterior external facing federal field finance financial flow framework functional global
+  governance government growth gtm hardware healthcare high hybrid implementation improvement
+  inbound industry innovation instruction integration interaction internal international internet
+  iterative language large leadership level lifecycle local low maintenance management market
+  marketing material mechanical media messaging methodology mobile model monitoring multi
+  national native note office onboarding online operating operation operational optimization
+  orchestration organizational outbound oversight partnership party payment pc performance phone
+  pipeline planning playbook policy powered preparation presentation production productivity
+  project quality regional regulatory remote report reporting research review roadmap roi saas
+  sales scalability scalable scale scaling science security service small social sourcing spec
+  specification stack state strategic strategy structure support team tech technical telephone
+  template testing third time tracking training usage use user verbal virtual volume web work
+  workflow written`);
+
+/** Words that make a phrase a comment, or a matter of character, rather than a subject. */
 export const VAGUE_WORDS = createWordSet(`
-  ability advanced applicable appropriate associated basic best both broad common complex core
-  current deep demonstrated different direct effective emerging end equivalent excellent
-  existing experience extensive fast full general good great hands high industry internal key
-  knowledge large latest least local major modern more multiple new no one other overall
-  personal plus practical preferred previous prior professional proper proven recent related
-  relevant required several significant similar skills solid standard state strong successful
-  technical technology terminology methodology complete detailed federal county digital
-  strategic additional substantial progressive progressively varied directly etc goals options
-  builder first senior understanding various work working year years`);
+  ability above acceptable accredited advanced also annual applicable appropriate associated
+  basic below best better bonus both broad common comparable compelling competitive complete
+  complex complicated core crafting current cutting deep demonstrated detailed developing
+  different direct dynamic early effective effectively either emerging equivalent etc even
+  excellent exceptional existing exp experience extensive fast fine first fresh frictionless
+  full general good great growing hands helps ideal impactful independent innovative inside
+  intensive junior just key knowledge latest least less leveraging lieu lift lightweight long
+  mainstream major many maximizing meaningful minimum modern more most much multiple navigating
+  new no occasional one only opening oriented other out outside overall own paced personal
+  pertaining plus positive practical preferred previous previously primarily prior proactively
+  professional progressive proper proven recent related relating relevant reliable repeatable
+  required seamless senior several showcase significant similar skills solid someone spanning
+  strong substantial successful them three timely top two understand understanding unique up ups
+  us valid varied various varying version very vs well wide working year years`);
 
 /** Proper names that follow "experience in" without being skills. */
 export const NON_SKILL_NAMES = createWordSet(`
-  africa america american americas apac asia asian australia australian canada canadian dach
-  emea eu europe european faang france germany india indian japan latam london mena nyc smb smbs
-  sme smes uk us usa`);
+  ae africa america american americas apac asia asian australia australian bdr bdrs canada
+  canadian ceo cfo cpa cto dach dept emea eoe eu europe european faang france friday ged germany
+  gpa hispanic india indian japan latam li linkedin london mba mena mexico midwest monday mvr
+  ngo ngos northeast northwest nyc oem oems phd pmm saturday sdr sdrs smb smbs sme smes
+  southeast southwest sunday uk usa vc vcs vp vps`);
 
-/** Words that say where or for whom the experience was, or that make it the customer's. */
-export const SETTING_WORDS = createWordSet(`
-  business candidate client company customer developer domain employee enterprise environment
-  exceptional facing field firm founder growth guest house internship life management member
-  office overall paced patient positive product project seamless sector setting stage startup
-  team user volunteer world`);
+/** Names of vendors, which alone do not say which product is meant. */
+export const VENDOR_NAMES = createWordSet(`
+  adobe amazon apache apple autodesk google ibm meta microsoft ms netflix siemens uber`);
+
+/** Words at the start of a phrase that say nothing about its subject. */
+export const VAGUE_MODIFIERS = createWordSet(`
+  additional advanced applicable appropriate associated basic both broad common complex
+  comprehensive considerable core current deep demonstrable demonstrated detailed different
+  diverse effective either emerging excellent exceptional existing expert extensive fundamental
+  general good great intermediate key latest major modern multiple new other outstanding overall
+  pertinent popular practical previous prior proper proven recent related relevant rigorous robust
+  several significant similar simple solid some sophisticated specialized specific standard strong
+  substantial successful superior thorough typical varied various`);
+
+/** Nouns, in the singular, that add nothing at the end of a phrase: "sampling techniques". */
+export const REDUNDANT_HEADS = createWordSet(`
+  basics best concept fundamental method methodology practice principle technique`);
