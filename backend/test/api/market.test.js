@@ -64,6 +64,15 @@ test("a skill's figures name the roles that ask for it", async () => {
   });
 });
 
+test("a skill that no role lists has the figures of one that it implies, and says so", async () => {
+  const { salary } = await fetchMarket("sql", "US");
+
+  expect(await fetchMarket("postgresql", "US")).toMatchObject({
+    subject: { name: "PostgreSQL", basisName: "SQL" },
+    salary,
+  });
+});
+
 test.each([
   ["an unknown name", "Dragon Tamer", "US"],
   ["another country", "Registered Nurse", "GB"],

@@ -28,7 +28,7 @@ export async function getMarket({ database, taxonomy }, { skill: query, kind, re
   }
 
   return {
-    subject: { kind: subject.kind, name: subject.name },
+    subject: { kind: subject.kind, name: subject.name, basisName: subject.basisName },
     region,
     salary: summarizeKind("pay", summarizePay),
     demand: summarizeKind("demand", summarizeDemand),

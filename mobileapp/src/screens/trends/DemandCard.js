@@ -17,7 +17,7 @@ export function DemandCard({ market: { subject, region, demand } }) {
   const { growthPct, quarters, unit, baseline, groups, roles, publisher, period } = demand;
   const basis =
     subject.kind === "skill"
-      ? `averaged over the sectors of ${formatAskingRoles(subject.name, roles)}`
+      ? `averaged over the sectors of ${formatAskingRoles(subject, roles)}`
       : `for the whole ${groups[0]} sector`;
   return (
     <Card style={styles.card}>

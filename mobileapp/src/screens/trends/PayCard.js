@@ -14,7 +14,7 @@ export function PayCard({ market: { subject, region, salary } }) {
   const { p25, p50, p75, currency, per, groups, roles, publisher, period } = salary;
   const basis =
     subject.kind === "skill"
-      ? `The middle figures of ${formatAskingRoles(subject.name, roles)}.`
+      ? `The middle figures of ${formatAskingRoles(subject, roles)}.`
       : `For ${groups[0]}, at all levels of experience.`;
   return (
     <HeroCard>

@@ -8,7 +8,8 @@ export function formatGrowth(growthPct) {
 }
 
 /** Names the roles that a skill's figure rests on. */
-export function formatAskingRoles(skillName, roleNames) {
+export function formatAskingRoles({ name, basisName }, roleNames) {
+  const skillName = basisName === name ? name : `${basisName} (the closest we have to ${name})`;
   // The roles arrive grouped by field, so evenly spaced examples show their range.
   const interval = Math.ceil(roleNames.length / MAX_NAMED_ROLE_COUNT);
   const exampleNames = roleNames.filter((_name, index) => index % interval === 0);
