@@ -1,6 +1,8 @@
 const AMOUNT_OR_LINK_PATTERNS = [
   /[$€£] ?\d+(?:[,.]\d+)*k?/gi,
   /\b\d[\d,.]{0,12} ?(?:dollars|euros|usd|eur|gbp)\b/gi,
+  // Pay with no currency, as in "95k" or "95,000". A 401k is a retirement plan.
+  /\b(?!401k)\d{2,3}(?:k|,\d{3})\b/gi,
   /(?:https?:\/\/|www\.)[^\s)"]+/gi,
 ];
 // The full stop of a list marker, as in "1. Apply", ends no sentence.
