@@ -27,7 +27,8 @@ function startBackendProcess() {
 }
 
 function startExpoProcess() {
-  return spawn(process.execPath, [require.resolve("expo/bin/cli"), "start", "--port", appPort], {
+  const expo = require.resolve("expo/bin/cli", { paths: [APP_DIRECTORY] });
+  return spawn(process.execPath, [expo, "start", "--port", appPort], {
     cwd: APP_DIRECTORY,
     stdio: "inherit",
     env: {

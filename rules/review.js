@@ -1,5 +1,5 @@
 /** A skill that was read with less confidence than this is put to the user first. */
-export const MIN_CERTAIN_CONFIDENCE = 0.7;
+const MIN_CERTAIN_CONFIDENCE = 0.7;
 
 export function isDoubtfulSkill(skill) {
   return skill.confidence < MIN_CERTAIN_CONFIDENCE;

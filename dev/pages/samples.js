@@ -21,7 +21,7 @@ function renderPostingLink(name) {
   return `<article><a href="/dev/samples/postings/${name}">${name}</a></article>`;
 }
 
-export function renderPostingPage(text) {
+function renderPostingPage(text) {
   const [title, ...lines] = text.split("\n").filter(Boolean).map(escapeHtml);
   return renderPage(title, `<article>${lines.map((line) => `<p>${line}</p>`).join("")}</article>`);
 }

@@ -2,14 +2,7 @@ import { selectBestVerdict } from "./verdicts.js";
 import { containsWords } from "./words.js";
 
 /** In ascending order. */
-export const DEGREE_LEVELS = [
-  "secondary",
-  "certificate",
-  "associate",
-  "bachelor",
-  "master",
-  "doctorate",
-];
+const DEGREE_LEVELS = ["secondary", "certificate", "associate", "bachelor", "master", "doctorate"];
 
 function checkEducationEntry(entry, subjects) {
   if (entry.inProgress) return { status: "check", reason: `In progress: ${entry.degree}` };

@@ -4,7 +4,7 @@ import { MAX_POSTING_LENGTH, MAX_TITLE_LENGTH } from "../limits.js";
 import { contentIdSchema, createTextSchema, levelSchema, linkSchema } from "./common.js";
 
 export const postingTextSchema = createTextSchema("the job posting", MAX_POSTING_LENGTH);
-export const jobTitleSchema = createTextSchema("a job title", MAX_TITLE_LENGTH);
+const jobTitleSchema = createTextSchema("a job title", MAX_TITLE_LENGTH);
 
 const importanceSchema = z.literal(Object.values(IMPORTANCE));
 const minLevelSchema = levelSchema.min(1, "A job needs a level of at least 1");

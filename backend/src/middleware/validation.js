@@ -47,7 +47,7 @@ export function checkUuid(_request, _response, next, value) {
   next();
 }
 
-/** Like `checkUuid`, for the id of a skill or a role. */
+/** Like `checkUuid`, for the id of a skill or a provider. */
 export function checkContentId(_request, _response, next, value) {
   if (!/^[\w-]+$/.test(value)) throw createNotFoundError("record");
   next();

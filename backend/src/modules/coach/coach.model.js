@@ -1,3 +1,5 @@
+import { lockKey } from "../../config/database.js";
+
 /** Lists at most `limit` messages, newest first, optionally only those under the position `before`. */
 export function listMessages(database, userId, { limit, before }) {
   const query = database("coachMessages")
@@ -13,7 +15,7 @@ export function findReply(database, userId, requestId) {
 
 /** Makes the user's other exchanges wait until the transaction ends, so that none interleave. */
 export function lockThread(database, userId) {
-  return database("users").where({ id: userId }).forNoKeyUpdate().first("id");
+  return lockKey(database, `coach-thread:${userId}`);
 }
 
 export function insertMessages(database, messages) {

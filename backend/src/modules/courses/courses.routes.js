@@ -1,18 +1,12 @@
 import { coursePreferencesSchema } from "@stepwell/rules/schemas/courses.js";
 import { Router } from "express";
-import { createNotFoundError } from "../../apiError.js";
-import { checkBody, checkQuery, checkUuid } from "../../middleware/validation.js";
+import { checkBody, checkContentId, checkQuery, checkUuid } from "../../middleware/validation.js";
 import * as controller from "./courses.controller.js";
 import {
   courseQuerySchema,
   recommendationQuerySchema,
   savedCourseSchema,
 } from "./courses.schemas.js";
-
-function checkProviderId(_request, _response, next, providerId) {
-  if (!/^[a-z0-9-]+$/.test(providerId)) throw createNotFoundError("provider");
-  next();
-}
 
 export const coursesRouter = Router();
 
@@ -31,6 +25,6 @@ coursesRouter.put("/:id/saved", checkBody(savedCourseSchema), controller.setCour
 
 export const providersRouter = Router();
 
-providersRouter.param("id", checkProviderId);
+providersRouter.param("id", checkContentId);
 providersRouter.get("/", controller.listProviders);
 providersRouter.get("/:id", controller.getProvider);
