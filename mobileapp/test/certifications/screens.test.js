@@ -55,6 +55,13 @@ test("an expiry before the issue date is refused", async () => {
   expect(await screen.findByText("It can't expire before it was issued")).toBeOnTheScreen();
 });
 
+test("an issue date in the future is refused", async () => {
+  const { saveButton } = await renderFormFromResume();
+  fireEvent.changeText(screen.getByLabelText("Issue date"), "20 May 2099");
+  fireEvent.press(saveButton);
+  expect(await screen.findByText("The issue date can't be in the future")).toBeOnTheScreen();
+});
+
 test("the verification link opens in the in-app browser", async () => {
   const certification = {
     ...SUGGESTION,
