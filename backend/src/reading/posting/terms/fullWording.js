@@ -9,7 +9,7 @@ const NOUN_INTRODUCTIONS = createWordSet("a an the for in of on with using inclu
 
 /**
  * The posting's own name for the skill at `term`, where that is longer than the taxonomy's:
- * "high volume manufacturing" for "manufacturing", "payroll systems" for "payroll".
+ * "underwater welding" for "welding", "payroll systems" for "payroll".
  *
  * @param phrases the statement's phrases, from `findAskedPhrases`
  * @returns {string | null}
