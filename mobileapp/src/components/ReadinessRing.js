@@ -19,22 +19,28 @@ const TIMING = { duration: 700, easing: Easing.out(Easing.cubic) };
 /**
  * @param props.value A whole percentage, 0 to 100.
  * @param props.tone `onDark` on a HeroCard; `primary` or another key of TONES on a white card.
+ * @param props.animated Pass false in a list, where a recycled row would animate from its last value.
  */
-export function ReadinessRing({ value, size = 96, caption = "ready", tone = "onDark" }) {
+export function ReadinessRing({
+  value,
+  size = 96,
+  caption = "ready",
+  tone = "onDark",
+  animated = true,
+}) {
   const strokeWidth = Math.round(size * 0.09);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: "none" };
   const fontSize = Math.max(12, Math.round(size * 0.24));
   const isOnDark = tone === "onDark";
-
-  const drawnValue = useSharedValue(useReducedMotion() ? value : 0);
-  useEffect(() => {
-    drawnValue.set(withTiming(value, TIMING));
-  }, [drawnValue, value]);
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - drawnValue.get() / 100),
-  }));
+  const arc = {
+    ...circle,
+    stroke: TONES[tone].bar,
+    strokeLinecap: "round",
+    strokeDasharray: [circumference, circumference],
+  };
+  const dashOffset = circumference * (1 - value / 100);
 
   return (
     <View
@@ -46,13 +52,11 @@ export function ReadinessRing({ value, size = 96, caption = "ready", tone = "onD
       <View style={[StyleSheet.absoluteFill, styles.startAtTop]}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={TONES[tone].tint} />
-          <AnimatedCircle
-            {...circle}
-            stroke={TONES[tone].bar}
-            strokeLinecap="round"
-            strokeDasharray={[circumference, circumference]}
-            animatedProps={arcProps}
-          />
+          {animated ? (
+            <AnimatedArc {...arc} circumference={circumference} dashOffset={dashOffset} />
+          ) : (
+            <Circle {...arc} strokeDashoffset={dashOffset} />
+          )}
         </Svg>
       </View>
       <Text
@@ -70,6 +74,15 @@ export function ReadinessRing({ value, size = 96, caption = "ready", tone = "onD
       )}
     </View>
   );
+}
+
+function AnimatedArc({ circumference, dashOffset, ...circleProps }) {
+  const drawnOffset = useSharedValue(useReducedMotion() ? dashOffset : circumference);
+  useEffect(() => {
+    drawnOffset.set(withTiming(dashOffset, TIMING));
+  }, [drawnOffset, dashOffset]);
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: drawnOffset.get() }));
+  return <AnimatedCircle {...circleProps} animatedProps={animatedProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -62,7 +62,12 @@ function AnalysisCard({ analysis, isActive }) {
     <Card onPress={() => navigation.navigate("Analysis", { analysisId: analysis.id })}>
       <Row gap={SPACING.sm}>
         {hasScore ? (
-          <ReadinessRing value={analysis.readiness} size={RING_SIZE} tone="primary" />
+          <ReadinessRing
+            value={analysis.readiness}
+            size={RING_SIZE}
+            tone="primary"
+            animated={false}
+          />
         ) : (
           <IconTile icon={Target} size={RING_SIZE} />
         )}
