@@ -1,4 +1,5 @@
 import { createLogger } from "../config/logger.js";
+import { createResumeParser } from "../reading/isolation/resumeParser.js";
 import { createIdentityProviders } from "./identityProviders.js";
 import { createLanguageModel } from "./languageModel.js";
 import { createMail } from "./mail.js";
@@ -13,6 +14,7 @@ export function createServices(settings) {
     clock,
     mail: createMail(settings.SMTP_URL, settings.MAIL_FROM),
     pageReader: createPageReader(logger),
+    createResumeParser,
     languageModel: settings.MODEL_URL ? createLanguageModel(settings) : null,
     identityProviders: createIdentityProviders(settings, clock),
     // Interfaces only: docs/sign-in-and-billing.md says what a binding supplies.

@@ -1,6 +1,5 @@
 import { createPostgresBackend, Worker } from "bullmq";
 import { getQueueConnection, QUEUE_NAMES } from "../queues/jobQueues.js";
-import { createResumeParser } from "../reading/isolation/resumeParser.js";
 import { JOB_HANDLERS } from "./jobHandlers.js";
 
 const CONCURRENCY_BY_QUEUE = { [QUEUE_NAMES.parsing]: 1, [QUEUE_NAMES.background]: 4 };
@@ -29,7 +28,7 @@ function startWorker(context, queueName) {
 
 /** Starts a worker for each queue. Their context also holds the `resumeParser` child process. */
 export async function startWorkers(context) {
-  const resumeParser = createResumeParser({});
+  const resumeParser = context.createResumeParser();
   const workers = Object.values(QUEUE_NAMES).map((queueName) =>
     startWorker({ ...context, resumeParser }, queueName),
   );

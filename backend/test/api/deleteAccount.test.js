@@ -1,25 +1,9 @@
 import { afterEach, expect, test, vi } from "vitest";
 import { createFullAccount, IMPERSONAL_TABLES } from "../support/accountFixtures.js";
 import { postResume } from "../support/mainJob.js";
+import { sharedParser } from "../support/sharedParser.js";
 import { setUpBackend } from "../support/testBackend.js";
 import { dumpTables, waitUntilQueryBlocked } from "../support/testDatabase.js";
-
-const { beforeParse } = vi.hoisted(() => ({ beforeParse: vi.fn() }));
-
-// The real parser, with a hook that lets a test hold a parse in flight.
-vi.mock("../../src/reading/isolation/resumeParser.js", async (importOriginal) => {
-  const { createResumeParser } = await importOriginal();
-  return {
-    createResumeParser(options) {
-      const parser = createResumeParser(options);
-      async function parse(...parseArguments) {
-        await beforeParse();
-        return parser.parse(...parseArguments);
-      }
-      return { ...parser, parse };
-    },
-  };
-});
 
 const POLLING_OPTIONS = { timeout: 30_000 };
 
@@ -84,7 +68,11 @@ test("deleting an account ends its sessions on other devices", async () => {
 
 test("a parse in flight leaves nothing behind", async () => {
   const { api } = await backend.signIn();
-  beforeParse.mockImplementationOnce(() => api.delete("/me").expect(204));
+  const { parse } = sharedParser;
+  vi.spyOn(sharedParser, "parse").mockImplementationOnce(async (buffer, options) => {
+    await api.delete("/me").expect(204);
+    return parse(buffer, options);
+  });
 
   await postResume(api).expect(201);
   await waitUntilJobsFinished();

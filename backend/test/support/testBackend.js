@@ -9,6 +9,7 @@ import { parseSettings } from "../../src/config/settings.js";
 import * as sessions from "../../src/modules/auth/sessions.service.js";
 import * as plans from "../../src/modules/plans/plans.service.js";
 import * as users from "../../src/modules/users/users.service.js";
+import { sharedParser } from "./sharedParser.js";
 import { createTestClock } from "./testClock.js";
 import { createTestDatabase } from "./testDatabase.js";
 
@@ -31,7 +32,7 @@ export async function startTestBackend({ environment, services, seedDatabase } =
       PORT: await probePort(),
       ...environment,
     }),
-    services: { clock, logger, ...services },
+    services: { clock, logger, createResumeParser: () => sharedParser, ...services },
     seedDatabase,
   });
   const { url, context, inbox } = backend;
