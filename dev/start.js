@@ -54,7 +54,8 @@ const children = includesApp
   : [startBackendProcess()];
 
 function stopChildren() {
-  for (const child of children) child.kill("SIGTERM");
+  // On SIGTERM nodemon would stop only its shell and leave the server running.
+  for (const child of children) child.kill("SIGINT");
 }
 
 // Expo reads Ctrl-C from the terminal itself and exits, so one child's exit must stop the other.
