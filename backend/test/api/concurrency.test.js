@@ -62,3 +62,19 @@ test("the list of analyses leaves out one that is deleted while it is read", asy
 
   expect(body).toMatchObject({ items: [], activeId: null });
 });
+
+test.each([
+  ["the list", () => "/analysis"],
+  ["the analysis", (id) => `/analysis/${id}`],
+])("the last numbers are kept when the resume is deleted while %s is read", async (_, buildUrl) => {
+  const { api } = await backend.signIn();
+  const { id, resumeId, readiness } = await createAnalysis(api);
+  await waitUntilSettled(api, `/suggestions/resumes/${resumeId}`);
+
+  await interleaveRequest(api.get(buildUrl(id)), {
+    beforeRequest: (writer) => writer.raw("LOCK TABLE skill_claims"),
+    duringRequest: (writer) => writer("resumes").where({ id: resumeId }).delete(),
+  });
+
+  expect((await api.get(`/analysis/${id}`)).body).toMatchObject({ isFrozen: true, readiness });
+});

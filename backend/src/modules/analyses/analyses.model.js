@@ -24,6 +24,15 @@ export function updateAnalysis(database, userId, id, changes) {
   return database("analyses").where({ id, userId }).update(serializeAnalysis(changes));
 }
 
+/** Does nothing unless `hasResume` still tells whether the user has a saved resume. */
+export function storeSnapshot(database, { userId, id }, snapshot, hasResume) {
+  const savedResumes = database("resumes").where({ userId }).whereNotNull("savedAt").select("id");
+  return updateAnalysis(database, userId, id, snapshot).whereRaw("EXISTS ? = ?", [
+    savedResumes,
+    hasResume,
+  ]);
+}
+
 export function setCredentialAnswer(database, userId, id, { credentialId, isConfirmed }) {
   const confirmedCredentialIds = database.raw(
     "array_remove(confirmed_credential_ids, ?) || ?::text[]",

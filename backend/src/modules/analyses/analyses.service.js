@@ -79,7 +79,8 @@ export async function createAnalysis(context, user, { resumeId, targetJobId }) {
 
 async function evaluateAnalysis(context, user, { storedAnalysis, job, facts }) {
   const gap = computeExplainedGap(context, { analysis: storedAnalysis, job, facts });
-  const analysis = await updateSnapshot(context, storedAnalysis, gap);
+  const hasResume = Boolean(facts.profile);
+  const analysis = await updateSnapshot(context, storedAnalysis, { gap, hasResume });
   return describeAnalysis(user, { analysis, job, facts, gap });
 }
 
@@ -126,7 +127,7 @@ export async function listAnalyses(context, user) {
       const job = jobsById.get(analysis.targetJobId);
       const levels = hasResume ? currentLevels : { ...currentLevels, ...analysis.lastLevels };
       const gap = scoreRequirements(job.requirements, levels);
-      return { analysis: await updateSnapshot(context, analysis, gap), job, gap };
+      return { analysis: await updateSnapshot(context, analysis, { gap, hasResume }), job, gap };
     }),
   );
   return {

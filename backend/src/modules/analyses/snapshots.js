@@ -15,13 +15,18 @@ export function createSnapshot(gap, now, history = []) {
   };
 }
 
-/** Stores the snapshot of `gap` if it differs, and returns the up-to-date analysis. */
-export async function updateSnapshot({ database, clock }, analysis, gap) {
+/**
+ * Stores the snapshot of `gap` if it differs, and returns the up-to-date analysis.
+ *
+ * @param hasResume as read for `gap`. If the resume was deleted during that read, `gap` lacks its
+ *   levels and must not replace them.
+ */
+export async function updateSnapshot({ database, clock }, analysis, { gap, hasResume }) {
   const { lastLevels, history } = analysis;
   const snapshot = createSnapshot(gap, clock.now(), history);
   if (isDeepStrictEqual(snapshot, { lastLevels, history })) return analysis;
 
-  await model.updateAnalysis(database, analysis.userId, analysis.id, snapshot);
+  await model.storeSnapshot(database, analysis, snapshot, hasResume);
   return { ...analysis, ...snapshot };
 }
 

@@ -119,7 +119,7 @@ export async function buildPath(context, user, { analysisId, ...schedule }) {
   });
   return path
     ? requestAdvice(context, user.id, path.id)
-    : describePath(context, await reopenPath());
+    : describePath(context, requireRecord(await reopenPath(), "path"));
 }
 
 /** Plans again from today's levels and preferences. */
