@@ -1,4 +1,5 @@
 import { LEVELS } from "@stepwell/rules/levels.js";
+import { removeDuplicates } from "../../grouping.js";
 import { findSkillByName } from "../../reading/skills/names.js";
 import { searchSkills } from "../../reading/skills/search.js";
 import { describeCourse, getCourse, getPreferences } from "./courses.service.js";
@@ -103,12 +104,7 @@ export async function findCandidates({ database }, needs, preferences, options =
   return candidates;
 }
 
-function keepFirstOfEach(courses, key) {
-  const values = courses.map((course) => course[key]);
-  return courses.filter((course, index) => values.indexOf(course[key]) === index);
-}
-
-/** Lists the best courses for one gap. Each alternative skill, then each provider, gets a place. */
+/** Lists the best courses for one gap. Each alternative skill, then each provider, is represented. */
 export async function recommendCourses(context, userId, { skill, level, limit }) {
   const needs = resolveSkillIds(skill, context.taxonomy).map((skillId) => ({ skillId, level }));
   const preferences = await getPreferences(context, userId);
@@ -117,11 +113,14 @@ export async function recommendCourses(context, userId, { skill, level, limit })
 
   const bestOfEachSkill = lists.flatMap((courses) => courses.slice(0, 1));
   const ranked = lists.flat().sort((first, second) => second.matchScore - first.matchScore);
-  const bestOfEachProvider = keepFirstOfEach([...bestOfEachSkill, ...ranked], "providerId");
-  return keepFirstOfEach([...bestOfEachSkill, ...bestOfEachProvider, ...ranked], "id").slice(
-    0,
-    limit,
+  const bestOfEachProvider = removeDuplicates(
+    [...bestOfEachSkill, ...ranked],
+    ({ providerId }) => providerId,
   );
+  return removeDuplicates(
+    [...bestOfEachSkill, ...bestOfEachProvider, ...ranked],
+    ({ id }) => id,
+  ).slice(0, limit);
 }
 
 /** Lists the best course of each other provider for the main skill of `course`. */
@@ -138,7 +137,10 @@ async function listAlternatives(context, userId, course) {
     { ...preferences, excludedProviderIds },
     { limit: DEFAULT_CANDIDATE_COUNT * MAX_ALTERNATIVE_COUNT },
   );
-  return keepFirstOfEach(candidates.get(skillId), "providerId").slice(0, MAX_ALTERNATIVE_COUNT);
+  return removeDuplicates(candidates.get(skillId), ({ providerId }) => providerId).slice(
+    0,
+    MAX_ALTERNATIVE_COUNT,
+  );
 }
 
 export async function getCourseDetails(context, userId, courseId) {

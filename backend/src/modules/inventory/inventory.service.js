@@ -6,17 +6,13 @@ import {
 } from "@stepwell/rules/inventory.js";
 import { ApiError, requireRecord } from "../../apiError.js";
 import { runInTransaction } from "../../config/database.js";
+import { groupBy } from "../../grouping.js";
 import { readSkillName } from "../skills/ownSkills.service.js";
 import * as skills from "../skills/skills.service.js";
 import * as model from "./inventory.model.js";
 
 function groupClaimsBySkill(claims) {
-  const claimsBySkillId = new Map();
-  for (const claim of claims) {
-    if (!claimsBySkillId.has(claim.skillId)) claimsBySkillId.set(claim.skillId, []);
-    claimsBySkillId.get(claim.skillId).push(claim);
-  }
-  return [...claimsBySkillId.values()];
+  return [...groupBy(claims, (claim) => claim.skillId).values()];
 }
 
 function toEntry(encryption, claims) {

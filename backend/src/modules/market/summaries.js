@@ -1,17 +1,12 @@
 // Turns stored figures of one region into the pay or demand of one or more roles. Figures arrive
 // curated first, so an imported one wins a tie.
 import { getQuarterYearBefore } from "@stepwell/rules/quarters.js";
+import { groupBy } from "../../grouping.js";
 
 const CHART_QUARTER_COUNT = 12;
 
 function groupItems(items, getKeyParts) {
-  const groupsByKey = new Map();
-  for (const item of items) {
-    const key = getKeyParts(item).join("|").toLowerCase();
-    if (!groupsByKey.has(key)) groupsByKey.set(key, []);
-    groupsByKey.get(key).push(item);
-  }
-  return [...groupsByKey.values()];
+  return [...groupBy(items, (item) => getKeyParts(item).join("|").toLowerCase()).values()];
 }
 
 function roundToTenth(value) {

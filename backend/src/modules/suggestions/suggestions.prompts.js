@@ -1,5 +1,6 @@
 import { MAX_SKILL_NAME_LENGTH, MAX_TITLE_LENGTH } from "@stepwell/rules/limits.js";
 import { z } from "zod";
+import { buildJsonMessages } from "../../services/languageModel.js";
 
 const MAX_ITEM_COUNT = 6;
 const MAX_QUOTE_LENGTH = 120;
@@ -18,10 +19,8 @@ function createPrompt({ name, maxReplyTokens, instructions, itemSchema }) {
   return {
     name,
     maxReplyTokens,
-    buildMessages: ({ lines, known }) => [
-      { role: "system", content: [...instructions, ...SHARED_INSTRUCTIONS].join("\n") },
-      { role: "user", content: JSON.stringify({ known, lines }) },
-    ],
+    buildMessages: ({ lines, known }) =>
+      buildJsonMessages([...instructions, ...SHARED_INSTRUCTIONS].join("\n"), { known, lines }),
     buildSchema: () => z.object({ items: z.array(itemSchema).max(MAX_ITEM_COUNT) }),
   };
 }

@@ -1,5 +1,5 @@
 import { Worker } from "node:worker_threads";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { createLogger } from "../../../src/config/logger.js";
 import { createPageReader } from "../../../src/services/pageReader.js";
 import { startHttpServer } from "../../support/httpServer.js";
@@ -34,6 +34,7 @@ test("a thread that dies fails its read and is replaced", async () => {
   const origin = await startHttpServer(sendPosting);
   const { readPage } = createPageReader(logger, { allowedOrigins: [origin] });
   const postMessage = vi.spyOn(Worker.prototype, "postMessage");
+  onTestFinished(() => postMessage.mockRestore());
   const failure = readPage(`${origin}/Cook`).catch((error) => error);
 
   await postMessage.mock.contexts[0].terminate();

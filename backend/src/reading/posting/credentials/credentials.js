@@ -1,8 +1,9 @@
+import { groupBy } from "../../../grouping.js";
 import { buildEvidence } from "../../evidence.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { groupAlternatives, introducesChoice } from "../alternatives.js";
 import { getImportance } from "../importance.js";
-import { groupByKey, mergeOptions } from "../requirements/merging.js";
+import { mergeOptions } from "../requirements/merging.js";
 import { findYearSpans } from "../years.js";
 import {
   acceptsDegreeEquivalent,
@@ -47,7 +48,7 @@ function groupTerms(statement) {
   return [
     ...groupAlternatives(statement, formalTerms, isImplicitChoice).map((group) => group.terms),
     ...findExperienceTerms(statement).map((term) => [term]),
-    ...groupByKey(industryTerms, (term) => getImportance(statement, term)).values(),
+    ...groupBy(industryTerms, (term) => getImportance(statement, term)).values(),
   ];
 }
 

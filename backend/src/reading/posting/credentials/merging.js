@@ -1,10 +1,11 @@
-import { getOptionsKey, groupByKey, mergeEvidence, mergeOptions } from "../requirements/merging.js";
+import { groupBy } from "../../../grouping.js";
+import { getOptionsKey, mergeEvidence, mergeOptions } from "../requirements/merging.js";
 
 /** Makes one credential of each thing asked for, most important first. */
 export function mergeCredentials(candidates) {
   const ranked = removeRestatedTitleLicences(candidates).sort(compareStrength);
   const distinct = mergeGroups(ranked, getOptionsKey);
-  const tiers = [...groupByKey(distinct, ({ importance }) => importance).values()];
+  const tiers = [...groupBy(distinct, ({ importance }) => importance).values()];
   return nameExperience(
     tiers.flatMap((tier) => mergeGroups(tier, (credential) => credential.choiceKey ?? credential)),
   );
@@ -29,7 +30,7 @@ function isSpecific({ options }) {
 }
 
 function mergeGroups(credentials, getKey) {
-  return [...groupByKey(credentials, getKey).values()].map((group) => ({
+  return [...groupBy(credentials, getKey).values()].map((group) => ({
     ...group[0],
     options: mergeOptions(group.flatMap(({ options }) => options)),
     evidence: mergeEvidence(group),

@@ -1,18 +1,10 @@
+import { groupBy } from "../../../grouping.js";
+
 const MAX_EVIDENCE_COUNT = 3;
 const MAX_OPTION_COUNT = 15;
 
-export function groupByKey(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
-
 export function mergeOptions(options) {
-  const groups = [...groupByKey(options, ({ key }) => key).values()];
+  const groups = [...groupBy(options, ({ key }) => key).values()];
   return groups.slice(0, MAX_OPTION_COUNT).map((duplicates) => ({
     ...duplicates[0],
     matched: [...new Set(duplicates.flatMap(({ matched }) => matched))],
@@ -20,7 +12,7 @@ export function mergeOptions(options) {
 }
 
 export function mergeEvidence(items) {
-  const quotesByText = groupByKey(
+  const quotesByText = groupBy(
     items.flatMap(({ evidence }) => evidence),
     ({ text }) => text,
   );
@@ -36,7 +28,7 @@ export function getOptionsKey({ options }) {
 
 /** Makes one row of each thing that the posting asks for more than once. */
 export function mergeCandidates(candidates) {
-  const rows = [...groupByKey(candidates, getOptionsKey).values()].map(mergeDuplicates);
+  const rows = [...groupBy(candidates, getOptionsKey).values()].map(mergeDuplicates);
   const rowsByOptionKey = new Map();
   const keptRows = new Set();
   for (const row of rows.toSorted(compareStrength)) {

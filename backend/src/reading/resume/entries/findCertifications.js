@@ -2,7 +2,7 @@ import { findRegion } from "../../regions.js";
 import { findCertificationMentions } from "../../skills/certifications.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { findPeriods } from "../dates.js";
-import { removeDuplicates } from "../grouping.js";
+import { removeDuplicates } from "../../../grouping.js";
 import { findHeadingLabel } from "../sections/splitIntoSections.js";
 import { splitWords } from "../words.js";
 import { CREDENTIAL_WORD, readCertificationList } from "./certificationItems.js";

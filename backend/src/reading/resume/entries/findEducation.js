@@ -1,5 +1,5 @@
 import { createWordSet } from "../../skills/wordSet.js";
-import { removeDuplicates } from "../grouping.js";
+import { removeDuplicates } from "../../../grouping.js";
 import { isDetailLine, parseEducationLine } from "./educationLines.js";
 
 const MAJOR = /^(?:major|field of study) ?(?::| in) ([\p{L} &]{3,60})/iu;

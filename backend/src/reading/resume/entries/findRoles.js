@@ -1,7 +1,7 @@
 import { findDegrees } from "../../degrees.js";
 import { matchRole } from "../../skills/roles.js";
 import { createWordSet } from "../../skills/wordSet.js";
-import { groupBy } from "../grouping.js";
+import { groupBy } from "../../../grouping.js";
 import { findNarrativeEntries } from "./narrativeRoles.js";
 import { isPlainTitle, readRoleEntries } from "./roleEntries.js";
 

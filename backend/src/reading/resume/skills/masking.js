@@ -1,5 +1,5 @@
 import { getFields } from "../entries/fields.js";
-import { groupBy } from "../grouping.js";
+import { groupBy } from "../../../grouping.js";
 import { maskRanges } from "../words.js";
 
 const MASK = "|";

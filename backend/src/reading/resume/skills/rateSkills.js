@@ -1,5 +1,5 @@
 import { buildEvidence } from "../../evidence.js";
-import { groupBy } from "../grouping.js";
+import { groupBy } from "../../../grouping.js";
 import { estimateLevel, getListedLevel } from "./estimateLevel.js";
 import {
   inferBasics,
