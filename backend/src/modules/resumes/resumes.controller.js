@@ -1,5 +1,10 @@
+import pLimit from "p-limit";
 import * as resumeProfile from "./resumeProfile.service.js";
 import * as resumes from "./resumes.service.js";
+
+// A burst of uploads would otherwise hold every pooled connection, and other requests would wait.
+const MAX_CONCURRENT_UPLOADS = 2;
+const limitUploads = pLimit(MAX_CONCURRENT_UPLOADS);
 
 export async function listResumes({ context, user }, response) {
   response.json({ items: await resumes.listResumes(context, user.id) });
@@ -8,7 +13,7 @@ export async function listResumes({ context, user }, response) {
 export async function uploadResume({ context, user, file, body }, response) {
   // React Native percent-encodes a file part's name, so the app sends the name as a field too.
   const upload = { fileName: body.fileName ?? file.originalname, content: file.buffer };
-  response.status(201).json(await resumes.createResume(context, user, upload));
+  response.status(201).json(await limitUploads(() => resumes.createResume(context, user, upload)));
 }
 
 export async function getResume({ context, user, params }, response) {
