@@ -15,10 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const babelOptions = {
-    presets: ["babel-preset-expo"],
-    caller: { name: "metro", bundler: "jest", platform },
-  };
+  const transformer = ["<rootDir>/test/support/transformer.js", { platform }];
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
@@ -27,14 +24,15 @@ function createProject(platform) {
     setupFilesAfterEnv: ["<rootDir>/test/support/nativeMocks.js"],
     transform: {
       ...preset.transform,
-      "\\.[jt]sx?$": ["babel-jest", babelOptions],
-      "\\.mjs$": ["babel-jest", babelOptions],
+      "\\.[jt]sx?$": transformer,
+      "\\.mjs$": transformer,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
       "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
       // These builds are CommonJS already, and transforming them slows a cold run.
       "/node_modules/react-native-(paper|svg|gesture-handler|screens)/lib/commonjs/.*\\.js$",
+      "/node_modules/(react-native/Libraries/Renderer/implementations/|expo/virtual/streams)",
     ],
   };
 }
