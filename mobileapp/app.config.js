@@ -30,10 +30,11 @@ module.exports = ({ projectRoot }) => {
       package: "app.stepwell.mobile",
       versionCode: 1,
       allowBackup: false,
-      // Expo's template asks for these, but the system's file picker needs neither.
+      // Expo's template asks for these, and the app needs none: the system picks its files.
       blockedPermissions: [
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.WRITE_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
       ],
       adaptiveIcon: {
         foregroundImage: getAssetPath("adaptiveForeground.png"),
@@ -45,7 +46,7 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       "expo-background-task",
       ["expo-notifications", { icon: getAssetPath("notificationIcon.png"), color: PRIMARY_COLOR }],
-      "expo-secure-store",
+      ["expo-secure-store", { faceIDPermission: false }],
       [
         "expo-splash-screen",
         { image: getAssetPath("splashIcon.png"), imageWidth: 112, backgroundColor: PAGE_COLOR },

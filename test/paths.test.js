@@ -9,6 +9,7 @@ import {
   PATH_LISTINGS,
 } from "../backend/test/support/paths.js";
 import { expectAccessible, startJourney } from "./support/journey.js";
+import { waitUntilStored } from "./support/storageSteps.js";
 
 const { backend, openPage, blockBackend } = await startJourney();
 await loadTestCatalog(backend.context, PATH_LISTINGS);
@@ -17,13 +18,6 @@ const POLLING_OPTIONS = { timeout: 20_000 };
 const getCheckbox = (page, title, options) =>
   page.getByRole("checkbox", { name: `Done: ${title}`, ...options });
 const waitForFigure = (page, name) => page.getByRole("group", { name, exact: true }).waitFor();
-
-function waitUntilStored(page, text) {
-  return page.waitForFunction(
-    (expected) => Object.values(globalThis.localStorage).some((value) => value.includes(expected)),
-    text,
-  );
-}
 
 async function openPath() {
   const { api, user } = await backend.signInPremium();

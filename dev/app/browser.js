@@ -41,6 +41,8 @@ const backgroundSync = { register: async () => {} };
 /** Browser versions of the services in mobileapp/src/services/phone.js. */
 export const browserServices = {
   shareText,
+  // A browser reads a chosen file in place.
+  deletePickedFiles: () => {},
   tokenStore,
   connectivity,
   backgroundSync,

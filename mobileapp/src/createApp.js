@@ -8,14 +8,15 @@ import { UpgradeSheet } from "./screens/upgrade/UpgradeSheet";
 import { setApiBaseUrl } from "./services/api";
 import { accountStore, deviceStore } from "./services/localStores";
 import { createQueryClient, observeDeviceState } from "./services/queryClient";
-import { restoreQueryClient } from "./services/queryPersistence";
+import { flushQueryClient, restoreQueryClient } from "./services/queryPersistence";
 import { resumeQueuedEdits, syncQueuedEditsInBackground } from "./services/queuedEdits";
 import { createSession } from "./services/session";
 import { hideSplashScreen, keepSplashScreenVisible } from "./services/splashScreen";
 
 /** Loads everything that the first screen needs from the device. It waits for no request. */
 async function restoreAppState(queryClient, session) {
-  await Promise.all([
+  // An unreadable store must not leave the app on its splash screen.
+  await Promise.allSettled([
     restoreQueryClient(queryClient),
     accountStore.restore(),
     deviceStore.restore(),
@@ -35,6 +36,8 @@ export function createApp(services) {
   keepSplashScreenVisible();
   setApiBaseUrl(services.apiUrl);
   observeDeviceState(services.connectivity);
+  // The app may have been closed during an upload.
+  services.deletePickedFiles();
 
   const queryClient = createQueryClient();
   const session = createSession(services, queryClient);
@@ -44,6 +47,7 @@ export function createApp(services) {
   services.backgroundSync.register(async () => {
     await restoration;
     await syncQueuedEditsInBackground(queryClient);
+    await flushQueryClient(queryClient);
   });
 
   return function App() {

@@ -1,7 +1,8 @@
-import { useEffect, useLayoutEffect } from "react";
+import { useEffect, useLayoutEffect, useSyncExternalStore } from "react";
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
+import { getIsBrowserOpen, subscribeToBrowser } from "../services/links";
 import { restoreVisibleToast } from "../services/toasts";
 import { ToastHost } from "./ToastHost";
 
@@ -17,7 +18,7 @@ export function Overlay({ label, onRequestClose, children }) {
   useEffect(() => restoreVisibleToast, []);
 
   const content = (
-    <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onRequestClose}>
+    <GestureHandlerRootView style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>{children}</View>
       </KeyboardAvoidingView>
@@ -27,9 +28,7 @@ export function Overlay({ label, onRequestClose, children }) {
 
   // iOS refuses to present a second Modal beside an open one, as the upgrade sheet must.
   if (Platform.OS === "ios") {
-    return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>
-    );
+    return <WindowOverlay onRequestClose={onRequestClose}>{content}</WindowOverlay>;
   }
   return (
     <Modal
@@ -44,6 +43,24 @@ export function Overlay({ label, onRequestClose, children }) {
   );
 }
 
+function WindowOverlay({ onRequestClose, children }) {
+  // A FullWindowOverlay stays above everything in the window, the in-app browser included.
+  const isHidden = useSyncExternalStore(subscribeToBrowser, getIsBrowserOpen);
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isHidden}>
+      <View
+        // A flattened view would not receive the escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onRequestClose}
+        style={[styles.fill, isHidden && styles.hidden]}
+      >
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: "none" },
 });

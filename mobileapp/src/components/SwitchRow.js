@@ -12,7 +12,12 @@ export function SwitchRow({ title, value, onChange, disabled = false, ...rowProp
       tabIndex={-1}
       onPress={disabled ? undefined : () => onChange(!value)}
       action={
-        <Switch aria-label={title} value={value} onValueChange={onChange} disabled={disabled} />
+        <Switch
+          accessibilityLabel={title}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+        />
       }
       {...rowProps}
     />

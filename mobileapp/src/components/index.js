@@ -40,7 +40,7 @@ export { Sheet } from "./Sheet";
 export { Skeleton } from "./Skeleton";
 export { SkillPicker } from "./SkillPicker";
 export { Slider } from "./Slider";
-export { EmptyState, ErrorState, LockedState, NotFoundState, OfflineState } from "./States";
+export { EmptyState, ErrorState, LockedState, NotFoundState } from "./States";
 export { SuggestionField } from "./SuggestionField";
 export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";

@@ -1,12 +1,27 @@
 import { FREE_RESUME_LIMIT } from "@stepwell/rules/plans.js";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useServices } from "../context/ServicesContext";
 import { useUpgrade } from "../context/UpgradeContext";
-import { accountStore } from "../services/localStores";
+import { evictResume } from "../services/resumeCache";
 import * as resumesApi from "../services/resumesApi";
 
 const POLLING_INTERVAL_MS = 500;
 
-const getResumeKey = (resumeId) => ["resumes", resumeId];
+const RESUME_LIST_KEY = ["resumes"];
+
+const getResumeKey = (resumeId) => [...RESUME_LIST_KEY, resumeId];
+
+/** Also evicts each resume that was deleted on another device, or whose deletion's response was lost. */
+async function fetchResumeList({ client }) {
+  const cachedResumes = client.getQueryData(RESUME_LIST_KEY)?.items ?? [];
+  const list = await resumesApi.fetchResumes();
+  const currentIds = list.items.map(({ id }) => id);
+  for (const { id } of cachedResumes) {
+    if (!currentIds.includes(id)) evictResume(client, id);
+  }
+  return list;
+}
 
 export function isBeingParsed(resume) {
   return resume?.status === "uploaded" || resume?.status === "parsing";
@@ -14,8 +29,8 @@ export function isBeingParsed(resume) {
 
 export function useResumes() {
   return useQuery({
-    queryKey: ["resumes"],
-    queryFn: resumesApi.fetchResumes,
+    queryKey: RESUME_LIST_KEY,
+    queryFn: fetchResumeList,
     refetchInterval: ({ state }) => state.data?.items.some(isBeingParsed) && POLLING_INTERVAL_MS,
   });
 }
@@ -48,7 +63,11 @@ function useResumeMutation(mutationFn, meta) {
   });
 }
 
+/** The picker's copy of the file is kept for retries until the calling screen unmounts. */
 export function useUploadResume(onProgress) {
+  const { deletePickedFiles } = useServices();
+  useEffect(() => deletePickedFiles, [deletePickedFiles]);
+
   const uploadFile = (file) => resumesApi.uploadResume(file, onProgress);
   return useResumeMutation(uploadFile, { errorToast: false });
 }
@@ -69,14 +88,16 @@ export function useRemoveEntry(resumeId) {
   return useResumeMutation((entry) => resumesApi.removeEntry(resumeId, entry));
 }
 
-/** Also clears what the device holds of the resume: its drafts, and cached screens that quote it. */
 export function useDeleteResume() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: resumesApi.deleteResume,
     onSuccess(_body, resumeId) {
-      queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-      return accountStore.removeMatching((key) => key.includes(resumeId));
+      queryClient.setQueryData(
+        RESUME_LIST_KEY,
+        (list) => list && { ...list, items: list.items.filter(({ id }) => id !== resumeId) },
+      );
+      return evictResume(queryClient, resumeId);
     },
   });
 }

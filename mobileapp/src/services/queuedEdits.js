@@ -1,15 +1,18 @@
 import { focusManager, partialMatchKey } from "@tanstack/react-query";
 import { AppState } from "react-native";
+import { fetchMe } from "./accountApi";
 import { getErrorMessage, isTransientError } from "./apiError";
 import { showErrorToast } from "./toasts";
 
 const MAX_RETRY_DELAY_MS = 15_000;
 const BACKGROUND_TIMEOUT_MS = 25_000;
+const MAX_SERVER_FAULT_COUNT = 3;
 
 export const QUEUED_EDIT_KEY = ["queuedEdit"];
 export const UNSYNCED_EDITS_FILTER = { mutationKey: QUEUED_EDIT_KEY, status: "pending" };
 
 const definitionsByName = new Map();
+const serverFaultCountsByEdit = new WeakMap();
 
 /**
  * Declares a write that works offline. Call it at module level, so that edits restored from the
@@ -48,18 +51,38 @@ function isStillQueued(edit, queryClient) {
   return mutations.some((mutation) => mutation.state.variables === edit);
 }
 
+/**
+ * Records a 500 for `edit` and returns its count. An outage also answers 500, so one counts only
+ * while the server answers `GET /me`.
+ */
+async function countServerFault(edit) {
+  const [probe] = await Promise.allSettled([fetchMe()]);
+  const faultCount =
+    probe.status === "fulfilled" ? (serverFaultCountsByEdit.get(edit) ?? 0) + 1 : 0;
+  serverFaultCountsByEdit.set(edit, faultCount);
+  return faultCount;
+}
+
+async function sendEdit(edit, { client }) {
+  if (!isStillQueued(edit, client)) throw new Error(`Edit "${edit.name}" was discarded.`);
+  try {
+    return await definitionsByName.get(edit.name).send(edit.payload);
+  } catch (error) {
+    // An edit that always fails would block every later one.
+    error.isPermanent =
+      error.status === 500 && (await countServerFault(edit)) >= MAX_SERVER_FAULT_COUNT;
+    throw error;
+  }
+}
+
 export const QUEUED_EDIT_OPTIONS = {
   // Mutations that share a scope run one at a time, in order.
   scope: { id: "queuedEdits" },
   networkMode: "online",
   meta: { errorToast: false },
-  retry: (_failureCount, error) => isTransientError(error),
+  retry: (_failureCount, error) => isTransientError(error) && !error.isPermanent,
   retryDelay: (failureCount) => Math.min(500 * 2 ** failureCount, MAX_RETRY_DELAY_MS),
-
-  async mutationFn(edit, { client }) {
-    if (!isStillQueued(edit, client)) throw new Error(`Edit "${edit.name}" was discarded.`);
-    return definitionsByName.get(edit.name).send(edit.payload);
-  },
+  mutationFn: sendEdit,
 
   onSuccess(_response, edit, _context, { client }) {
     if (!isStillQueued(edit, client)) return;

@@ -1,9 +1,15 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { openBrowserAsync } from "expo-web-browser";
 import { useState } from "react";
 import { Platform } from "react-native";
 import { Button, ConfirmDialog, RolePicker, Sheet, SkillPicker } from "../../src/components";
+import { openLink } from "../../src/services/links";
 import { showUndoToast } from "../../src/services/toasts";
 import { renderWithApp } from "../support/renderWithApp";
+
+jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
+
+const testOnIos = Platform.OS === "ios" ? test : () => {};
 
 const SYSTEM_BACK_EVENT = Platform.select({ ios: "accessibilityEscape", android: "requestClose" });
 const EXCEL = { id: "excel", name: "Excel", category: "Office" };
@@ -26,6 +32,20 @@ describe("Sheet", () => {
     await renderWithApp(<RemovalSheet />);
     fireEvent(screen.getByText("Excel"), SYSTEM_BACK_EVENT);
     expect(screen.queryByText("Excel")).toBeNull();
+  });
+
+  testOnIos("is hidden for as long as the in-app browser is open", async () => {
+    let closeBrowser;
+    openBrowserAsync.mockReturnValueOnce(new Promise((resolve) => (closeBrowser = resolve)));
+    await renderWithApp(<RemovalSheet />);
+
+    await act(async () => {
+      openLink("https://example.com/course");
+    });
+    expect(screen.getByText("Excel")).not.toBeVisible();
+
+    await act(async () => closeBrowser());
+    expect(screen.getByText("Excel")).toBeVisible();
   });
 
   test("leaves its toast usable after closing", async () => {

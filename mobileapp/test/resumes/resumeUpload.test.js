@@ -1,7 +1,9 @@
 import { MAX_RESUME_BYTES } from "@stepwell/rules/limits.js";
 import { PLAN_LIMIT_MESSAGES } from "@stepwell/rules/plans.js";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
+import { Text } from "../../src/components";
+import { useAnalysis } from "../../src/hooks/useAnalyses";
 import { ResumeList } from "../../src/screens/resumes/ResumeList";
 import { ResumeUploadScreen } from "../../src/screens/resumes/ResumeUploadScreen";
 import { accountStore } from "../../src/services/localStores";
@@ -74,6 +76,14 @@ describe("the upload screen", () => {
     await waitFor(() => expect(api.getRequests("POST /resumes")).toHaveLength(2));
   });
 
+  test("leaving the screen deletes the picker's copy of the file", async () => {
+    const { services } = await renderWithApp(ResumeUploadScreen, { api: UPLOAD_API });
+
+    screen.unmount();
+
+    expect(services.deletePickedFiles).toHaveBeenCalledTimes(1);
+  });
+
   test("a failed parse can be retried", async () => {
     const { api } = await renderWithApp(ResumeUploadScreen, {
       params: { resumeId: RESUME.id },
@@ -108,5 +118,50 @@ describe("the resume list", () => {
     await screen.findByText("Resume deleted");
 
     expect(accountStore.get("draft.resumeReview.resume-1")).toBeUndefined();
+  });
+});
+
+describe("a cached analysis that can't be refetched", () => {
+  const QUOTE = "Built the weekly report in Excel";
+
+  function ListWithQuote() {
+    return (
+      <>
+        <Text>{useAnalysis("analysis-1").data?.quote}</Text>
+        <ResumeList />
+      </>
+    );
+  }
+
+  async function renderQuote() {
+    const app = await renderWithApp(ListWithQuote, {
+      api: {
+        "GET /resumes": { items: [RESUME] },
+        "DELETE /resumes/resume-1": {},
+        "GET /analysis/analysis-1": { quote: QUOTE },
+      },
+    });
+    await screen.findByText(QUOTE);
+    app.api.handlers["GET /analysis/analysis-1"] = failWithNetworkError;
+    return app;
+  }
+
+  test("loses the quotes of a deleted resume", async () => {
+    await renderQuote();
+
+    await pressButton(`Delete ${ASSET.name}`);
+    await pressButton("Delete resume");
+    await screen.findByText("Resume deleted");
+
+    expect(screen.queryByText(QUOTE)).toBeNull();
+  });
+
+  test("loses the quotes of a resume that was deleted on another device", async () => {
+    const { api, queryClient } = await renderQuote();
+    api.handlers["GET /resumes"] = { items: [] };
+
+    await act(() => queryClient.invalidateQueries({ queryKey: ["resumes"] }));
+
+    expect(queryClient.getQueryData(["analyses", "analysis-1"])).toBeUndefined();
   });
 });

@@ -1,11 +1,18 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import * as BackgroundTask from "expo-background-task";
+import { Directory } from "expo-file-system";
 import * as TaskManager from "expo-task-manager";
 import { openBrowserAsync } from "expo-web-browser";
 import { openLink } from "../../src/services/links";
 import { phoneServices } from "../../src/services/phone";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-file-system", () => ({ Paths: { cache: "cache" }, Directory: jest.fn() }));
+jest.mock("expo-secure-store", () => ({
+  getItemAsync: async () => "stored-token",
+  setItemAsync: async () => {},
+}));
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
 jest.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1 },
@@ -15,6 +22,26 @@ jest.mock("expo-background-task", () => ({
 }));
 
 afterEach(() => jest.clearAllMocks());
+
+describe("tokenStore", () => {
+  test("reads the token that this installation stored", async () => {
+    await phoneServices.tokenStore.write("stored-token");
+    expect(await phoneServices.tokenStore.read()).toBe("stored-token");
+  });
+
+  test("ignores a token that the keychain kept from an earlier installation", async () => {
+    await AsyncStorage.clear();
+    expect(await phoneServices.tokenStore.read()).toBeNull();
+  });
+});
+
+test("deletePickedFiles deletes the file picker's directory", () => {
+  const directory = { exists: true, delete: jest.fn() };
+  Directory.mockReturnValueOnce(directory);
+  phoneServices.deletePickedFiles();
+  expect(Directory).toHaveBeenCalledWith("cache", "DocumentPicker");
+  expect(directory.delete).toHaveBeenCalledTimes(1);
+});
 
 describe("backgroundSync", () => {
   test("registers a task that runs the sync", async () => {

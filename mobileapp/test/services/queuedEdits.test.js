@@ -12,6 +12,8 @@ import { createQueryClient } from "../../src/services/queryClient";
 import { restoreQueryClient } from "../../src/services/queryPersistence";
 import {
   defineQueuedEdit,
+  QUEUED_EDIT_KEY,
+  QUEUED_EDIT_OPTIONS,
   resumeQueuedEdits,
   syncQueuedEditsInBackground,
 } from "../../src/services/queuedEdits";
@@ -56,6 +58,7 @@ async function renderTags(putHandler) {
   const app = await renderWithApp(Tags, {
     api: { "GET /tags": () => serverTags, "PUT /tags": putHandler },
   });
+  app.queryClient.setMutationDefaults(QUEUED_EDIT_KEY, { ...QUEUED_EDIT_OPTIONS, retryDelay: 20 });
   await act(() => restoreQueryClient(app.queryClient));
   await screen.findByText("saved");
   return app;
@@ -129,6 +132,25 @@ test("a rejected edit is rolled back and explained, and the next one still syncs
   await addBothTags();
   expect(await screen.findByText("Couldn't add that tag. That name is taken.")).toBeOnTheScreen();
   expect(await screen.findByText("saved, second")).toBeOnTheScreen();
+});
+
+test("an edit that always gets a 500 is dropped, and the next one still syncs", async () => {
+  await renderTags((request) =>
+    request.body.tag === "first" ? failWith(500, {})(request) : acceptTag(request),
+  );
+  await addBothTags();
+  expect(await screen.findByText(/Couldn't add that tag/)).toBeOnTheScreen();
+  expect(await screen.findByText("saved, second")).toBeOnTheScreen();
+});
+
+test("edits outlast an outage in which every request gets a 500", async () => {
+  const app = await renderTags(failWith(500, {}));
+  app.api.handlers["GET /me"] = failWith(500, {});
+  await addBothTags();
+  await waitFor(() => expect(app.api.getRequests("PUT /tags").length).toBeGreaterThan(5));
+  app.api.handlers["PUT /tags"] = acceptTag;
+  await screen.findByText("0 unsynced");
+  expect(serverTags).toEqual(["saved", "first", "second"]);
 });
 
 test("edits survive closing the app and a backend that is down on reopening", async () => {

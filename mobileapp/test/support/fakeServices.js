@@ -16,6 +16,7 @@ export function createFakeServices({ token = null } = {}) {
   return {
     apiUrl: "http://api.test",
     shareText: jest.fn(),
+    deletePickedFiles: jest.fn(),
     tokenStore: {
       read: async () => storedToken,
       async write(nextToken) {

@@ -72,7 +72,7 @@ function NoCourses({ query }) {
   }
   if (query.isPaused) return <Text color="muted">Courses will load when you reconnect.</Text>;
   if (!query.error)
-    return <ActivityIndicator aria-label="Loading courses" color={COLORS.primary} />;
+    return <ActivityIndicator accessibilityLabel="Loading courses" color={COLORS.primary} />;
   return (
     <Banner
       tone="warning"

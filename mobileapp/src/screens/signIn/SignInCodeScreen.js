@@ -62,7 +62,7 @@ export function SignInCodeScreen({ route }) {
         <SignInError mutation={requestCode} onRetry={resendCode} />
         {verifyCode.isPending && (
           <ActivityIndicator
-            aria-label="Checking your code"
+            accessibilityLabel="Checking your code"
             color={COLORS.primary}
             style={styles.line}
           />
