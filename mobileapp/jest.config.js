@@ -22,6 +22,11 @@ function createProject(platform) {
     rootDir: __dirname,
     testMatch: ["<rootDir>/test/**/*.test.js"],
     setupFilesAfterEnv: ["<rootDir>/test/support/nativeMocks.js"],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Metro bundles these from source too, and only their source can be loaded lazily.
+      "^react-native-(paper|gesture-handler)$": "react-native-$1/src",
+    },
     transform: {
       ...preset.transform,
       "\\.[jt]sx?$": transformer,
@@ -31,7 +36,7 @@ function createProject(platform) {
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
       "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
       // These builds are CommonJS already, and transforming them slows a cold run.
-      "/node_modules/react-native-(paper|svg|gesture-handler|screens)/lib/commonjs/.*\\.js$",
+      "/node_modules/react-native-(svg|screens)/lib/commonjs/.*\\.js$",
       "/node_modules/(react-native/Libraries/Renderer/implementations/|expo/virtual/streams)",
     ],
   };

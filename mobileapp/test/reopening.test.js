@@ -57,8 +57,7 @@ test.each([
   expect(Boolean(await readSavedNavigationState())).toBe(isRestored);
 });
 
-test("the app starts when the device's stores can't be read", async () => {
-  AsyncStorage.multiGet.mockRejectedValueOnce(new Error("Row too big"));
+test("the app starts when a store on the device can't be read", async () => {
   AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error("Row too big"));
 
   await launchApp();

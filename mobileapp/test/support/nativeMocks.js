@@ -1,8 +1,12 @@
-import { configure } from "@testing-library/react-native";
+import "@testing-library/react-native/dont-cleanup-after-each";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own cleanup yields to timers first, which then update components outside `act`.
+afterEach(() => cleanupAsync());
 
 // Toasts and dialogs then finish animating at once, not on a timer outside `act`.
 jest.spyOn(Platform, "isDisableAnimations", "get").mockReturnValue(true);

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
-import { act, cleanup, render } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { ToastHost } from "../../src/components/ToastHost";
 import { AppProviders } from "../../src/context/AppProviders";
 import { createApp } from "../../src/createApp";
@@ -32,7 +32,6 @@ timeoutManager.setTimeoutProvider({
 });
 
 afterEach(async () => {
-  cleanup();
   hideToast();
   onlineManager.setOnline(true);
   await Promise.all([accountStore.clear(), deviceStore.clear(), AsyncStorage.clear()]);
@@ -95,6 +94,6 @@ export async function launchApp({
   const api = installFakeApi({ "GET /me": TEST_USER, ...handlers });
   const App = createApp({ ...createFakeServices({ token }), ...services });
   render(<App />);
-  await act(async () => {});
+  await screen.findAllByRole("heading");
   return { api };
 }

@@ -1,33 +1,41 @@
 const { createHash } = require("node:crypto");
 const { readFileSync } = require("node:fs");
+const path = require("node:path");
 const babelJest = require("babel-jest");
 
-// As they load, these packages set up globals and the files of support/ register Jest hooks.
-const EAGER_IMPORT_PATTERN = /^(expo|expo-asset|expo-task-manager)$|\/support\//;
+const TEST_DIRECTORY = path.dirname(__dirname);
 const TRANSFORMER_HASH = createHash("sha1").update(readFileSync(__filename)).digest("hex");
+// These packages set up globals as they load.
+const EAGER_PACKAGES = ["expo", "expo-asset", "expo-task-manager"];
 
-const PRESET_OPTIONS = {
-  // A test file then transforms and loads only the modules that it uses.
-  lazyImports: (specifier) => !EAGER_IMPORT_PATTERN.test(specifier),
-  // Reanimated's mock runs worklets as plain functions.
-  worklets: false,
-  reanimated: false,
-  disableDeepImportWarnings: true,
-};
-
+// Jest caches by project, so it would transform each file once for each platform.
 const resultsByPath = new Map();
 
-/** babel-jest for one `platform`. Jest caches by project, so this shares results between the two. */
-exports.createTransformer = ({ platform }) => {
-  const transformer = babelJest.createTransformer({
-    presets: [["babel-preset-expo", PRESET_OPTIONS]],
+function createBabelTransformer(platform, isLazy) {
+  const presetOptions = {
+    lazyImports: (specifier) => isLazy && !EAGER_PACKAGES.includes(specifier),
+    // Reanimated's mock runs worklets as plain functions.
+    worklets: false,
+    reanimated: false,
+    disableDeepImportWarnings: true,
+  };
+  return babelJest.createTransformer({
+    presets: [["babel-preset-expo", presetOptions]],
     caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
   });
+}
+
+/** babel-jest for one `platform`. Outside test/, a module loads only when it is first used. */
+exports.createTransformer = ({ platform }) => {
+  const eagerTransformer = createBabelTransformer(platform, false);
+  const lazyTransformer = createBabelTransformer(platform, true);
 
   function processSource(source, filePath, options) {
+    const transformer = filePath.startsWith(TEST_DIRECTORY) ? eagerTransformer : lazyTransformer;
     // Outside a release build, this variable is all that the preset inlines by platform.
-    if (source.includes("EXPO_OS")) return transformer.process(source, filePath, options);
-    if (resultsByPath.get(filePath)?.source !== source) {
+    const isReusable =
+      resultsByPath.get(filePath)?.source === source && !source.includes("EXPO_OS");
+    if (!isReusable) {
       resultsByPath.set(filePath, {
         source,
         result: transformer.process(source, filePath, options),
@@ -37,7 +45,7 @@ exports.createTransformer = ({ platform }) => {
   }
 
   return {
-    getCacheKey: (...parameters) => transformer.getCacheKey(...parameters) + TRANSFORMER_HASH,
+    getCacheKey: (...parameters) => eagerTransformer.getCacheKey(...parameters) + TRANSFORMER_HASH,
     process: processSource,
   };
 };
