@@ -22,7 +22,10 @@ export default defineConfig([
     },
   },
   { ignores: APP_FILES, languageOptions: { globals: globals.node } },
-  { files: ["**/*.config.js"], languageOptions: { globals: globals.node } },
+  {
+    files: ["**/*.config.js", "mobileapp/test/support/transformer.js"],
+    languageOptions: { globals: globals.node },
+  },
   { files: ["mobileapp/test/**"], languageOptions: { globals: globals.jest } },
   { files: ["backend/src/**", "mobileapp/src/**", "rules/*.js"], rules: { "no-console": "error" } },
   {
