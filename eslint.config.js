@@ -19,6 +19,8 @@ export default defineConfig([
       "no-nested-ternary": "error",
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",
+      // Text for users has straight apostrophes, in JSX as in the server's messages.
+      "react/no-unescaped-entities": ["error", { forbid: [">", "}"] }],
     },
   },
   { ignores: APP_FILES, languageOptions: { globals: globals.node } },

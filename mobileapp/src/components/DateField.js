@@ -1,3 +1,4 @@
+import { formatMonth } from "@stepwell/rules/months.js";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import Calendar from "lucide-react-native/icons/calendar";
@@ -8,6 +9,7 @@ import { parseTypedDate } from "../utils/typedDate";
 import { Chip, ChipGroup } from "./Chip";
 import { TextField } from "./TextField";
 
+const ISO_MONTH = /^\d{4}-(0[1-9]|1[0-2])$/;
 const AMBIGUOUS_MESSAGE = "Which date do you mean?";
 const UNREADABLE_MESSAGE = "Enter a real date with its day, month and year.";
 
@@ -17,6 +19,7 @@ function convertTextToValue(text) {
 }
 
 function convertValueToText(value) {
+  if (ISO_MONTH.test(value)) return formatMonth(value);
   return parseTypedDate(value).includes(value) ? formatDate(value) : value;
 }
 

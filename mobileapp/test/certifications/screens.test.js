@@ -48,6 +48,21 @@ test("choosing a known name adds its skills to those already linked", async () =
   );
 });
 
+test("a certification from the catalog starts with its skills linked", async () => {
+  await renderWithApp(CertificationFormScreen, {
+    api: { "GET /courses/course-1": { skills: SUGGESTION.skills } },
+    params: { courseId: "course-1", name: "BLS", issuer: "Example Association" },
+  });
+  expect(await screen.findByRole("button", { name: "Remove CPR" })).toBeOnTheScreen();
+});
+
+test("discarding typed changes asks first", async () => {
+  await renderFormFromResume();
+  fireEvent.changeText(screen.getByLabelText("Issued by"), "Example Board");
+  fireEvent.press(await screen.findByText("Discard changes"));
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
 test("an expiry before the issue date is refused", async () => {
   const { saveButton } = await renderFormFromResume();
   fireEvent.changeText(screen.getByLabelText("Expiry date (optional)"), "20 May 2023");

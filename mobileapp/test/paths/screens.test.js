@@ -101,7 +101,7 @@ test("after a downgrade a tick offers the upgrade instead", async () => {
 test("finishing a skill's steps invites a test of it", async () => {
   const { onNavigate } = await renderPath({ path: { steps: [{ ...STEP, done: true }] } });
 
-  fireEvent.press(await screen.findByText("Test me"));
+  fireEvent.press(await screen.findByText("Test this skill"));
 
   expect(onNavigate).toHaveBeenCalledWith("Assessment", { skillId: "sql" });
 });
@@ -112,7 +112,7 @@ test("a skill whose level has since changed gets no invitation", async () => {
     api: { "GET /inventory": { items: [{ skillId: "sql", level: 40 }] } },
   });
 
-  expect(screen.queryByText("Test me")).toBeNull();
+  expect(screen.queryByText("Test this skill")).toBeNull();
 });
 
 test("a retired course offers a replacement", async () => {
@@ -127,6 +127,34 @@ test("a required licence that has no step is called out", async () => {
   await renderPath({ path: { omittedCredentials: [{ name: "RN license", importance: 3 }] } });
 
   expect(screen.getByText(/The job also requires: RN license/)).toBeOnTheScreen();
+});
+
+test("a required degree that the user lacks is called out", async () => {
+  const degree = { kind: "degree", name: "Master's degree", importance: 3, status: "not_found" };
+  await renderPath({ api: { "GET /analysis/analysis-1": { credentials: [degree] } } });
+
+  expect(await screen.findByText(/The job also requires: Master's degree/)).toBeOnTheScreen();
+});
+
+test("a path whose only price is unknown does not read as free", async () => {
+  const course = { ...COURSE, pricing: "unknown", cost: null };
+  await renderPath({ path: { steps: [{ ...STEP, course }] } });
+
+  expect(screen.getByLabelText("Unknown total cost")).toBeOnTheScreen();
+});
+
+test("a finished certification step opens the form with its details", async () => {
+  const steps = [{ ...STEP, kind: "certification", done: true }];
+  const { onNavigate } = await renderPath({ path: { steps } });
+  fireEvent.press(screen.getByText("SQL Basics"));
+
+  fireEvent.press(screen.getByText("Add it to my certifications"));
+
+  expect(onNavigate).toHaveBeenCalledWith("CertificationForm", {
+    courseId: "course-1",
+    name: "SQL Basics",
+    issuer: "Open School",
+  });
 });
 
 test("an analysis that has a path opens it", async () => {

@@ -59,7 +59,7 @@ test("a named step sets the level", async () => {
   fireEvent.press(screen.getByText("Set my level"));
 
   fireEvent.press(screen.getByRole("radio", { name: "Basic" }));
-  fireEvent.press(screen.getByText("Save my level"));
+  fireEvent.press(screen.getByText("Save level"));
 
   await waitFor(() =>
     expect(api.getRequests("PATCH /inventory")[0].body.skills).toEqual([

@@ -18,10 +18,10 @@ const RESUME = {
 };
 const SAVE_ROUTE = "PUT /resumes/resume-1/skills";
 
-function renderReview() {
+function renderReview(resume = RESUME) {
   return renderWithApp(ResumeReviewScreen, {
     params: { resumeId: RESUME.id },
-    api: { "GET /resumes/resume-1": RESUME, [SAVE_ROUTE]: RESUME },
+    api: { "GET /resumes/resume-1": resume, [SAVE_ROUTE]: resume },
   });
 }
 
@@ -86,6 +86,33 @@ describe("the review", () => {
     await pressButton("Save");
 
     expect(await screen.findByText("This is before the start")).toBeOnTheScreen();
+  });
+});
+
+describe("an implied skill", () => {
+  const [excel] = RESUME.skills;
+  const impliedSkill = {
+    ...excel,
+    skillId: "spreadsheets",
+    name: "Spreadsheets",
+    impliedBy: ["excel"],
+  };
+  const resume = { ...RESUME, skills: [excel, impliedSkill] };
+
+  test("has a row only once its section is expanded", async () => {
+    await renderReview(resume);
+    await screen.findByText("Excel");
+    expect(screen.queryByLabelText(/^Spreadsheets, level/)).toBeNull();
+
+    await pressButton(/1 skill implied/);
+
+    expect(await screen.findByLabelText(/^Spreadsheets, level/)).toBeOnTheScreen();
+  });
+
+  test("is saved while its section is collapsed", async () => {
+    const { api } = await renderReview(resume);
+
+    expect(await saveSkills(api)).toContainEqual({ skillId: "spreadsheets", level: 80 });
   });
 });
 

@@ -8,7 +8,7 @@ export function AnalysisNotices({ analysis }) {
   if (analysis.isFrozen) {
     return (
       <Banner
-        message="These are your last numbers. They’ll follow your skills again once you save a resume."
+        message="These are your last numbers. They'll follow your skills again once you save a resume."
         action={{ label: "Add a resume", onPress: startAnalysis }}
       />
     );

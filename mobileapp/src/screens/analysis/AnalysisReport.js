@@ -47,13 +47,13 @@ export function AnalysisReport({ analysis }) {
       />
       <NameListSection
         title="Add to your resume"
-        description="You have these and the job asks for them, but your resume doesn’t say so."
+        description="You have these and the job asks for them, but your resume doesn't say so."
         records={analysis.items.filter((item) => item.isResumeTip).map(getBestSkill)}
         icon={Plus}
       />
       <NameListSection
         title="Qualities they look for"
-        description="These aren’t scored. Have an example of each ready for the interview."
+        description="These aren't scored. Have an example of each ready for the interview."
         records={analysis.qualities}
         tone="neutral"
       />

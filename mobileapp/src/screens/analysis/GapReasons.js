@@ -34,7 +34,7 @@ export function GapReasons({ item, isFrozen = false }) {
       {closeSkill && (
         <Banner
           icon={Lightbulb}
-          message={`You know ${closeSkill.name} (level ${closeSkill.level}). It’s close, so you have a head start.`}
+          message={`You know ${closeSkill.name} (level ${closeSkill.level}). It's close, so you have a head start.`}
         />
       )}
     </View>

@@ -12,7 +12,7 @@ function getHeadline(analysis) {
   if (gapCount === 0) {
     return {
       figure: "No gaps",
-      caption: "in this job’s skills",
+      caption: "in this job's skills",
       outlook: `You have all ${counts.have}`,
     };
   }

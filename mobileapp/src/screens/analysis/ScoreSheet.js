@@ -20,7 +20,7 @@ const EXPLANATIONS = [
   {
     icon: Clock,
     title: "Hours are an estimate",
-    subtitle: "We allow an hour and a half of study and practice for each point you’re short.",
+    subtitle: "We allow an hour and a half of study and practice for each point you're short.",
   },
   {
     icon: GraduationCap,

@@ -1,5 +1,6 @@
-import { NotFoundState, QueryView, Screen } from "../../components";
+import { NotFoundState, QueryView, Screen, Skeleton } from "../../components";
 import { useCertifications } from "../../hooks/useCertifications";
+import { useCourse } from "../../hooks/useCourses";
 import { CertificationForm } from "./CertificationForm";
 
 const ADD_TITLE = "Add a certification";

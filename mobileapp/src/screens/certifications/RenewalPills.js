@@ -18,7 +18,7 @@ function getStatusPill({ status, daysLeft }, expiresOn) {
     case "expiring":
       return { tone: "warning", icon: Clock, label: `Expires ${formatDaysLeft(daysLeft)}` };
     case "valid":
-      return { tone: "success", icon: CircleCheck, label: `Valid to ${formatDate(expiresOn)}` };
+      return { tone: "success", icon: CircleCheck, label: `Valid until ${formatDate(expiresOn)}` };
     default:
       return { tone: "success", icon: CircleCheck, label: "Doesn't expire" };
   }

@@ -86,7 +86,7 @@ function SuggestionList({ suggestions }) {
   return (
     <EaseIn>
       <Text variant="caption" color="muted">
-        Written by AI. Use a line only if it’s true of you.
+        Written by AI. Use a line only if it's true of you.
       </Text>
       {suggestions.map(({ before, after }, index) => (
         <Card key={before}>

@@ -33,7 +33,7 @@ export function AnalysisList() {
         <EmptyState
           icon={Target}
           title="No jobs yet"
-          message="Compare your resume with a job to see what you have and what’s missing."
+          message="Compare your resume with a job to see what you have and what's missing."
           action={{ label: "Start an analysis", onPress: startAnalysis }}
         />
       }

@@ -61,7 +61,7 @@ export function GoalForm({ goal = {} }) {
         control={control}
         name="title"
         label="Title"
-        placeholder="Such as Lead my own team"
+        placeholder="Such as “Lead a team”"
         maxLength={MAX_TITLE_LENGTH}
       />
       <ControlledField

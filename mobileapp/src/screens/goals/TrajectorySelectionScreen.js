@@ -42,7 +42,7 @@ export function TrajectorySelectionScreen({ navigation }) {
         <>
           {selectedIds.length === MAX_COMPARED_COUNT && (
             <Text centered variant="caption" color="muted">
-              That’s three. Untick one to pick another.
+              That's three. Uncheck one to pick another.
             </Text>
           )}
           <Button

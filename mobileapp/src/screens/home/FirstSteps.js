@@ -24,7 +24,7 @@ const STAGES = {
   },
   review: {
     doneCount: 0,
-    title: "We’ve read your resume",
+    title: "We've read your resume",
     caption: "Check the skills we found, and save them",
     button: { icon: ListChecks, label: "Check your skills" },
   },

@@ -15,7 +15,7 @@ export const INTRO_CARDS = [
   },
   {
     title: "Your resume and your data stay yours",
-    body: "It’s stored encrypted, and we never sell your data. You can delete a resume, or your whole account, whenever you like.",
+    body: "It's stored encrypted, and we never sell your data. You can delete a resume, or your whole account, whenever you like.",
     Illustration: PrivacyIllustration,
   },
 ];

@@ -58,7 +58,12 @@ export function InventorySheet({ entry, onClose }) {
       onClose={onClose}
       footer={
         <ButtonPair>
-          <Button variant="tonal" label="Set my level" onPress={() => setMode("setLevel")} />
+          <Button
+            requiresNetwork
+            variant="tonal"
+            label="Set my level"
+            onPress={() => setMode("setLevel")}
+          />
           <Button requiresNetwork label="Test this skill" onPress={openAssessment} />
         </ButtonPair>
       }

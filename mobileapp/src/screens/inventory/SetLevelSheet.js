@@ -17,7 +17,7 @@ export function SetLevelSheet({ skill, onClose }) {
   const saveButton = (
     <Button
       requiresNetwork
-      label="Save my level"
+      label="Save level"
       loading={setLevels.isPending}
       onPress={() =>
         setLevels.mutate([{ skillId: skill.skillId, level }], { onSuccess: handleSaved })

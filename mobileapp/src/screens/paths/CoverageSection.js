@@ -56,7 +56,7 @@ function PlannedGaps({ gaps }) {
       </ListCard>
       {gaps.some((gap) => gap.coverage === "partial") && (
         <Text variant="caption" color="muted">
-          “A start” won’t close the gap by itself. The rest comes from using the skill.
+          “A start” won't close the gap by itself. The rest comes from using the skill.
         </Text>
       )}
     </>

@@ -17,7 +17,7 @@ export function LevelPrompt({ skill, onDismiss }) {
       <ChipGroup>
         <Chip label="Set my level" onPress={() => setIsSettingLevel(true)} />
         <Chip
-          label="Test me"
+          label="Test this skill"
           onPress={() => navigation.navigate("Assessment", { skillId: skill.skillId })}
         />
         <Chip label="Skip" onPress={onDismiss} />

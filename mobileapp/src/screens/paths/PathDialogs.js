@@ -16,7 +16,7 @@ export function RebuildPathDialog({ summary, onClose }) {
   return (
     <ConfirmDialog
       title="Plan this path again?"
-      message="Steps that you've ticked or chosen yourself stay. The rest are planned again from today's levels and preferences."
+      message="Steps that you've finished or chosen yourself stay. The rest are planned again from today's levels and preferences."
       confirmLabel="Plan it again"
       requiresNetwork
       loading={isSyncing || rebuildPath.isPending}
@@ -31,7 +31,7 @@ export function DeletePathDialog({ summary, onClose }) {
   return (
     <ConfirmDialog
       title="Delete this path?"
-      message={`All the steps for “${summary.title}” will be deleted, ticked ones too. You keep your XP and your streak.`}
+      message={`All the steps for “${summary.title}” will be deleted, finished ones too. You keep your XP and your streak.`}
       confirmLabel="Delete"
       destructive
       requiresNetwork

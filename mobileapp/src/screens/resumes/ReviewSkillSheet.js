@@ -26,7 +26,7 @@ export function ReviewSkillSheet({ skill, onChangeLevel, onRemove, onClose }) {
     >
       <LevelPicker value={level} onChange={onChangeLevel} />
       <Divider />
-      <SectionLabel>Why it’s on your list</SectionLabel>
+      <SectionLabel>Why it's on your list</SectionLabel>
       <Text variant="bodyStrong">{reason}</Text>
       {evidence.map((quote, index) => (
         <Quote key={index} {...quote} />

@@ -14,7 +14,7 @@ export function UploadIntro() {
             Use the resume you have
           </Text>
           <Text centered color="onDarkMuted">
-            Any layout and any line of work, in English. A scan or a photo won’t work.
+            Any layout and any line of work, in English. A scan or a photo won't work.
           </Text>
         </HeroCard>
       </EaseIn>

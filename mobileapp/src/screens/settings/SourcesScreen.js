@@ -31,7 +31,7 @@ const TOPICS = [
   {
     icon: Route,
     title: "Time to promotion",
-    text: "Medians worked out from public, anonymised LiveCareer resumes. They count only people who did move up, so the real wait is often longer.",
+    text: "Medians worked out from public, anonymized LiveCareer resumes. They count only people who did move up, so the real wait is often longer.",
   },
   {
     icon: Tags,

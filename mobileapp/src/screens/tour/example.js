@@ -146,7 +146,7 @@ export function buildExampleConversation() {
     {
       question: "I lead a front desk team. Could I manage a clinic?",
       reply: [
-        `You’re **${EXAMPLE_ANALYSIS.readiness}% ready** today.`,
+        `You're **${EXAMPLE_ANALYSIS.readiness}% ready** today.`,
         `Start with **${name.toLowerCase()}**: about ${estHours} hours takes you to ${readinessIfClosed}%.`,
       ].join("\n\n"),
     },

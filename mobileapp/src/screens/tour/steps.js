@@ -12,7 +12,7 @@ export const TOUR_STEPS = [
   {
     tab: "Gaps",
     title: "Gaps: skill by skill",
-    body: "Each bar sets your level against the job’s, with the hours to close the gap.",
+    body: "Each bar sets your level against the job's, with the hours to close the gap.",
     action: "Tap a skill to see why",
     Example: GapsExample,
   },
