@@ -21,7 +21,9 @@ const TOAST_CONFIG = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const bottomOffset = Math.max(insets.bottom, SPACING.lg) + FOOTER_CLEARANCE;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  return (
+    <Toast config={TOAST_CONFIG} type="notice" position="bottom" bottomOffset={bottomOffset} />
+  );
 }
 
 function Notice({ message, icon, action, isError, onHide }) {

@@ -15,7 +15,6 @@ let queuedToasts = [];
  */
 export function showToast(message, { icon, action, isError = false } = {}) {
   const toast = {
-    type: "notice",
     text1: message,
     props: { icon, action, isError },
     visibilityTime: action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS,

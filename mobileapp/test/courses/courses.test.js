@@ -40,7 +40,7 @@ function renderGapCourses(items) {
 
 test("a gap's course opens in the in-app browser", async () => {
   await renderGapCourses([COURSE]);
-  fireEvent.press(await screen.findByLabelText("Open First queries at Open School"));
+  fireEvent.press(await screen.findByLabelText("Open First queries on Open School"));
   expect(openBrowserAsync).toHaveBeenCalledWith(COURSE.url, expect.anything());
 });
 
