@@ -1,6 +1,6 @@
 import { getBestSkill, selectItems, shouldLeadWithPriorities } from "@stepwell/rules/analysis.js";
 import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
+import FileText from "lucide-react-native/icons/file-text";
 import { useState } from "react";
 import { EaseIn, OneTimeHint } from "../../components";
 import { AnalysisNotices } from "./AnalysisNotices";
@@ -49,7 +49,7 @@ export function AnalysisReport({ analysis }) {
         title="Add to your resume"
         description="You have these and the job asks for them, but your resume doesn't say so."
         records={analysis.items.filter((item) => item.isResumeTip).map(getBestSkill)}
-        icon={Plus}
+        icon={FileText}
       />
       <NameListSection
         title="Qualities they look for"
