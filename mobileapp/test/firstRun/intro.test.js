@@ -68,7 +68,7 @@ test("Back on the tour's first step returns to the last card", async () => {
 
 test("“I already have an account” opens sign-in, on the next launch too", async () => {
   await launchNewInstall();
-  await pressButton("I already have an account");
+  fireEvent.press(screen.getByRole("button", { name: "I already have an account" }));
   await screen.findByText("Welcome to Stepwell");
   screen.unmount();
 

@@ -16,8 +16,19 @@ import { createFakeServices, TEST_USER } from "./fakeServices";
 
 const Stack = createNativeStackNavigator();
 
-// react-query notifies components from a timer, outside the test's own `act` calls.
-notifyManager.setNotifyFunction((notify) => act(notify));
+let isInsideAct = false;
+
+async function runInAct(callback) {
+  isInsideAct = true;
+  try {
+    await act(async () => callback());
+  } finally {
+    isInsideAct = false;
+  }
+}
+
+// react-query notifies components from a timer. A second `act` would end a pending one early.
+notifyManager.setNotifyFunction((notify) => (isInsideAct ? notify() : act(notify)));
 
 // Its garbage-collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
@@ -38,7 +49,7 @@ afterEach(async () => {
 });
 
 export function setOffline(isOffline) {
-  return act(async () => onlineManager.setOnline(!isOffline));
+  return runInAct(() => onlineManager.setOnline(!isOffline));
 }
 
 /**
@@ -76,7 +87,7 @@ export async function renderWithApp(subject, { api: handlers, user = {}, params,
       <ToastHost />
     </AppProviders>,
   );
-  await act(async () => {});
+  await runInAct(() => {});
   return { api, onNavigate, queryClient, session, services: allServices };
 }
 
