@@ -2,7 +2,7 @@
 import { randomUUID } from "node:crypto";
 import { newCertificationSchema } from "@stepwell/rules/schemas/certifications.js";
 import { addMonths } from "date-fns/addMonths";
-import { formatISO } from "date-fns/formatISO";
+import { formatLocalDate } from "../../backend/src/localDates.js";
 import * as analyses from "../../backend/src/modules/analyses/analyses.service.js";
 import * as assessments from "../../backend/src/modules/assessments/assessments.service.js";
 import * as certifications from "../../backend/src/modules/certifications/certifications.service.js";
@@ -15,10 +15,6 @@ import * as resumes from "../../backend/src/modules/resumes/resumes.service.js";
 import * as targetJobs from "../../backend/src/modules/targetJobs/targetJobs.service.js";
 import * as users from "../../backend/src/modules/users/users.service.js";
 import { buildAnswers } from "../languageModel/answers.js";
-
-export function formatLocalDate(date) {
-  return formatISO(date, { representation: "date" });
-}
 
 export async function createPremiumUser(context, email) {
   const user = await users.findOrCreateUser(context, { email });
