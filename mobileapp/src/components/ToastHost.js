@@ -1,6 +1,6 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { CENTERED_COLUMN, COLORS, RADIUS, SHADOWS, SPACING, TONES } from "../constants/theme";
@@ -21,8 +21,19 @@ const TOAST_CONFIG = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const bottomOffset = Math.max(insets.bottom, SPACING.lg) + FOOTER_CLEARANCE;
+  // The library avoids only iOS's keyboard, and Android's doesn't resize an edge-to-edge window.
   return (
-    <Toast config={TOAST_CONFIG} type="notice" position="bottom" bottomOffset={bottomOffset} />
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.layer}>
+        <Toast
+          config={TOAST_CONFIG}
+          type="notice"
+          position="bottom"
+          bottomOffset={bottomOffset}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -54,6 +65,7 @@ function Notice({ message, icon, action, isError, onHide }) {
 }
 
 const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: "box-none" },
   column: { ...CENTERED_COLUMN, paddingHorizontal: SPACING.sm },
   // The controls under a toast must keep working.
   passThrough: { pointerEvents: "none" },
