@@ -42,4 +42,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: PLATFORMS.map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: PLATFORMS.map(createProject),
+  // Each further worker would resolve, transform and compile React Native again.
+  maxWorkers: 1,
+  testTimeout: 60_000,
+};
