@@ -5,7 +5,7 @@ import { createRefusal } from "./refusals.js";
 
 export const PDF_MIME = "application/pdf";
 export const DOCX_MIME = "application/vnd.openxmlformats-officedocument.wordprocessingml.document";
-export const TEXT_MIME = "text/plain";
+const TEXT_MIME = "text/plain";
 
 const SAMPLE_BYTES = 1024;
 const MAX_CONTROL_CHARACTER_SHARE = 0.02;

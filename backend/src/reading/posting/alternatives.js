@@ -1,5 +1,5 @@
-import { compilePhrases, compileSuffixes, splitWords } from "./phrases.js";
-import { findParentheses, getTextAfter, getTextBefore, maskRanges } from "./ranges.js";
+import { compilePhrases, compileSuffixes, splitWords } from "../phrasePatterns.js";
+import { findParentheses, getTextAfter, getTextBefore, maskRanges } from "../ranges.js";
 
 const MAX_ITEM_WORDS = 4;
 const CUE_DISTANCE = 50;

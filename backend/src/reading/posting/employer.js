@@ -1,7 +1,7 @@
 import { findRegion } from "../regions.js";
 import { createWordSet } from "../skills/wordSet.js";
 import { classifyHeading } from "./headings.js";
-import { compilePhrases, splitWords } from "./phrases.js";
+import { compilePhrases, splitWords } from "../phrasePatterns.js";
 import { hasRoleNoun } from "./vocabulary/titles.js";
 
 const NAME_WORD = "\\d?\\p{Ll}{0,3}\\p{Lu}[\\p{L}\\d&'’-]{0,30}(?:\\.\\p{L}{2,3}\\b)?";
@@ -14,7 +14,7 @@ const EMPLOYER_PATTERNS = [
   `^(?:About|More [Aa]bout) ${NAME}:?$`,
   `(?:^|\\. )${NAME}${LEGAL_FORM} (?:is (?:currently )?(?:seeking|hiring|looking for)|seeks)\\b`,
   `(?:^|\\. )${NAME}${LEGAL_FORM} is (?:proud to be )?an [Ee]qual`,
-  `(?:^|\\. )(?:Here a|A)t ${NAME}, (?:we|our|you)`,
+  `(?:^|\\. )(?:Here a|A)t ${NAME}, (?:we|our|you|an? |every)`,
   `^(?:Why [Jj]oin|Why [Ww]ork (?:at|for)|Life at|Working at) ${NAME} ?[?:]?$`,
   `^${NAME}${LEGAL_FORM} is (?:an?|the|building|on a mission) `,
   `^(?:Hi, w|W)e(?:['’]re| are) ${NAME} ?[!,.]`,

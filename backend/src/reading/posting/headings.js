@@ -1,5 +1,5 @@
-import { compilePhrases, countWords, splitWords } from "./phrases.js";
-import { findRanges } from "./ranges.js";
+import { compilePhrases, countWords, splitWords } from "../phrasePatterns.js";
+import { findRanges } from "../ranges.js";
 import { HEADING_KEYWORDS, HEADING_MODIFIERS, SECTION_PATTERNS } from "./vocabulary/headings.js";
 import { startsWithDutyVerb } from "./vocabulary/openers.js";
 
@@ -18,8 +18,12 @@ const SKILLS_WORD = compilePhrases(
 );
 const SECOND_PERSON_START = /^(?:you|ideally|the (?:ideal|right|successful)|our ideal|we)\b/i;
 const CONDITIONAL_END = /\b(?:if|if you|if you (?:also )?(?:have|are)|will have|will|who)\W{0,3}$/i;
-const STATEMENT_END = /(?:[^.]\.| (?:preferred|required|desired|a plus)|^preferred\))$/;
+const STATEMENT_END =
+  /(?:[^.]\.|(?<! but not) (?:preferred|required|desired|a plus)|^preferred\))$/;
 const OBJECT_PREPOSITION = /\b(?:experience|knowledge|skills?|background) (?:with|in|of|using)\b/i;
+/** "(Nice to have) Experience in retail" */
+const TAGGED_STATEMENT = /^\([^()]+\) \S+ \S/;
+const COMMA_AFTER_IDEAL = /(?<=^ideal(?:ly)?),/i;
 const REQUIRED_AND_PREFERRED =
   /\b(?:required|minimum|qualifications|requirements) ?(?:and|&|\/|or) ?(?:preferred|desired)\b/i;
 
@@ -32,7 +36,11 @@ const REQUIRED_AND_PREFERRED =
  */
 export function classifyHeading(text, isMarked = false) {
   if (text.length < MIN_HEADING_LENGTH || text.length > MAX_HEADING_LENGTH) return null;
-  const heading = text.replace(DECORATION, "").replace(REQUIRED_AND_PREFERRED, "Required");
+  if (TAGGED_STATEMENT.test(text)) return null;
+  const heading = text
+    .replace(DECORATION, "")
+    .replace(COMMA_AFTER_IDEAL, "")
+    .replace(REQUIRED_AND_PREFERRED, "Required");
   const isFormatted = isMarked || hasHeadingFormat(heading);
   if (!isFormatted && STATEMENT_END.test(heading)) return null;
 

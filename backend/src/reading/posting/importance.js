@@ -1,14 +1,29 @@
 import { IMPORTANCE } from "@stepwell/rules/levels.js";
 import { createWordSet } from "../skills/wordSet.js";
-import { buildAlternation, compilePhrases, compileSuffixes, splitWords } from "./phrases.js";
-import { findParentheses, maskRanges } from "./ranges.js";
+import {
+  buildAlternation,
+  compilePhrases,
+  compileSuffixes,
+  parseList,
+  splitWords,
+} from "../phrasePatterns.js";
+import { findParentheses, maskRanges } from "../ranges.js";
 import { isQualification } from "./statements/statements.js";
+import { KNOWLEDGE_CUE } from "./terms/askedPhrases.js";
 
 const IMPORTANCE_BY_KIND = {
   required: IMPORTANCE.mustHave,
   title: IMPORTANCE.mustHave,
   preferred: IMPORTANCE.niceToHave,
 };
+
+const MERIT_NOUNS = ["plus", "bonus", "asset", "advantage"];
+const MERIT_ADJECTIVES = parseList(
+  "added, big, definite, distinct, great, huge, major, significant, strong",
+);
+const EMPHASIZED_MERITS = MERIT_ADJECTIVES.flatMap((adjective) =>
+  MERIT_NOUNS.map((noun) => `${adjective} ${noun}`),
+);
 
 /** A `forward` cue weighs the rest of its clause; any other weighs the clause up to it. */
 const CUES = [
@@ -17,7 +32,8 @@ const CUES = [
     isForward: true,
     pattern: compilePhrases(
       `
-        ideally, preferably, preferrably, preference for, preference to,
+        ideally, preferably, preferrably, preference for, preference to, preference of,
+        preference on, preference may be given, prefers,
         preference will be given, prefer, preference given, preference is given, bonus if,
         bonus for, bonus point*, extra points, plus if, even better, great if,
         willing* to learn, eager* to learn, desire to learn, open* to learning, interest in,
@@ -29,10 +45,9 @@ const CUES = [
     importance: IMPORTANCE.niceToHave,
     pattern: compilePhrases(
       `
-        preferred, preferable, desired, desirable, a plus, big plus, huge plus, strong plus,
-        major plus, definite plus, significant plus, great plus, is plus, pluses, plusses,
-        a bonus, big bonus, added bonus, an asset, strong asset, an advantage, added advantage,
-        strong advantage, distinct advantage, advantageous, beneficial, is helpful, be helpful,
+        preferred, prefered, preferable, desired, desirable, a plus, is plus, pluses, plusses,
+        a bonus, an asset, an advantage, ${EMPHASIZED_MERITS.join(",")},
+        advantageous, beneficial, is helpful, be helpful, very helpful,
         are helpful, helpful but, experience helpful, is useful, is ideal, be ideal, be great,
         nice to have*, good to have, highly valued, is valued, is welcome, appreciated,
         optional, not required, not necessary, not essential, not mandatory, not a must,
@@ -41,6 +56,8 @@ const CUES = [
       "g",
     ),
   },
+  // "Delivery driving helpful", but not "courteous and helpful".
+  { importance: IMPORTANCE.niceToHave, pattern: /(?<!,| and) helpful(?=[.!]?$)/gi },
   {
     importance: IMPORTANCE.mustHave,
     pattern: compilePhrases("required, mandatory, a must, is essential, are essential", "g"),
@@ -60,6 +77,8 @@ const CLAUSE_BOUNDARY = new RegExp(
 );
 /** "Strong SQL, Python a plus": one comma and no conjunction is two clauses, not a list. */
 const LAST_ITEM = /^[^,]+, (?=(?:(?!\b(?:and|or|etc)\b)[^,])+$)/i;
+/** "Expertise in SQL, knowledge of R, Python experience a plus": each item is a clause. */
+const OWN_CLAUSE = /^(?!and |or )\S+(?: \S+)? (?:experience|knowledge) (?:is )?$/i;
 const FILLER_WORDS = createWordSet("a be but highly is it itd its strongly would");
 
 /**
@@ -98,6 +117,8 @@ function findParenthesisScopes(text, { start, end }) {
   const cues = findCues(content);
   if (cues.length === 0) return [];
   if (!hasOnlyFillerWords(maskRanges(content, cues))) return findClauseScopes(content, start + 1);
+  // "(Nice to have) Experience in retail"
+  if (start === 0) return [{ start, end: text.length, importance: cues[0].importance }];
 
   const preceding = text.slice(0, start);
   const coversClause = text.length - end < 2 && findCues(preceding).length === 0;
@@ -134,7 +155,11 @@ function hasOnlyFillerWords(text) {
 }
 
 function getSubjectOffset(subject, cue) {
-  return cue.importance === IMPORTANCE.niceToHave ? (LAST_ITEM.exec(subject)?.[0].length ?? 0) : 0;
+  if (cue.importance !== IMPORTANCE.niceToHave) return 0;
+  const lastItem = subject.split(", ").at(-1);
+  const offset = subject.length - lastItem.length;
+  const isOwnClause = OWN_CLAUSE.test(lastItem) && KNOWLEDGE_CUE.test(subject.slice(0, offset));
+  return isOwnClause || LAST_ITEM.test(subject) ? offset : 0;
 }
 
 function findCues(text) {

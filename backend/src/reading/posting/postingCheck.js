@@ -2,7 +2,7 @@ import { MAX_POSTING_LENGTH } from "@stepwell/rules/limits.js";
 import { formatCount } from "@stepwell/rules/text.js";
 import { assertEnglish } from "../language.js";
 import { ReadingError } from "../readingError.js";
-import { compilePhrases, compilePrefixes } from "./phrases.js";
+import { compilePhrases, compilePrefixes } from "../phrasePatterns.js";
 import { MAX_NOTE_LENGTH } from "./statements/statements.js";
 import { isDutyVerb } from "./vocabulary/openers.js";
 import { hasRoleNoun } from "./vocabulary/titles.js";

@@ -27,7 +27,7 @@ export function readPosting(posting, taxonomy) {
   const sections = splitIntoSections(lines, title);
   const statements = annotateStatements(
     findStatements(sections, { title, employer }),
-    employer,
+    { employer, title, role },
     taxonomy,
   );
   assertPosting({ lines, title, statements });

@@ -1,5 +1,5 @@
 import { classifyHeading, hasHeadingFormat, splitLabel } from "./headings.js";
-import { countWords } from "./phrases.js";
+import { countWords } from "../phrasePatterns.js";
 
 const MAX_UNKNOWN_HEADING_WORDS = 8;
 export const JOB_SECTION_KINDS = new Set(["required", "preferred", "duties", "tools"]);

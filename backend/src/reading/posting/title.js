@@ -1,7 +1,7 @@
 import { MAX_TITLE_LENGTH } from "@stepwell/rules/limits.js";
 import { matchRole } from "../skills/roles.js";
 import { classifyHeading, splitLabel } from "./headings.js";
-import { compilePhrases, compilePrefixes, countWords } from "./phrases.js";
+import { compilePhrases, compilePrefixes, countWords } from "../phrasePatterns.js";
 import { splitSentences } from "./text/sentences.js";
 import { hasRoleNoun } from "./vocabulary/titles.js";
 

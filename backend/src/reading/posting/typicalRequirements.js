@@ -1,6 +1,6 @@
 import { IMPORTANCE, LEVELS } from "@stepwell/rules/levels.js";
 import { findSkillMentions } from "../skills/mentions.js";
-import { compilePhrases } from "./phrases.js";
+import { compilePhrases } from "../phrasePatterns.js";
 
 const SENIOR_WORD = compilePhrases("senior, sr, lead, principal, head, chief");
 const JUNIOR_WORD = compilePhrases(

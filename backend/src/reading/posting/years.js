@@ -1,4 +1,4 @@
-import { compilePhrases, compilePrefixes, compileSuffixes } from "./phrases.js";
+import { compilePhrases, compilePrefixes, compileSuffixes } from "../phrasePatterns.js";
 import { NUMBER_WORDS } from "./vocabulary/openers.js";
 
 const MAX_YEARS = 20;

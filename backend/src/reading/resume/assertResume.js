@@ -1,5 +1,6 @@
 import { createRefusal } from "../documents/refusals.js";
-import { buildAlternation, createPhraseSet } from "./words.js";
+import { createPhraseSet } from "../phrasePatterns.js";
+import { buildAlternation } from "./words.js";
 
 const POSTING_PHRASES = createPhraseSet(`we are looking for, we're looking for, we are seeking,
   is seeking, is looking for, we are hiring, we're hiring, is hiring, you will, you'll, you have,

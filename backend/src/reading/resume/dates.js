@@ -1,5 +1,6 @@
 import { createWordSet } from "../skills/wordSet.js";
-import { buildAlternation, createPhraseSet } from "./words.js";
+import { createPhraseSet } from "../phrasePatterns.js";
+import { buildAlternation } from "./words.js";
 
 const MONTH_NAMES = [
   ...createWordSet(`january february march april may june july august september october november

@@ -5,6 +5,7 @@ import { findEducation } from "./entries/findEducation.js";
 import { findRoles } from "./entries/findRoles.js";
 import { orderLines } from "./layout/orderLines.js";
 import { splitIntoSections } from "./sections/splitIntoSections.js";
+import { findDegreeSkills, findDisciplines } from "./skills/disciplines.js";
 import { findMentions } from "./skills/findMentions.js";
 import { listQualities, rateSkills } from "./skills/rateSkills.js";
 import { indexSkillIdsByRole } from "./skills/roleSkills.js";
@@ -26,8 +27,11 @@ export function readResume(document, taxonomy, { now = new Date() } = {}) {
   const education = findEducation(sections, now);
   const certifications = findCertifications(sections, roles, taxonomy);
   const mentions = findMentions(sections, { roles, education }, taxonomy);
-  const skills = rateSkills(mentions, { roles, education, certifications }, taxonomy, now);
-  const skillIdsByRole = indexSkillIdsByRole(roles, mentions, taxonomy);
+  const degreeSkills = findDegreeSkills(education, taxonomy);
+  const disciplines = findDisciplines({ degreeSkills, roles, mentions }, taxonomy);
+  const facts = { roles, certifications, degreeSkills, disciplines };
+  const skills = rateSkills(mentions, facts, taxonomy, now);
+  const skillIdsByRole = indexSkillIdsByRole({ roles, mentions, disciplines }, taxonomy);
 
   const resume = {
     text,

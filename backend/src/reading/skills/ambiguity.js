@@ -17,6 +17,7 @@ import {
   isSupportedByProfile,
 } from "./documentProfile.js";
 import { sumSignals } from "./signals.js";
+import { REDUNDANT_HEADS } from "./subjectWords.js";
 import { isCompoundContinued, isEnumeratedPair, isWholeItem } from "./syntax.js";
 import { isAbbreviation } from "./terms.js";
 import { Casing } from "./tokens.js";
@@ -62,7 +63,10 @@ function scoreProperName(term, match, { tokens, isList, profile }) {
 }
 
 function scoreCommonNoun({ record }, match, { tokens, isList, isQualification, profile }) {
-  const isModifier = isCompoundContinued(tokens, match.lastIndex);
+  // "Framing techniques" is still framing, whereas "framing nails" is not.
+  const isModifier =
+    isCompoundContinued(tokens, match.lastIndex) &&
+    !REDUNDANT_HEADS.has(tokens[match.lastIndex + 1].key);
   return sumSignals([
     [isList, isWholeItem(tokens, match) ? 2 : 1],
     [match.lastIndex > match.firstIndex && isInMainDomain(profile, record), 1],

@@ -34,8 +34,8 @@ function findCandidates({ text, isList = false, isQualification = false }, taxon
   };
 }
 
-function collectCertainSkills(segmentCandidates) {
-  const skills = new Set();
+function collectCertainSkills(segmentCandidates, contextSkills) {
+  const skills = new Set(contextSkills);
   for (const { termMatches, phraseMatches } of segmentCandidates) {
     for (const match of [...termMatches, ...phraseMatches]) {
       if (!match.isAmbiguous) skills.add(match.terms[0].record);
@@ -56,11 +56,20 @@ function deduplicateMatches(matches) {
     });
 }
 
+/** "Operate office machines" is not "operate machines". */
+function hasOfficeObject({ terms, lastIndex }, termsByTokenIndex) {
+  const objectTerm = termsByTokenIndex[lastIndex];
+  if (!objectTerm || objectTerm.firstIndex === lastIndex) return false;
+  const { type, field } = objectTerm.terms[0].record;
+  return type === "tool" && field === "administration" && field !== terms[0].record.field;
+}
+
 /** Tests whether the verb or the object of `phrase` belongs to a term, or a term repeats it. */
 function conflictsWithTerm(phrase, termsByTokenIndex) {
   const { terms, firstIndex, lastIndex } = phrase;
   const verbTerm = termsByTokenIndex[firstIndex];
   if (verbTerm && verbTerm.lastIndex > verbTerm.firstIndex) return true;
+  if (hasOfficeObject(phrase, termsByTokenIndex)) return true;
   return termsByTokenIndex
     .slice(firstIndex, lastIndex + 1)
     .some((match) => match.lastIndex > lastIndex || match.terms[0].record === terms[0].record);
@@ -93,13 +102,18 @@ function resolveMentions(candidates, context) {
  * @param {{ text: string, isList?: boolean, isQualification?: boolean }[]} segments the whole
  *   document, since all of it is context for an ambiguous term. `isList` marks a segment of a
  *   skills list, and `isQualification` one in which a posting states what it asks for.
+ * @param {object[]} [contextSkills] skill records that show the document's line of work although
+ *   it may not name them, such as those of its job title
  * @returns {{ skillId, start, end, matchType, isNegated }[][]} for each segment, its mentions by
  *   `start`. `matchType` is "name", "alias", "phrase" or "ambiguous". Only a phrase can overlap
  *   another mention.
  */
-export function findSkillMentions(segments, taxonomy) {
+export function findSkillMentions(segments, taxonomy, contextSkills = []) {
   const segmentCandidates = segments.map((segment) => findCandidates(segment, taxonomy));
-  const profile = buildDocumentProfile(collectCertainSkills(segmentCandidates), taxonomy);
+  const profile = buildDocumentProfile(
+    collectCertainSkills(segmentCandidates, contextSkills),
+    taxonomy,
+  );
   return segmentCandidates.map((candidates, index) =>
     resolveMentions(candidates, {
       profile,

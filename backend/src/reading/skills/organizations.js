@@ -12,7 +12,9 @@ const ORGANIZATION_NOUNS = createWordSet(`
   customers clients companies investors brands firms organizations organisations startups
   enterprises businesses leaders giants names`);
 const EXAMPLE_CUES = createWordSet("like such as including include");
-const ENDORSEMENT_VERBS = createWordSet("backed trusted acquired funded founded owned used adopted");
+const ENDORSEMENT_VERBS = createWordSet(
+  "backed trusted acquired funded founded owned used adopted",
+);
 
 /** Tests whether `span` is a capitalised part of an organisation's name. */
 export function isInOrganizationName(tokens, { firstIndex, lastIndex }) {

@@ -53,6 +53,11 @@ function removeSeniority(words) {
   return words.filter((word) => !SENIORITY_WORDS.has(word));
 }
 
+/** Returns the normalised words of a job `title`, without those for seniority. */
+export function listCoreTitleWords(title) {
+  return removeSeniority(listTitleWords(title));
+}
+
 function listExactKeys(words) {
   const coreWords = removeSeniority(words);
   return [words.join(" "), coreWords.join(" "), buildUnorderedKey(coreWords)];

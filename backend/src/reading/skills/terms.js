@@ -4,9 +4,16 @@ import { isInUpperCaseRun, isPlural } from "./syntax.js";
 import { Casing, Separator, tokenizeText } from "./tokens.js";
 import { createTrieNode, findLongestPath, insertPath, insertValue } from "./trie.js";
 import { isCommonWord, isDictionaryWord, isFunctionWord } from "./vocabulary.js";
+import { createWordSet } from "./wordSet.js";
 
 const MAX_SHORT_ABBREVIATION_LENGTH = 2;
 const MIN_COMPOUND_LENGTH = 5;
+const MIN_WORD_PART_LENGTH = 4;
+/** Split off, these start an ordinary phrase: "clean rooms", "work over". */
+const UNSPLIT_WORD_STARTS = createWordSet(
+  "back blue build clean false floor form lake prep rate server step switch work",
+);
+const ADJECTIVE_ENDING = /(?:cial|tional|tural|ntal|legal)$/;
 const ACTION_NOUN_ENDING = /(?:tion|sion|ment|ance|ysis)$/;
 
 /** "front end" -> "frontend", "Node.js" -> "nodejs" */
@@ -23,13 +30,27 @@ function buildOpenCompound(tokens) {
   return parts.length === 2 ? parts : null;
 }
 
-/** "medication administration" -> "administration of medications" */
+/** "troubleshooting" -> "trouble shooting" */
+function buildSplitWord(tokens, record) {
+  if (tokens.length !== 1 || record.type) return null;
+  const [{ lower, key }] = tokens;
+  for (let index = MIN_WORD_PART_LENGTH; index <= key.length - MIN_WORD_PART_LENGTH; index += 1) {
+    const parts = [lower.slice(0, index), lower.slice(index)];
+    if (parts.every(isCommonWord) && !UNSPLIT_WORD_STARTS.has(parts[0])) {
+      return tokenizeText(parts.join(" "));
+    }
+  }
+  return null;
+}
+
+/** "medication administration" -> "administration of medications", but no "statement of financial" */
 function buildInversion(tokens) {
   if (tokens.length !== 2 || !ACTION_NOUN_ENDING.test(tokens[1].key)) return null;
+  if (ADJECTIVE_ENDING.test(tokens[0].key)) return null;
   return [{ key: tokens[1].key }, { key: "of" }, { key: tokens[0].key }];
 }
 
-const VARIANT_BUILDERS = [buildClosedCompound, buildOpenCompound, buildInversion];
+const VARIANT_BUILDERS = [buildClosedCompound, buildOpenCompound, buildSplitWord, buildInversion];
 
 function createTerms(record) {
   const ambiguousKeys = record.ambiguous.map(normalizeSkillName);
@@ -48,7 +69,7 @@ export function buildTermTrie(records) {
   for (const term of terms) insertValue(root, term.tokens, term);
   for (const term of terms.filter(({ isAmbiguous }) => !isAmbiguous)) {
     for (const buildVariant of VARIANT_BUILDERS) {
-      const variant = buildVariant(term.tokens);
+      const variant = buildVariant(term.tokens, term.record);
       // A variant never displaces a term that is written in the taxonomy.
       if (variant) insertPath(root, variant).values ??= [term];
     }
@@ -93,7 +114,7 @@ function findHyphenatedPath(root, tokens, index) {
 function isCasingCompatible(term, tokens, { firstIndex }) {
   if (term.tokens.length === 1) {
     const isHyphenated = tokens[firstIndex + 1].separator === Separator.JOINED;
-    return isHyphenated || tokens[firstIndex].casing !== Casing.LOWER;
+    return isHyphenated || !term.record.type || tokens[firstIndex].casing !== Casing.LOWER;
   }
   return term.tokens.every(
     ({ casing, lower }, offset) =>

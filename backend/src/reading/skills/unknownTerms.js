@@ -1,4 +1,3 @@
-import { findRegion } from "../regions.js";
 import { findCertificationMentions } from "./certifications.js";
 import { listEnumerationItems } from "./enumerations.js";
 import { findSkillByName } from "./names.js";
@@ -17,6 +16,10 @@ import { Casing, tokenizeText } from "./tokens.js";
 
 // How sure the span tagger must be of a candidate, by how much other evidence there is.
 const MIN_PROBABILITY = { strongEvidence: 0, someEvidence: 0.35, weakEvidence: 0.7 };
+const MAX_SHORT_LIST_LENGTH = 20;
+/** "Clients include:", "Industries served:" */
+const NON_SKILL_LABEL =
+  /\b(?:clients|customers|employers|industries|memberships|partners)\b[^:,]{0,30}:/i;
 
 /** Lists the known skills that stand directly before and after the item at `index`. */
 function listAdjacentSkills(items, index, { tokens, taxonomy }) {
@@ -34,6 +37,11 @@ function listAdjacentSkills(items, index, { tokens, taxonomy }) {
     .filter((skill) => skill.type !== "quality");
 }
 
+/** "QuoteWerks", "Sage200" */
+function hasProductCasing(text, { start, end }) {
+  return /[a-z][A-Z\d]/.test(text.slice(start, end));
+}
+
 /** "(CTMS)" after its long form */
 function isBracketedAbbreviation(text, { start, end }, words) {
   return text[start - 1] === "(" && text[end] === ")" && words[0].casing === Casing.UPPER;
@@ -46,6 +54,13 @@ function getMinProbability(items, index, context) {
   if (item.mentions.length > 0 || text[item.end] === ":") return null;
   const adjacentSkills = listAdjacentSkills(items, index, context);
   if (!isList && adjacentSkills.length === 0) return null;
+  // In a long run of keywords, an item far from any known skill is mostly a stray word.
+  if (
+    items.length > MAX_SHORT_LIST_LENGTH &&
+    adjacentSkills.length === 0 &&
+    !hasProductCasing(text, item)
+  )
+    return null;
   const words = tokens.slice(item.firstIndex, item.lastIndex + 1);
   const name = text.slice(item.start, item.end);
   if (!isWellFormedName(name, words) || isBracketedAbbreviation(text, item, words)) return null;
@@ -66,7 +81,6 @@ function isKnownName(name, taxonomy) {
   return Boolean(
     findSkillByName(name, taxonomy) ??
     matchRole(name, taxonomy) ??
-    findRegion(name) ??
     findCertificationMentions(name, taxonomy, { isCredentialContext: true })[0],
   );
 }
@@ -91,6 +105,7 @@ function findCandidates(context) {
  */
 export function findUnknownTerms({ text, isList = false }, mentions, taxonomy) {
   if (!isList && mentions.length === 0) return [];
+  if (NON_SKILL_LABEL.test(text)) return [];
   const tokens = tokenizeText(text);
   const candidates = findCandidates({ text, isList, tokens, mentions, taxonomy });
   if (candidates.length === 0) return [];

@@ -25,6 +25,13 @@ describe("findUnknownTerms in a skills list", () => {
     ["a level", "Python (Advanced), SQL"],
     ["self-praise", "Outstanding Performance"],
     ["a certification", "Python, CISSP"],
+    ["a city", "Python, Atlanta"],
+    ["a vendor", "Python, Motorola"],
+    ["a company's name away from any tool", "Payroll, Marlowe-Brandt"],
+    ["a word fragment", "Payroll, San"],
+    ["a working arrangement", "Payroll, Flexible scheduling"],
+    ["a phrase of general words", "Payroll, Technical management"],
+    ["a list of clients", "Clients include: Ledgerly, Marlowco"],
     ["a state", "Python, Nebraska"],
     ["the abbreviation of a known skill", "Account reconciliation (ACR)"],
   ])("skips %s", (_description, text) => {

@@ -1,4 +1,4 @@
-import { compilePhrases, compilePrefixes } from "../../../reading/posting/phrases.js";
+import { compilePhrases, compilePrefixes } from "../../../reading/phrasePatterns.js";
 
 const OVERRIDE_VERB = compilePhrases("ignore, disregard, forget, override");
 const OVERRIDE_OBJECT = compilePhrases("instruction*, prompt*, rules, above, previous, prior");

@@ -1,6 +1,6 @@
 import { buildEvidence } from "../../../reading/evidence.js";
 import { getImportance } from "../../../reading/posting/importance.js";
-import { overlapsAny } from "../../../reading/posting/ranges.js";
+import { overlapsAny } from "../../../reading/ranges.js";
 import {
   findLevelCues,
   findStatedLevel,
@@ -41,7 +41,7 @@ export function createJobVerifier({ text, title, employer }, taxonomy) {
   const sections = splitIntoSections(splitIntoLines(text, taxonomy), title);
   // The user may have typed the title, so it is no part of the document.
   const bodyStatements = findStatements(sections, { title: null, employer });
-  const statements = annotateStatements(removeInstructions(bodyStatements), employer, taxonomy);
+  const statements = annotateStatements(removeInstructions(bodyStatements), { employer }, taxonomy);
 
   function verifyItem(item) {
     const location = locateQuote(statements, item.quote);

@@ -5,8 +5,8 @@ import { countDomainSkills } from "../../skills/documentProfile.js";
 import { normalizeSkillName } from "../../skills/names.js";
 import { isFunctionWord } from "../../skills/vocabulary.js";
 import { createWordSet } from "../../skills/wordSet.js";
-import { compilePhrases, countWords } from "../phrases.js";
-import { getTextAfter, getTextBefore, overlapsAny, sortRanges } from "../ranges.js";
+import { compilePhrases, countWords } from "../../phrasePatterns.js";
+import { getTextAfter, getTextBefore, overlapsAny, sortRanges } from "../../ranges.js";
 import { isQualification } from "../statements/statements.js";
 
 const REGION_DISTANCE = 60;

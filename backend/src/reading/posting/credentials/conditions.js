@@ -1,5 +1,5 @@
-import { compilePhrases, compileSuffixes } from "../phrases.js";
-import { getTextBefore } from "../ranges.js";
+import { compilePhrases, compileSuffixes } from "../../phrasePatterns.js";
+import { getTextBefore } from "../../ranges.js";
 
 const OBTAINABLE_BEFORE = compilePhrases(`
   obtain, acquire, eligible for, eligible to, eligibility for, working toward*, pursuing,

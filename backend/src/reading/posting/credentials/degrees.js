@@ -1,7 +1,7 @@
 import { joinNames } from "@stepwell/rules/text.js";
 import { findDegrees } from "../../degrees.js";
-import { compilePhrases, countWords } from "../phrases.js";
-import { findRanges, overlapsAny, sortRanges } from "../ranges.js";
+import { compilePhrases, countWords } from "../../phrasePatterns.js";
+import { findRanges, overlapsAny, sortRanges } from "../../ranges.js";
 import { listSpellings } from "./certifications.js";
 
 const NAME_BY_LEVEL = {

@@ -1,6 +1,6 @@
 import { formatCount, joinNames } from "@stepwell/rules/text.js";
 import { getImportance } from "../importance.js";
-import { compilePhrases } from "../phrases.js";
+import { compilePhrases } from "../../phrasePatterns.js";
 import { isQualification } from "../statements/statements.js";
 import { findYearSpans } from "../years.js";
 

@@ -1,5 +1,5 @@
-import { buildAlternation, compilePhrases } from "../phrases.js";
-import { findRanges, getTextAfter, isOverlapping, overlapsAny } from "../ranges.js";
+import { buildAlternation, compilePhrases } from "../../phrasePatterns.js";
+import { findRanges, getTextAfter, isOverlapping, overlapsAny } from "../../ranges.js";
 import { INDUSTRIES } from "../vocabulary/industries.js";
 
 const BACKGROUND_CUE = compilePhrases("experience*, background, years, worked, work at, exposure");

@@ -1,4 +1,4 @@
-import { compilePhrases } from "../phrases.js";
+import { compilePhrases } from "../../phrasePatterns.js";
 
 const JOB_FRAME_WORD = compilePhrases(`
     job*, career*, posting*, vacanc*, recruit*, icims, greenhouse, grnhse, lever, ashby*,

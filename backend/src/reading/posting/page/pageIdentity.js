@@ -1,5 +1,5 @@
 import { classifyHeading } from "../headings.js";
-import { compilePhrases } from "../phrases.js";
+import { compilePhrases } from "../../phrasePatterns.js";
 import { collapseWhitespace } from "./html.js";
 
 const MAX_TITLE_LENGTH = 200;

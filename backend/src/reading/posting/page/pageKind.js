@@ -1,5 +1,5 @@
 import { classifyHeading } from "../headings.js";
-import { compilePhrases, countWords } from "../phrases.js";
+import { compilePhrases, countWords } from "../../phrasePatterns.js";
 import { countJobTerms } from "../postingCheck.js";
 
 const MIN_PROSE_LENGTH = 250;

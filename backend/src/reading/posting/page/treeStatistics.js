@@ -1,4 +1,4 @@
-import { compilePrefixes } from "../phrases.js";
+import { compilePrefixes } from "../../phrasePatterns.js";
 import { collapseWhitespace } from "./html.js";
 import { isExpiryNotice, isPostingHeading } from "./pageKind.js";
 

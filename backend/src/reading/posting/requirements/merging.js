@@ -42,10 +42,10 @@ export function mergeCandidates(candidates) {
       keptRows.add(row);
       for (const { key } of newOptions) rowsByOptionKey.set(key, row);
     } else {
-      const sharedOptions = row.options.filter(
-        ({ key }) => rowsByOptionKey.get(key) === overlappingRow,
-      );
-      overlappingRow.options = mergeOptions([...overlappingRow.options, ...sharedOptions]);
+      for (const option of row.options) {
+        const keptRow = rowsByOptionKey.get(option.key);
+        if (keptRow) keptRow.options = mergeOptions([...keptRow.options, option]);
+      }
       overlappingRow.mentionCount += row.mentionCount;
       overlappingRow.evidence = mergeEvidence([overlappingRow, row]);
     }

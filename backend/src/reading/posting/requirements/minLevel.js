@@ -1,6 +1,6 @@
 import { IMPORTANCE, LEVELS } from "@stepwell/rules/levels.js";
-import { compilePhrases } from "../phrases.js";
-import { findRanges, overlapsAny, sortRanges } from "../ranges.js";
+import { compilePhrases } from "../../phrasePatterns.js";
+import { findRanges, overlapsAny, sortRanges } from "../../ranges.js";
 import { isQualification } from "../statements/statements.js";
 import { findYearSpans } from "../years.js";
 

@@ -1,5 +1,5 @@
 import { splitLabel } from "../headings.js";
-import { compilePhrases, compilePrefixes } from "../phrases.js";
+import { compilePhrases, compilePrefixes } from "../../phrasePatterns.js";
 import { JOB_SECTION_KINDS } from "../sections.js";
 import {
   EXPLICIT_REQUIREMENT_OPENER,

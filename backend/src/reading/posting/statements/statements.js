@@ -1,5 +1,5 @@
 import { splitLabel } from "../headings.js";
-import { countWords } from "../phrases.js";
+import { countWords } from "../../phrasePatterns.js";
 import { JOB_SECTION_KINDS } from "../sections.js";
 import { splitSentences } from "../text/sentences.js";
 import { REQUIREMENT_OPENER, startsWithDutyVerb } from "../vocabulary/openers.js";
@@ -9,7 +9,7 @@ import { classifySentence, hasJobWording, isOffTopic } from "./sentenceKind.js";
 /** A text up to this long is a typed note rather than a pasted posting. */
 export const MAX_NOTE_LENGTH = 400;
 const MAX_LIST_ITEM_WORDS = 5;
-const MAX_LEAD_IN_ITEM_WORDS = 8;
+const MAX_LEAD_IN_ITEM_WORDS = 10;
 /** Later stages compare the terms of a statement pairwise, so its length is bounded. */
 const STATEMENT_CHUNK = /\S.{0,599}(?= |$)|\S{600}/g;
 
@@ -101,12 +101,17 @@ function fillListGaps(statements, sectionKind) {
   });
 }
 
+// "Experience in the following areas is preferred" needs no colon to introduce a list.
+function isLeadIn(text) {
+  return text.endsWith(":") || (/\bthe following\b/i.test(text) && !/[:,;]/.test(text));
+}
+
 function linkLeadIns(statements) {
   let leadIn = null;
   return statements.map((statement) => {
     const { text } = statement;
     const isItem = countWords(text) <= MAX_LEAD_IN_ITEM_WORDS && !REQUIREMENT_OPENER.test(text);
-    if (text.endsWith(":")) leadIn = statement;
+    if (isLeadIn(text)) leadIn = statement;
     else if (!isItem) leadIn = null;
     return leadIn && leadIn !== statement ? { ...statement, leadIn } : statement;
   });

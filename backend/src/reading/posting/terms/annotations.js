@@ -1,15 +1,18 @@
 import { buildDocumentProfile } from "../../skills/documentProfile.js";
 import { findSkillMentions } from "../../skills/mentions.js";
+import { findSkillByName } from "../../skills/names.js";
+import { listCoreTitleWords } from "../../skills/roles.js";
 import { tokenizeText } from "../../skills/tokens.js";
 import { findCertificationTerms } from "../credentials/certifications.js";
 import { findDegreeTerms } from "../credentials/degrees.js";
 import { findIndustryTerms } from "../credentials/industries.js";
-import { overlapsAny, sortRanges } from "../ranges.js";
+import { overlapsAny, sortRanges } from "../../ranges.js";
 import { isQualification } from "../statements/statements.js";
 import { findAskedPhrases } from "./askedPhrases.js";
 import { findFullWording } from "./fullWording.js";
 import { isIncidentalMention } from "./incidentalMentions.js";
 import { findOtherTerms } from "./otherTerms.js";
+import { EVERYDAY_FIELDS } from "./phraseSkills.js";
 
 /**
  * Adds to each statement what it names, each with its `start` and `end`:
@@ -18,19 +21,20 @@ import { findOtherTerms } from "./otherTerms.js";
  * - `credentialTerms`: `{ kind, key, option }` for degrees, licences, certifications and industries
  * - `qualities`: skill records
  */
-export function annotateStatements(statements, employer, taxonomy) {
+export function annotateStatements(statements, { employer, title, role }, taxonomy) {
+  const titleSkills = listTitleSkills(title, role, taxonomy);
   const segments = statements.map((statement) => ({
     ...statement,
     isQualification: isQualification(statement),
   }));
-  const termLists = findSkillMentions(segments, taxonomy).map((mentions) =>
+  const termLists = findSkillMentions(segments, taxonomy, titleSkills).map((mentions) =>
     mentions.map((mention) => {
       const skill = taxonomy.skills.get(mention.skillId);
       return { ...mention, key: skill.id, name: skill.name, skill };
     }),
   );
   const profile = buildDocumentProfile(
-    new Set(termLists.flat().map(({ skill }) => skill)),
+    new Set([...titleSkills, ...termLists.flat().map(({ skill }) => skill)]),
     taxonomy,
   );
   const isSkillLine = (index) =>
@@ -47,6 +51,17 @@ export function annotateStatements(statements, employer, taxonomy) {
 export function listQualities(statements) {
   const qualities = new Set(statements.flatMap((statement) => statement.qualities));
   return [...qualities].map(({ id, name }) => ({ skillId: id, name }));
+}
+
+// A short posting names too few skills to show its line of work, but its title does.
+function listTitleSkills(title, role, taxonomy) {
+  const coreSkills = (role?.coreSkills ?? []).map((skillId) => taxonomy.skills.get(skillId));
+  // "Framing" in "Framing Foreman"
+  const modifiers = listCoreTitleWords(title ?? "").slice(0, -1);
+  const specialty = findSkillByName(modifiers.join(" "), taxonomy);
+  return [...coreSkills, specialty].filter(
+    (skill) => skill && !skill.type && !EVERYDAY_FIELDS.has(skill.field),
+  );
 }
 
 function isQuality(term) {

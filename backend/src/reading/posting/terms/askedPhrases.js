@@ -1,7 +1,7 @@
 // Decides which noun phrases of a qualification are the things that it asks for.
 import { createWordSet } from "../../skills/wordSet.js";
-import { compilePhrases, compilePrefixes, compileSuffixes } from "../phrases.js";
-import { getTextAfter, getTextBefore, isOverlapping } from "../ranges.js";
+import { compilePhrases, compilePrefixes, compileSuffixes } from "../../phrasePatterns.js";
+import { getTextAfter, getTextBefore, isOverlapping } from "../../ranges.js";
 import { QUALIFICATION_WORD } from "../vocabulary/statements.js";
 import { findPhraseLists } from "./phraseLists.js";
 
@@ -30,7 +30,7 @@ const KNOWLEDGE_CUES = `
   experience working with, experience working on, foundation in, use of, depth in, years in,
   adept at, adept in, adept with, skilled at, experienced at, comfortable using,
   experience utilizing, experience across, exp in, exp with, abilities in, user of, focus on,
-  emphasis on, emphasis in`;
+  emphasis on, emphasis in, comfortable with, comfort with, success in, strength in`;
 export const KNOWLEDGE_CUE = compilePhrases(KNOWLEDGE_CUES);
 const CUE_BEFORE = compileSuffixes(KNOWLEDGE_CUES);
 const CUE_AFTER = compilePrefixes(
@@ -45,7 +45,11 @@ const GERUND_INTRODUCTIONS = createWordSet(
   "experience experienced expertise background success years",
 );
 const HANDS_ON_VERBS = createWordSet("install operate repair troubleshoot use weld");
-const OBJECT_LINK = /^ (?:of|using) (?:the )?$/i;
+const SECTOR_NOUNS = createWordSet("industry sector");
+const SETTING_NOUNS = createWordSet(`
+  agency bank body brand company conference consultancy employer event firm industry institution
+  organization sector startup university`);
+const OBJECT_LINK = /^ (?:of|using|with) (?:the )?$/i;
 const EXAMPLE_CUE_AFTER = /^,? \(?(?:such as|like|e\.?g)\b|^ \([^,()]+,/i;
 const CUE_LENGTH = 40;
 const MAX_PUNCTUATION_LENGTH = 2;
@@ -59,6 +63,13 @@ function hasTrailingCue(text, list) {
 function isObjectOfAskedVerb({ introduction, phrases }) {
   if (introduction === "to") return phrases.some(({ verb }) => HANDS_ON_VERBS.has(verb));
   return GERUND_INTRODUCTIONS.has(introduction) && phrases[0].verb !== null;
+}
+
+/** "the mining, quarrying or forestry industries", "firms such as Marlow Partners" */
+function listsSettings(list, previousList, cue) {
+  const getHead = ({ phrases }) => phrases.at(-1).words.at(-1).key;
+  const isExample = cue === Cue.DETAIL && previousList && SETTING_NOUNS.has(getHead(previousList));
+  return isExample || SECTOR_NOUNS.has(getHead(list));
 }
 
 function findCue(list, previousList, { text, leadIn, isBetweenSkills }) {
@@ -81,16 +92,18 @@ function findCue(list, previousList, { text, leadIn, isBetweenSkills }) {
  * The noun phrases of `statement` (see `findPhraseLists`), each with the `cue` of its list, or
  * null, and with those of `knownTerms` that stand in the same list as `siblings`.
  * `hasExamples` marks a category that its members follow: "bidding software such as HeavyBid".
+ * `isSetting` marks a member of a list of workplaces, industries or events.
  */
 export function findAskedPhrases(statement, tokens, knownTerms) {
   let previousList;
   return findPhraseLists(statement.text, tokens).flatMap((list) => {
     const siblings = knownTerms.filter((term) => isOverlapping(term, list));
     const cue = findCue({ ...list, siblings }, previousList, statement);
-    previousList = { end: list.end, cue };
+    const isSetting = listsSettings(list, previousList, cue);
+    previousList = { ...list, cue };
     return list.phrases.map((phrase) => {
       const hasExamples = EXAMPLE_CUE_AFTER.test(getTextAfter(statement.text, phrase, CUE_LENGTH));
-      return { ...phrase, cue, siblings, hasExamples };
+      return { ...phrase, cue, siblings, hasExamples, isSetting };
     });
   });
 }

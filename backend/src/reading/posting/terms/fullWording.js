@@ -1,8 +1,8 @@
 import { Casing } from "../../skills/tokens.js";
 import { createWordSet } from "../../skills/wordSet.js";
-import { isOverlapping } from "../ranges.js";
+import { isOverlapping } from "../../ranges.js";
 import { isDutyVerb } from "../vocabulary/openers.js";
-import { CARRIER_NOUNS, DISCIPLINE_NOUNS, VAGUE_WORDS } from "../vocabulary/subjects.js";
+import { CARRIER_NOUNS, DISCIPLINE_NOUNS, VAGUE_WORDS } from "../../skills/subjectWords.js";
 
 const MAX_MODIFIER_COUNT = 2;
 const NOUN_INTRODUCTIONS = createWordSet("a an the for in of on with using including");

@@ -1,27 +1,23 @@
 // Decides whether a phrase that the taxonomy lacks is a subject worth a row of the chart.
 import { MAX_SKILL_NAME_LENGTH } from "@stepwell/rules/limits.js";
-import { findRegion } from "../../regions.js";
 import { isSoftwareProfile } from "../../skills/documentProfile.js";
 import { isFieldWord } from "../../skills/fieldWords.js";
 import { findSkillByName } from "../../skills/names.js";
 import { sumSignals } from "../../skills/signals.js";
 import { isInUpperCaseRun, isPlural, listIndexes } from "../../skills/syntax.js";
 import { tagTokens } from "../../skills/tagger/skillSpans.js";
-import { hasRunOnWords } from "../../skills/termShapes.js";
-import { Casing, tokenizeText } from "../../skills/tokens.js";
-import { isDictionaryWord, isEverydayWord, isFunctionWord } from "../../skills/vocabulary.js";
-import { createWordSet } from "../../skills/wordSet.js";
-import { countWords } from "../phrases.js";
-import { isDutyVerb } from "../vocabulary/openers.js";
 import {
-  CARRIER_NOUNS,
-  DISCIPLINE_NOUNS,
-  GENERIC_WORDS,
-  NON_SKILL_NAMES,
-  NON_SUBJECT_NOUNS,
-  VAGUE_WORDS,
-  VENDOR_NAMES,
-} from "../vocabulary/subjects.js";
+  isCoinedWord,
+  isPlainProperName,
+  isSingleWord,
+  isSpecificName,
+} from "../../skills/termShapes.js";
+import { Casing, tokenizeText } from "../../skills/tokens.js";
+import { isEverydayWord, isFunctionWord } from "../../skills/vocabulary.js";
+import { createWordSet } from "../../skills/wordSet.js";
+import { countWords } from "../../phrasePatterns.js";
+import { isDutyVerb } from "../vocabulary/openers.js";
+import { DISCIPLINE_NOUNS, isGenericWord, NON_SUBJECT_NOUNS } from "../../skills/subjectWords.js";
 import { hasRoleNoun } from "../vocabulary/titles.js";
 import { Cue } from "./askedPhrases.js";
 
@@ -39,7 +35,9 @@ const CUE_WEIGHTS = {
   [Cue.LINE]: 1.5,
 };
 const NON_SUBJECT_DETERMINERS = createWordSet("a an our your their its this these each every");
+const EMPTY_HEADS = createWordSet("growth material model process program tool");
 const MODIFIER_ENDING = /(?:[^e]ed|ly|al|ive|ous|ble|ic|ary|ful|less|[^m]ent|ant|facing)$/;
+const PARTICIPLE = /^[A-Z][a-z]+[^e]ed$/;
 const TECHNICAL_ENDING = /(?:ology|iatry|graphy|urgy|metry|scopy|emia|itis|osis|tomy)$/;
 const NOUNS_WITH_MODIFIER_ENDING = createWordSet(`
   appraisal assembly cable coolant disposal logic manual metal removal retrieval supply`);
@@ -72,9 +70,31 @@ function isCandidate(phrase, taxonomy) {
     nextWord !== "of" &&
     !phrase.hasExamples &&
     isNounPhrase(phrase) &&
+    !isOrdinaryWord(phrase) &&
+    !isPersonOrCompany(phrase) &&
     isPlausibleName(name) &&
     !findSkillByName(name, taxonomy)
   );
+}
+
+// Alone, such a word is too broad ("fixtures") or modifies a later one: "gas and water lines".
+function isOrdinaryWord(phrase) {
+  const { words, siblings } = phrase;
+  const head = words.at(-1);
+  if (!isSingleWord(words) || isListedProduct(phrase) || words.some(isCoinedName)) return false;
+  const isListedEquipment = siblings.length > 1 && isPlural(head) && isUncommonWord(head);
+  return !isListedEquipment && !TECHNICAL_ENDING.test(head.lower) && !/\d/.test(phrase.name);
+}
+
+/** "experience working with Dana Okafor" */
+function isPersonOrCompany(phrase) {
+  const { words } = phrase;
+  const isFullName = words.length > 1 && isPlainProperName(words) && isCoinedWord(words.at(-1));
+  return isFullName && !isListedProduct(phrase) && !/^(?:in|of|using)$/.test(phrase.previousWord);
+}
+
+function isCoinedName(word) {
+  return word.casing !== Casing.LOWER && isCoinedWord(word);
 }
 
 // A capital at the start of a statement says nothing.
@@ -90,9 +110,9 @@ function isCapitalized(words) {
 
 function isNounPhrase(phrase) {
   const [first, head] = [phrase.words[0], phrase.words.at(-1)];
-  if (isListedProduct(phrase)) return true;
+  if (isListedProduct(phrase)) return !PARTICIPLE.test(head.text);
   if (isDutyVerb(first.lower) && !DISCIPLINE_NOUNS.has(first.lower)) return false;
-  if (head.casing !== Casing.LOWER && isCoinedWord(head)) return true;
+  if (isCoinedName(head)) return true;
   return !MODIFIER_ENDING.test(head.lower) || NOUNS_WITH_MODIFIER_ENDING.has(head.lower);
 }
 
@@ -101,26 +121,12 @@ export function isPlausibleName(name) {
   if (name.length < MIN_NAME_LENGTH || name.length > MAX_SKILL_NAME_LENGTH) return false;
   if (countWords(name) > MAX_SUBJECT_WORDS || !NAME_FORMAT.test(name)) return false;
   const words = tokenizeText(name);
-  const isExcludedWord = ({ lower }) =>
-    isFunctionWord(lower) || VAGUE_WORDS.has(lower) || NON_SKILL_NAMES.has(lower);
   return (
-    !words.some(isExcludedWord) &&
-    !words.every(isGenericWord) &&
+    !words.some(({ lower }) => isFunctionWord(lower)) &&
     !NON_SUBJECT_NOUNS.has(words.at(-1).key) &&
-    !hasRunOnWords(name) &&
-    !hasRoleNoun(name) &&
-    !findRegion(name)
+    isSpecificName(name, words) &&
+    !hasRoleNoun(name)
   );
-}
-
-function isGenericWord({ key }) {
-  return [GENERIC_WORDS, CARRIER_NOUNS, NON_SUBJECT_NOUNS, VENDOR_NAMES].some((wordSet) =>
-    wordSet.has(key),
-  );
-}
-
-function isCoinedWord({ lower, key }) {
-  return /^\p{L}{3}/u.test(lower) && !isDictionaryWord(lower) && !isDictionaryWord(key);
 }
 
 function isUncommonWord({ lower, key }) {
@@ -136,12 +142,9 @@ function scoreSubject(phrase, { tokens, profile }) {
   const { words, cue, siblings, firstIndex } = phrase;
   const head = words.at(-1);
   const specificWords = words.filter((word) => !isGenericWord(word));
-  const hasCoinedName =
-    words.some((word) => word.casing !== Casing.LOWER && isCoinedWord(word)) &&
-    !isInUpperCaseRun(tokens, firstIndex);
+  const hasCoinedName = words.some(isCoinedName) && !isInUpperCaseRun(tokens, firstIndex);
   const isName = hasCoinedName || isListedProduct(phrase);
   const hasUncommonWord = specificWords.some(isUncommonWord);
-  const isLoneWord = words.length === 1 && !isName;
   return sumSignals([
     [cue !== null, CUE_WEIGHTS[cue]],
     [siblings.length > 0, 0.5],
@@ -155,10 +158,10 @@ function scoreSubject(phrase, { tokens, profile }) {
     [specificWords.length > 1, 1],
     [words.length > 1 && DISCIPLINE_NOUNS.has(head.key), 1],
     [TECHNICAL_ENDING.test(head.lower), 2],
-    // Alone, a singular noun tends to modify a later one: "gas, steam and water lines".
-    [isLoneWord && !isPlural(head), -1.5],
-    [isLoneWord && !hasUncommonWord, -1.5],
+    [words.length === 1 && !isName && !isPlural(head), -1.5],
     [!isName && isGenericWord(head) && !DISCIPLINE_NOUNS.has(head.key), -0.5],
+    // "Proposal processes" says no more than its one everyday word.
+    [!isName && specificWords.length === 1 && !hasUncommonWord && EMPTY_HEADS.has(head.key), -1.5],
     [words.slice(0, -1).some((word) => isLikelyVerb(word, profile)), -1.5],
     // The taxonomy covers software so densely that what it lacks there is mostly paraphrase.
     [!isName && isSoftwareProfile(profile), -1.5],

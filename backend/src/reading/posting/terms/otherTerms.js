@@ -1,12 +1,12 @@
 import { MAX_SKILL_NAME_LENGTH } from "@stepwell/rules/limits.js";
 import { normalizeSkillName } from "../../skills/names.js";
 import { findUnknownTerms } from "../../skills/unknownTerms.js";
-import { compilePhrases } from "../phrases.js";
-import { findRanges, overlapsAny } from "../ranges.js";
+import { compilePhrases } from "../../phrasePatterns.js";
+import { findRanges, overlapsAny } from "../../ranges.js";
 import { QUALIFICATION_WORD } from "../vocabulary/statements.js";
 import { KNOWLEDGE_CUE } from "./askedPhrases.js";
 import { findNamedSubjects, isPlausibleName } from "./namedSubjects.js";
-import { findPhraseSkill } from "./phraseSkills.js";
+import { findPhraseSkill, findVerbSkills } from "./phraseSkills.js";
 
 const NEGATION = compilePhrases("no, not, don't, without");
 const STATUTE_NAME = /\b(?:(?!Act )[A-Z][a-z]{1,20} (?:and )?){1,5}Act\b/g;
@@ -22,16 +22,20 @@ export function findOtherTerms(statement, mentionTerms, { tokens, phrases, profi
   const { text } = statement;
   const { taxonomy } = profile;
   const newPhrases = phrases.filter((phrase) => !overlapsAny(phrase, mentionTerms));
-  const settledTerms = newPhrases.flatMap((phrase) => {
-    const skill = findPhraseSkill(phrase, text, profile);
-    const { start, end } = phrase;
-    return skill ? { key: skill.id, name: skill.name, skill, start, end } : [];
-  });
+  const settledTerms = [
+    ...findVerbSkills(text, tokens, taxonomy),
+    ...newPhrases.map((phrase) => ({ ...phrase, skill: findPhraseSkill(phrase, text, profile) })),
+  ]
+    .filter(({ skill }) => skill)
+    .map(({ skill, start, end }) => ({ key: skill.id, name: skill.name, skill, start, end }));
+  const settings = phrases.filter(({ isSetting }) => isSetting);
   const unknownTerms = [
     ...findStatuteNames(text),
     ...findEnumeratedTerms(statement, mentionTerms, taxonomy),
     ...findNamedSubjects(newPhrases, { tokens, mentionTerms, profile }),
-  ].map(buildUnknownTerm);
+  ]
+    .filter((term) => !overlapsAny(term, settings) && !isCompoundEnd(text, term))
+    .map(buildUnknownTerm);
 
   const terms = [];
   for (const term of [...settledTerms, ...unknownTerms]) {
@@ -70,6 +74,11 @@ function abbreviatesAny({ start, end }, terms, text) {
     /^ \([A-Z]+\)$/.test(text.slice(start - 2, end + 1)) &&
     terms.some((term) => term.end === start - 2 && text[term.start].toUpperCase() === text[start])
   );
+}
+
+/** "figure gifts" in "five (or six)-figure gifts" */
+function isCompoundEnd(text, { start }) {
+  return /^\S-\p{Ll}/u.test(text.slice(Math.max(0, start - 2), start + 1));
 }
 
 function isDenied(text, { end }) {

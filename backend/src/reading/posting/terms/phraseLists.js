@@ -4,7 +4,7 @@ import { Separator } from "../../skills/tokens.js";
 import { DETERMINERS, isFunctionWord } from "../../skills/vocabulary.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { isDutyVerb } from "../vocabulary/openers.js";
-import { REDUNDANT_HEADS, VAGUE_MODIFIERS } from "../vocabulary/subjects.js";
+import { REDUNDANT_HEADS, VAGUE_MODIFIERS } from "../../skills/subjectWords.js";
 
 /** Words that frame what is asked for, and so belong to no phrase. */
 const FRAMING_WORDS = createWordSet(`

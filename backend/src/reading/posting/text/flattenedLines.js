@@ -17,6 +17,7 @@ const CERTAIN_ITEM_START =
 const EMPLOYER_HEADING = /^(?:About|Why Join) (\w+)$/i;
 const BLURB_OPENERS = createWordSet("At Founded Our We We’re We're");
 const CREDENTIAL_NOUNS = createWordSet("Certification Certified Degree");
+const ITEM_ENDINGS = createWordSet("experience skills");
 const SENTENCE_OPENERS = createWordSet("Are Have You You’ll You'll We We’re We're This");
 
 /** Any other lone word, such as "Experience" or "Mission", is more often part of a name. */
@@ -91,7 +92,16 @@ function startsItem(words, index) {
 
   const continuesInLowerCase = LOWER_CASE.test(words[index + 1] ?? "");
   if (SENTENCE_OPENERS.has(words[index])) return continuesInLowerCase;
+  if (
+    ITEM_ENDINGS.has(previousWord) &&
+    /^\p{Lu}\p{Ll}+$/u.test(words[index]) &&
+    continuesInLowerCase
+  )
+    return true;
   if (!REQUIREMENT_OPENER.test(start) && !startsWithDutyVerb(start)) return false;
+  // "in Structural Design of bridges"
+  const isInName = /^\p{Lu}\p{Ll}/u.test(previousWord) && words[index + 1] === "of";
+  if (isInName && !REQUIREMENT_OPENER.test(start)) return false;
   // "Customer Experience team" and "uses Advanced Excel" hold names, not the start of a line.
   return CERTAIN_ITEM_START.test(start) || (continuesInLowerCase && !/^\p{Lu}/u.test(previousWord));
 }

@@ -23,6 +23,7 @@ const PUNCTUATION_BOUNDARY = new RegExp(
 );
 const NUMBER_BOUNDARY =
   /(?=\d)(?<=[a-z]{3}[.:)]?)(?:\d{1,2}(?:\+|-\d{1,2}\+?)? years?\b|401\(?k)/gi;
+const ITEM_NUMBER = /(?<!\d)(\d{1,2})[.)] (?=\p{Lu})/gu;
 const MIXED_CASE_WORD = /\b[A-Za-z\d][a-z\d]{0,40}[A-Z][A-Za-z\d]{0,80}/g;
 const CASE_BOUNDARY =
   /(?<=[\p{Ll}\d])(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2}|(?:At|We|As|In)$)/u;
@@ -35,11 +36,26 @@ const CASE_BOUNDARY =
 export function splitGluedLine(line, isKnownName) {
   const splitWords = (text, isBoundary) =>
     text.replace(MIXED_CASE_WORD, (word) => splitWord(word, isBoundary, isKnownName));
-  const punctuated = line.replace(PUNCTUATION_BOUNDARY, "$&\n").replace(NUMBER_BOUNDARY, "\n$&");
+  const punctuated = splitNumberedItems(line)
+    .replace(PUNCTUATION_BOUNDARY, "$&\n")
+    .replace(NUMBER_BOUNDARY, "\n$&");
   const restored = splitWords(punctuated, isCertainBoundary);
   // "ServiceDetail" could be a product, so it is split only in a line that lost other breaks.
   const text = restored === line ? line : splitWords(restored, isLikelyBoundary);
   return text.replace(INLINE_BULLET, "\n•").split("\n");
+}
+
+// Only its place in a sequence tells the "2." of "pumps2. Weld" from that of "EC2. Build".
+function splitNumberedItems(line) {
+  const numbers = new Set(Array.from(line.matchAll(ITEM_NUMBER), ([, digits]) => Number(digits)));
+  if (!numbers.has(1) || !numbers.has(2)) return line;
+  let previousNumber = 0;
+  return line.replace(ITEM_NUMBER, (marker, digits) => {
+    const number = Number(digits);
+    if (number !== 1 && number !== previousNumber + 1) return marker;
+    previousNumber = number;
+    return `\n${marker}`;
+  });
 }
 
 function splitWord(word, isBoundary, isKnownName) {

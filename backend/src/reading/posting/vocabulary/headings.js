@@ -1,5 +1,5 @@
 import { createWordSet } from "../../skills/wordSet.js";
-import { compilePhrases, compilePrefixes, parseList } from "../phrases.js";
+import { compilePhrases, compilePrefixes, parseList } from "../../phrasePatterns.js";
 
 /**
  * Section kinds in order of precedence: "Preferred qualifications" is `preferred`, and "Physical
@@ -46,10 +46,13 @@ const SECTION_PHRASES = [
       you might also have, you may also have, ideally you, icing on the cake, cherry on top,
       added bonus, what will make us love you, set yourself apart, while not required,
       not required but, strong candidates may also, extra signal, you could also,
-      beyond the basics`,
+      beyond the basics, ideal but not, valued but not, helpful but not, useful but not,
+      ideally you'd, ideally you'll, ideally you've, ideally you're, helpful to have,
+      would be a plus, will be a plus, would be great, what gives you an edge,
+      what will give you an edge, ideal qualifications (but not`,
     keywords: `
       preferred, preferable, preferences, desired, desirable, bonus, bonuses, plus, pluses,
-      nice to have*, optional, advantageous, assets, additional considerations`,
+      nice to have*, optional, advantageous, assets, not required, additional considerations`,
   },
   {
     kind: "tools",

@@ -1,4 +1,4 @@
-import { compilePhrases } from "../phrases.js";
+import { compilePhrases } from "../../phrasePatterns.js";
 
 /** Kinds of business that are never anything else, with the other words used for each. */
 const BUSINESS_TYPES = {

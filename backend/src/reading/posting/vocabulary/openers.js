@@ -1,4 +1,4 @@
-import { compilePrefixes, parseList } from "../phrases.js";
+import { compilePrefixes, parseList } from "../../phrasePatterns.js";
 
 const DUTY_VERBS = parseList(`
   achieve, act, adhere, administer, advise, advocate, analyse, analyze, answer, architect,
@@ -28,6 +28,7 @@ const EXPLICIT_OPENERS = `
   experienced in, experienced with, previous experience, prior experience, knowledge of,
   working knowledge, proficien*, familiar*, fluen*, expertise, skilled, background in,
   understanding of, proven, demonstrated, demonstrable, bachelor*, master's, associate's degree,
+  subject matter expert*,
   degree in, high school, valid, licensed, certified, certification in, graduate of`;
 
 /** Openers that benefits use too: "Excellent health cover", "Ability to work from home". */

@@ -1,4 +1,4 @@
-import { compilePhrases, compilePrefixes } from "../phrases.js";
+import { compilePhrases, compilePrefixes } from "../../phrasePatterns.js";
 
 /** Legal, pay and application wording, which no section uses for a skill. */
 export const BOILERPLATE = compilePhrases(`
@@ -16,10 +16,11 @@ export const BOILERPLATE = compilePhrases(`
   benefits package, benefit package, benefits include, we offer, we also offer,
   competitive salary, competitive pay, competitive compensation, competitive benefits,
   commensurate with, internet connection, high speed internet, internet speed*,
+  broadband internet, wireless connections,
   ethernet connection*, ethernet cord, wired connection*, free from distractions,
   extended periods, prolonged periods, diverse workforce,
   this is not a, this isn't a, vaccination card,
-  proof of vaccination, fully vaccinated, keywords, scam*`);
+  proof of vaccination, fully vaccinated, keywords, scam*, you can find, follow us, federal debt`);
 
 /** Wording of benefits. An HR job has the same words among its duties, where they still count. */
 export const BENEFIT = compilePhrases(`
@@ -28,7 +29,8 @@ export const BENEFIT = compilePhrases(`
   life insurance, dental insurance, vision insurance, medical insurance, disability insurance,
   dental and vision, tuition, reimbursement, stipend*, allowance, discount*, gym, stock options,
   equity, pension, retirement plan, sign on bonus, referral bonus, employee assistance,
-  work life balance, per hour, learning budget, development budget, snacks, lunch*, perks,
+  work life balance, per hour, learning budget, development budget, professional development:,
+  snacks, lunch*, perks,
   opportunity to, opportunities to, opportunities for, chance to`);
 
 export const COMPANY_OPENER = compilePrefixes(`
@@ -42,7 +44,8 @@ export const REQUIREMENT_CUE = compilePhrases(`
   should have, should be, should know, should possess, is required, are required, is essential,
   is necessary, is mandatory, is preferred, are preferred, experience required,
   experience preferred, degree required, license required, a plus, an asset, role requires,
-  position requires, job requires, we require, ideal candidate*, successful candidate*,
+  position requires, job requires, that requires, will possess, also possess,
+  we require, ideal candidate*, successful candidate*,
   right candidate, qualified candidate*, ideal applicant, you have, you bring, you'll bring,
   you will bring, you'll need, you will need, you need, you must, you should, you know,
   you possess, you are experienced, you're experienced, do you have, someone with, someone who,

@@ -1,5 +1,5 @@
 import { createWordSet } from "../../skills/wordSet.js";
-import { splitWords } from "../phrases.js";
+import { splitWords } from "../../phrasePatterns.js";
 
 const ROLE_NOUNS = createWordSet(`
   accountant actuary administrator adviser advisor advocate agent aide analyst apprentice

@@ -3,7 +3,7 @@ import { findCertificationMentions } from "../../skills/certifications.js";
 import { memoizeIndex } from "../../skills/indexCache.js";
 import { findSkillByName } from "../../skills/names.js";
 import { findHeadingLabel } from "../sections/splitIntoSections.js";
-import { createPhraseSet } from "../words.js";
+import { createPhraseSet } from "../../phrasePatterns.js";
 import { getFields } from "./fields.js";
 
 export const CREDENTIAL_WORD =

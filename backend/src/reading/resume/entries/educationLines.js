@@ -1,7 +1,8 @@
 import { findDegrees } from "../../degrees.js";
-import { maskRanges, splitWords } from "../words.js";
+import { maskRanges } from "../../ranges.js";
+import { splitWords } from "../words.js";
 import { findFontChange, getFields } from "./fields.js";
-import { isPlaceName } from "./places.js";
+import { isPlaceName } from "../../places.js";
 import { isProse } from "./prose.js";
 import { SCHOOL_NOUNS } from "./titleWords.js";
 

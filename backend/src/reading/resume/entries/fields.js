@@ -1,5 +1,6 @@
-import { maskRanges, splitWords } from "../words.js";
-import { findCityStart, isCountryName, isPlaceName, isRegionName } from "./places.js";
+import { maskRanges } from "../../ranges.js";
+import { splitWords } from "../words.js";
+import { findCityStart, isCountryName, isPlaceName, isRegionName } from "../../places.js";
 import { findSentenceStart, isProse } from "./prose.js";
 import { getTitleScore, isOrganisationName, TitleScore } from "./titles.js";
 import { EMPLOYMENT_TYPES, LEGAL_SUFFIXES } from "./titleWords.js";

@@ -1,5 +1,5 @@
 import { createWordSet } from "../../skills/wordSet.js";
-import { createPhraseSet } from "../words.js";
+import { createPhraseSet } from "../../phrasePatterns.js";
 
 /** The head nouns of job titles. */
 export const TITLE_NOUNS =

@@ -1,4 +1,5 @@
-import { createPhraseSet, splitWords } from "../words.js";
+import { createPhraseSet } from "../../phrasePatterns.js";
+import { splitWords } from "../words.js";
 import {
   HEADING_MODIFIERS,
   HEADING_NOUNS,

@@ -1,3 +1,4 @@
+import { namesCollaborator } from "../../colleagues.js";
 import { findSkillMentions } from "../../skills/mentions.js";
 import { normalizeSkillName } from "../../skills/names.js";
 import { findUnknownTerms } from "../../skills/unknownTerms.js";
@@ -30,7 +31,10 @@ export function findMentions(sections, entries, taxonomy) {
     }));
 
     const mentions = [...knownMentions, ...unknownMentions].filter(
-      (mention) => !namesOwnEmployer(mention, passage) && !describesEmployer(mention, passage),
+      (mention) =>
+        !namesOwnEmployer(mention, passage) &&
+        !describesEmployer(mention, passage) &&
+        !namesOtherTeam(mention, passage),
     );
     if (mentions.length === 0) return [];
     const isRated = source !== "study" && hasProficiencyWord(passage.text);
@@ -50,6 +54,12 @@ function namesOwnEmployer({ start, end }, { text, role }) {
 // "Bookkeeper for a real estate company"
 function describesEmployer({ end }, { text, isList }) {
   return !isList && EMPLOYER_NOUNS.some((noun) => text.startsWith(` ${noun}`, end));
+}
+
+// "Coordinated with Payroll" names a team, whereas "coordinated payroll" is the person's own work.
+function namesOtherTeam(mention, { text, source }) {
+  if (source !== "role" || mention.matchType === "phrase") return false;
+  return text.lastIndexOf(" with ", mention.start) >= 0 && namesCollaborator(text, mention);
 }
 
 // A sidebar puts the rating on a line of its own: under one skill, or above a list of them.

@@ -1,9 +1,8 @@
 import { LEVELS } from "@stepwell/rules/levels.js";
 import { buildEvidence } from "../../evidence.js";
-import { findSkillMentions } from "../../skills/mentions.js";
 import { getImpliedSkillIds } from "../../skills/taxonomy.js";
 import { MAX_LEVEL_FROM_USE, TRAINEE_TITLE } from "./estimateLevel.js";
-import { measureTenure, MONTHS_PER_YEAR } from "./tenure.js";
+import { describeTenure, getLevelForMonths, measureTenure, MONTHS_PER_YEAR } from "./tenure.js";
 
 const CERTIFIED_LEVEL = 70;
 const LEVEL_BY_DEGREE = { certificate: 35, associate: 40, bachelor: 45, master: 55, doctorate: 70 };
@@ -52,18 +51,26 @@ export function inferFromCertifications(certifications, taxonomy, now) {
   });
 }
 
-export function inferFromEducation(education, taxonomy) {
-  const degrees = education.filter(({ level, subject }) => subject && level in LEVEL_BY_DEGREE);
-  const subjects = degrees.map(({ subject }) => ({ text: subject, isList: true }));
-  return findSkillMentions(subjects, taxonomy).flatMap((mentions, index) => {
-    const { level, inProgress, origin } = degrees[index];
-    return mentions.map(({ skillId }) => ({
-      skillId,
-      level: inProgress ? UNFINISHED_DEGREE_LEVEL : LEVEL_BY_DEGREE[level],
+export function inferFromDegrees(degreeSkills) {
+  return degreeSkills.map(({ skill, degree: { level, inProgress, origin } }) => ({
+    skillId: skill.id,
+    level: inProgress ? UNFINISHED_DEGREE_LEVEL : LEVEL_BY_DEGREE[level],
+    confidence: CONFIDENCE.degree,
+    reason: inProgress || level === "certificate" ? "From your studies" : "From your degree",
+    evidence: quoteField(origin.degree),
+  }));
+}
+
+export function inferFromDisciplines(disciplines, now) {
+  return disciplines.map(({ skill, roles }) => {
+    const tenure = measureTenure(roles, now);
+    return {
+      skillId: skill.id,
+      level: tenure ? getLevelForMonths(tenure.monthCount) * tenure.retention : LEVELS.working,
       confidence: CONFIDENCE.degree,
-      reason: inProgress || level === "certificate" ? "From your studies" : "From your degree",
-      evidence: quoteField(origin.degree),
-    }));
+      reason: tenure ? describeTenure(tenure) : `From your ${roles[0].title} role`,
+      evidence: quoteField(roles[0].origin.title),
+    };
   });
 }
 

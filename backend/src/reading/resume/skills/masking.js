@@ -1,6 +1,6 @@
 import { getFields } from "../entries/fields.js";
 import { groupBy } from "../../../grouping.js";
-import { maskRanges } from "../words.js";
+import { maskRanges } from "../../ranges.js";
 
 const MASK = "|";
 const MAX_NAME_LINE_LENGTH = 90;

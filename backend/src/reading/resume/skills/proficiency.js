@@ -1,4 +1,5 @@
-import { buildAlternation, createPhraseSet } from "../words.js";
+import { createPhraseSet } from "../../phrasePatterns.js";
+import { buildAlternation } from "../words.js";
 
 const WORDS_BY_LEVEL = {
   25: "beginner, novice, elementary, currently learning, a1, a2",

@@ -4,7 +4,8 @@ import { estimateLevel, getListedLevel } from "./estimateLevel.js";
 import {
   inferBasics,
   inferFromCertifications,
-  inferFromEducation,
+  inferFromDegrees,
+  inferFromDisciplines,
   inferFromRoles,
   inferFromSkills,
   inferSuites,
@@ -29,7 +30,8 @@ const EVIDENCE_ORDER = ["role", "list", "project", "summary", "study", "other"];
  *
  * @param mentions the result of `findMentions`
  */
-export function rateSkills(mentions, { roles, education, certifications }, taxonomy, now) {
+export function rateSkills(mentions, facts, taxonomy, now) {
+  const { roles, certifications, degreeSkills, disciplines } = facts;
   const context = { listedLevel: getListedLevel(roles, now), now };
   const skills = new Map();
   const skillMentions = mentions.filter((mention) => !isQuality(mention.skill));
@@ -39,7 +41,8 @@ export function rateSkills(mentions, { roles, education, certifications }, taxon
 
   addInferences(skills, inferFromRoles(roles, taxonomy, now), taxonomy);
   addInferences(skills, inferFromCertifications(certifications, taxonomy, now), taxonomy);
-  addInferences(skills, inferFromEducation(education, taxonomy), taxonomy);
+  addInferences(skills, inferFromDegrees(degreeSkills), taxonomy);
+  addInferences(skills, inferFromDisciplines(disciplines, now), taxonomy);
   addInferences(skills, inferFromSkills([...skills.values()], taxonomy), taxonomy);
   addInferences(skills, inferBasics([...skills.values()], taxonomy), taxonomy);
   addInferences(skills, inferSuites(skills, taxonomy), taxonomy);

@@ -1,6 +1,6 @@
 import { US_STATE_NAMES } from "@stepwell/rules/regions.js";
-import { createWordSet } from "../../skills/wordSet.js";
-import { createPhraseSet } from "../words.js";
+import { createWordSet } from "./skills/wordSet.js";
+import { createPhraseSet } from "./phrasePatterns.js";
 
 const REGION_CODES = new Set([
   ...Object.keys(US_STATE_NAMES),

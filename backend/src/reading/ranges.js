@@ -25,11 +25,11 @@ export function findParentheses(text) {
   return findRanges(text, PARENTHESIS);
 }
 
-/** Replaces each range with spaces, which keeps the offsets of the remaining text. */
-export function maskRanges(text, ranges) {
+/** Replaces each range with `filler` characters, which keeps the offsets of the remaining text. */
+export function maskRanges(text, ranges, filler = " ") {
   return ranges.reduce(
     (masked, { start, end }) =>
-      masked.slice(0, start) + " ".repeat(end - start) + masked.slice(end),
+      masked.slice(0, start) + filler.repeat(end - start) + masked.slice(end),
     text,
   );
 }

@@ -10,6 +10,10 @@ export function parseList(list) {
     .filter(Boolean);
 }
 
+export function createPhraseSet(list) {
+  return new Set(parseList(list));
+}
+
 /**
  * The source of a regular expression that matches any phrase of a comma-separated list. In a
  * phrase, `*` stands for the rest of a word, a space also matches a hyphen, and an apostrophe is
