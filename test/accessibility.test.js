@@ -8,35 +8,26 @@ import { expectAccessible, startJourney } from "./support/journey.js";
 const { backend, openPage } = await startJourney();
 await loadTestCatalog(backend.context, [buildListing("open", "Charts in Tableau", ["tableau"])]);
 
-/** Returns the user's `email`, and for each address a text that shows once its data has loaded. */
-async function createAccount() {
-  const { api, user } = await backend.signIn(undefined, { plan: "premium" });
-  const { resumeId, targetJobId } = await createAnalysis(api);
-  await createAnalysis(api, { resumeId });
-  const goal = await createGoal(api);
-  await api.post("/assessments").send({ skillId: "sql" }).expect(201);
+const { api, user } = await backend.signIn(undefined, { plan: "premium" });
+const { resumeId, targetJobId } = await createAnalysis(api);
+await createAnalysis(api, { resumeId });
+const goal = await createGoal(api);
+await api.post("/assessments").send({ skillId: "sql" }).expect(201);
 
-  const expectedTextsByPath = {
-    "/": "Plan how to close your gaps",
-    "/gaps": "Gaps your jobs share",
-    "/gaps?segment=skills": "strongest first",
-    [`/jobs/${targetJobId}/edit`]: "What this job asks for",
-    "/goals": goal.title,
-    "/providers": "Course providers",
-    "/tests": "In progress",
-    "/settings/resumes": "resume.txt",
-    "/tour": "Step 1 of 4",
-  };
-  return { email: user.email, expectedTextsByPath };
-}
+test.each([
+  ["Home", "/", "Plan how to close your gaps"],
+  ["the list of jobs", "/gaps", "Gaps your jobs share"],
+  ["the skill inventory", "/gaps?segment=skills", "strongest first"],
+  ["the job editor", `/jobs/${targetJobId}/edit`, "What this job asks for"],
+  ["the list of goals", "/goals", goal.title],
+  ["the list of providers", "/providers", "Course providers"],
+  ["the list of tests", "/tests", "In progress"],
+  ["the list of resumes", "/settings/resumes", "resume.txt"],
+  ["the replayed tour", "/tour", "Step 1 of 4"],
+])("%s opens by its address and passes axe", async (_screenName, path, loadedText) => {
+  const page = await openPage({ email: user.email, path });
 
-test("the remaining screens open by address and pass axe", async () => {
-  const { email, expectedTextsByPath } = await createAccount();
-  const page = await openPage({ email });
+  await page.getByText(loadedText).waitFor();
 
-  for (const [path, expectedText] of Object.entries(expectedTextsByPath)) {
-    await page.goto(path);
-    await page.getByText(expectedText).waitFor();
-    await expectAccessible(page);
-  }
+  await expectAccessible(page);
 });
