@@ -7,7 +7,8 @@ import { matchRole } from "../../reading/skills/roles.js";
 function deriveRoleFields({ title }, previousRole, taxonomy) {
   if (title === previousRole?.title) return {};
   const role = { roleId: matchRole(title, taxonomy)?.id ?? null };
-  const coreSkillIds = indexSkillIdsByRole([role], [], taxonomy).get(role);
+  const findings = { roles: [role], mentions: [], disciplines: [] };
+  const coreSkillIds = indexSkillIdsByRole(findings, taxonomy).get(role);
   return { ...role, skillIds: [...new Set([...(previousRole?.skillIds ?? []), ...coreSkillIds])] };
 }
 
