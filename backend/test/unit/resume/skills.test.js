@@ -94,7 +94,7 @@ describe("inferred skills", () => {
     ["SQL", "Implied by PostgreSQL", "Skills\nPostgreSQL"],
     ["Microsoft Office", "Implied by Word and Excel", "Skills\nMicrosoft Word, Microsoft Excel"],
     ["English", "Your resume is in English", CAREER],
-    ["Computer literacy", "Implied by Tableau", "Skills\nTableau"],
+    ["Computer literacy", "Your resume was made on a computer", "Skills\nWelding"],
     ["Project management", "From your certification", `${CAREER}\nCertifications\nPMP`],
     [
       "Patient assessment",

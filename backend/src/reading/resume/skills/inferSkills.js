@@ -96,24 +96,22 @@ export function inferSuites(skillsById, taxonomy) {
   });
 }
 
-/** Infers what postings ask for and resumes leave unsaid: English, and using a computer. */
-export function inferBasics(skills, taxonomy) {
-  const english = {
-    skillId: "english",
-    level: LEVELS.strong,
-    confidence: CONFIDENCE.basics,
-    reason: "Your resume is in English",
-    evidence: [],
-  };
-  const computerUses = skills
-    .filter((skill) => !skill.inferred && canImply(skill))
-    .filter((skill) => isSoftware(taxonomy.skills.get(skill.skillId), taxonomy))
-    .map((skill) => createImplication(skill, "computer-literacy"));
-  return [english, ...computerUses].filter(({ skillId }) => taxonomy.skills.has(skillId));
-}
+const BASIC_SKILLS = [
+  { skillId: "english", level: LEVELS.strong, reason: "Your resume is in English" },
+  {
+    skillId: "computer-literacy",
+    level: LEVELS.working,
+    reason: "Your resume was made on a computer",
+  },
+];
 
-function isSoftware({ type, field, category }, taxonomy) {
-  return type === "tool" && (taxonomy.fields.get(field).software || /software/i.test(category));
+/** Infers what postings ask for and resumes leave unsaid: English, and using a computer. */
+export function inferBasics(taxonomy) {
+  return BASIC_SKILLS.filter(({ skillId }) => taxonomy.skills.has(skillId)).map((skill) => ({
+    ...skill,
+    confidence: CONFIDENCE.basics,
+    evidence: [],
+  }));
 }
 
 function canImply({ skillId, confidence }) {

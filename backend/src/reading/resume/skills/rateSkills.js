@@ -44,7 +44,7 @@ export function rateSkills(mentions, facts, taxonomy, now) {
   addInferences(skills, inferFromDegrees(degreeSkills), taxonomy);
   addInferences(skills, inferFromDisciplines(disciplines, now), taxonomy);
   addInferences(skills, inferFromSkills([...skills.values()], taxonomy), taxonomy);
-  addInferences(skills, inferBasics([...skills.values()], taxonomy), taxonomy);
+  addInferences(skills, inferBasics(taxonomy), taxonomy);
   addInferences(skills, inferSuites(skills, taxonomy), taxonomy);
 
   return Array.from(skills.values(), roundSkill).sort(
