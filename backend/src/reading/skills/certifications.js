@@ -6,7 +6,8 @@ import { createWordSet } from "./wordSet.js";
 
 const CREDENTIAL_WORDS = createWordSet(`
   certification certificate certified cert license licensed licensure credential designation
-  registration registered accredited accreditation charter charterholder qualified card endorsement`);
+  registration registered accredited accreditation charter charterholder qualified card endorsement
+  clearance`);
 const MAX_CUE_DISTANCE = 4;
 
 const getTermTrie = memoizeIndex((taxonomy) => buildTermTrie(taxonomy.certifications.values()));

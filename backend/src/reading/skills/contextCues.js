@@ -57,10 +57,19 @@ export function isInLongerName(tokens, { firstIndex, lastIndex }) {
   return isNamePart(getNextWord(tokens, lastIndex));
 }
 
-/** Returns the word before `index`, skipping a preposition: "knowledge" in "knowledge of X". */
+/** Returns the word before `index`, skipping links: "knowledge" in "knowledge of using X". */
 function getGoverningWord(tokens, index) {
-  const previousWord = getPreviousWord(tokens, index);
-  return CUE_PREPOSITIONS.has(previousWord?.key) ? tokens[index - 2] : previousWord;
+  const firstIndex = getPreviousWord(tokens, index)?.key === "using" ? index - 1 : index;
+  const previousWord = getPreviousWord(tokens, firstIndex);
+  return CUE_PREPOSITIONS.has(previousWord?.key) ? tokens[firstIndex - 2] : previousWord;
+}
+
+/** "background in X" */
+export function isObjectOfProficiencyCue(tokens, index) {
+  return (
+    CUE_PREPOSITIONS.has(getPreviousWord(tokens, index)?.key) &&
+    PROFICIENCY_WORDS.has(getGoverningWord(tokens, index)?.key)
+  );
 }
 
 /** "Go experience", "advanced Excel", "knowledge of framing", "German (B2)", "Rust is a plus" */

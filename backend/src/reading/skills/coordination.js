@@ -1,5 +1,6 @@
 // Terms that share words with a neighbour: "unit and integration testing" (a shared head) and
 // "accounts payable/receivable" (a shared modifier).
+import { isObjectOfProficiencyCue } from "./contextCues.js";
 import {
   getNextWord,
   getPreviousWord,
@@ -45,8 +46,9 @@ function createMatch(terms, firstIndex, lastIndex) {
 function findSharedHeadMatches({ root, modifierNode }, tokens, modifierIndex) {
   const conjunctIndex = listConjunctIndexes(tokens, modifierIndex).at(-1);
   if (conjunctIndex === undefined || isPlural(tokens[modifierIndex])) return [];
-  // Unless the last conjunct forms a term too, these may be verbs: "launch and optimize campaigns".
-  if (!(findLongestPath(root, tokens, conjunctIndex)?.lastIndex > conjunctIndex)) return [];
+  // With no cue before them and no term after, these may be verbs: "launch and optimize campaigns".
+  const endsInTerm = findLongestPath(root, tokens, conjunctIndex)?.lastIndex > conjunctIndex;
+  if (!endsInTerm && !isObjectOfProficiencyCue(tokens, modifierIndex)) return [];
   for (let index = conjunctIndex; index < conjunctIndex + MAX_MODIFIER_LENGTH; index += 1) {
     const nextWord = getNextWord(tokens, index);
     if (!isContentWord(nextWord)) break;

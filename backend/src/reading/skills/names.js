@@ -8,6 +8,11 @@ export function normalizeSkillName(text) {
     .join(" ");
 }
 
+/** Capitalises the first word of `name`, unless it has capitals of its own, as "iOS" does. */
+export function capitalizeName(name) {
+  return name.replace(/^\p{Ll}(?!\p{L}*\p{Lu})/u, (letter) => letter.toUpperCase());
+}
+
 /** Returns the name and aliases of a skill, certification or role. */
 export function listTerms(record) {
   return [record.name, ...record.aliases];

@@ -118,8 +118,9 @@ const VENDOR_NAMES = createWordSet(`
 export const VAGUE_MODIFIERS = createWordSet(`
   additional advanced applicable appropriate associated basic both broad common complex
   comprehensive considerable core current deep demonstrable demonstrated detailed different
-  diverse effective either emerging excellent exceptional existing expert extensive fundamental
-  general good great intermediate key latest major modern multiple new other outstanding overall
+  diverse effective either emerging excellent exceptional existing expert extensive former
+  fundamental general good great intermediate key latest major modern multiple new other
+  outstanding overall
   pertinent popular practical previous prior proper proven recent related relevant rigorous robust
   several significant similar simple solid some sophisticated specialized specific standard strong
   substantial successful superior thorough typical varied various`);

@@ -2,7 +2,7 @@ import { joinNames } from "@stepwell/rules/text.js";
 import { findDegrees } from "../../degrees.js";
 import { compilePhrases, countWords } from "../../phrasePatterns.js";
 import { findRanges, overlapsAny, sortRanges } from "../../ranges.js";
-import { listSpellings } from "./certifications.js";
+import { listSpellings } from "./namedCredentials.js";
 
 const NAME_BY_LEVEL = {
   secondary: "High school diploma",

@@ -1,30 +1,48 @@
 import { buildAlternation, compilePhrases } from "../../phrasePatterns.js";
-import { findRanges, getTextAfter, isOverlapping, overlapsAny } from "../../ranges.js";
+import { findRanges, getTextAfter, isOverlapping, overlapsAny, sortRanges } from "../../ranges.js";
 import { INDUSTRIES } from "../vocabulary/industries.js";
+import { findNamedIndustries } from "./namedIndustries.js";
 
 const BACKGROUND_CUE = compilePhrases("experience*, background, years, worked, work at, exposure");
 const SECTOR_NOUN = buildAlternation(`industry, industries, sector*, space, domain*, company,
   companies, business, businesses, environment*, setting*, organization*, firm*, field, vertical*`);
+const SECTOR_WORD = new RegExp(` ${SECTOR_NOUN}\\b`, "i");
 const SECTOR_NOUN_AFTER = new RegExp(
   `^(?:(?:,? or |,? and |, |/)[\\w-]+(?: [\\w-]+)?){0,4} ${SECTOR_NOUN}\\b`,
   "i",
 );
 const ITEM_END = /^(?:[,.;)/]|$| (?:or|and|is|experience|background|preferred|required)\b| \()/i;
 
-/** The industry backgrounds that a statement asks for. */
-export function findIndustryTerms({ text, leadIn }, skillTerms) {
-  if (!BACKGROUND_CUE.test(text) && !/industr|sector/i.test(leadIn?.text ?? "")) return [];
-  const terms = INDUSTRIES.flatMap(({ name, needsContext, pattern }) =>
+/** The industry backgrounds that a statement, with `phrases` from `findAskedPhrases`, asks for. */
+export function findIndustryTerms({ text, leadIn }, skillTerms, phrases) {
+  const asksForBackground = BACKGROUND_CUE.test(text) || /industr|sector/i.test(leadIn?.text ?? "");
+  if (!asksForBackground && !SECTOR_WORD.test(text)) return [];
+  const knownIndustries = findKnownIndustries(text, skillTerms);
+  const namedIndustries = findNamedIndustries(text, phrases, {
+    asksForBackground,
+    knownIndustries,
+  }).filter((range) => !overlapsAny(range, skillTerms));
+  const askedIndustries = knownIndustries.filter(
+    (range) => asksForBackground || overlapsAny(range, namedIndustries),
+  );
+  // Of two that overlap the earlier is kept, so "mobile gaming" outranks the "gaming" in it.
+  return sortRanges([...askedIndustries, ...namedIndustries])
+    .filter((range, index, ranges) => !overlapsAny(range, ranges.slice(0, index)))
+    .map(({ name, start, end }) => ({
+      kind: "industry",
+      key: name.toLowerCase(),
+      start,
+      end,
+      option: { name, matched: [text.slice(start, end)] },
+    }));
+}
+
+function findKnownIndustries(text, skillTerms) {
+  return INDUSTRIES.flatMap(({ name, needsContext, pattern }) =>
     findRanges(text, pattern)
       .filter((range) => isIndustry(text, range, needsContext, skillTerms))
-      .map((range) => ({
-        kind: "industry",
-        key: name,
-        ...range,
-        option: { name, matched: [text.slice(range.start, range.end)] },
-      })),
+      .map((range) => ({ name, ...range })),
   );
-  return terms.filter((term, index) => !overlapsAny(term, terms.slice(0, index)));
 }
 
 function isIndustry(text, range, needsContext, skillTerms) {

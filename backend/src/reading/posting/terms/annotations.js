@@ -69,11 +69,12 @@ function isQuality(term) {
 }
 
 function findTerms(statement, mentionTerms, { employer, profile }) {
+  const syntax = parseQualification(statement, mentionTerms);
   const allTerms = isQualification(statement)
-    ? findQualificationTerms(statement, mentionTerms, profile)
+    ? findQualificationTerms(statement, mentionTerms, { syntax, profile })
     : mentionTerms;
   const knownTerms = allTerms.filter((term) => term.skill);
-  const credentialTerms = findCredentialTerms(statement, knownTerms, profile);
+  const credentialTerms = findCredentialTerms(statement, knownTerms, { syntax, profile });
   const terms = allTerms.filter(
     (term) =>
       !statement.isCredentialOnly &&
@@ -89,9 +90,15 @@ function findTerms(statement, mentionTerms, { employer, profile }) {
   };
 }
 
-function findQualificationTerms(statement, mentionTerms, profile) {
+// Only a qualification can ask for something that the taxonomy lacks.
+function parseQualification(statement, mentionTerms) {
+  if (!isQualification(statement)) return { tokens: [], phrases: [] };
   const tokens = tokenizeText(statement.text);
-  const phrases = findAskedPhrases(statement, tokens, mentionTerms);
+  return { tokens, phrases: findAskedPhrases(statement, tokens, mentionTerms) };
+}
+
+function findQualificationTerms(statement, mentionTerms, { syntax, profile }) {
+  const { tokens, phrases } = syntax;
   return [
     ...mentionTerms.map((term) => ({ ...term, fullWording: findFullWording(term, phrases) })),
     ...findOtherTerms(statement, mentionTerms, { tokens, phrases, profile }),
@@ -108,11 +115,11 @@ function repeatsOtherMention(term, mentionTerms) {
   );
 }
 
-function findCredentialTerms(statement, mentionTerms, profile) {
-  const certifications = findCertificationTerms(statement, mentionTerms, profile);
+function findCredentialTerms(statement, mentionTerms, { syntax, profile }) {
+  const certifications = findCertificationTerms(statement, mentionTerms, { syntax, profile });
   if (!isQualification(statement)) return certifications;
   const formalTerms = [...certifications, ...findDegreeTerms(statement.text, certifications)];
-  const industries = findIndustryTerms(statement, mentionTerms);
+  const industries = findIndustryTerms(statement, mentionTerms, syntax.phrases);
   return sortRanges([
     ...formalTerms,
     ...industries.filter((term) => !overlapsAny(term, formalTerms)),

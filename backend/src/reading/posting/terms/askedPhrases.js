@@ -1,7 +1,9 @@
 // Decides which noun phrases of a qualification are the things that it asks for.
+import { VAGUE_WORDS } from "../../skills/subjectWords.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { compilePhrases, compilePrefixes, compileSuffixes } from "../../phrasePatterns.js";
 import { getTextAfter, getTextBefore, isOverlapping } from "../../ranges.js";
+import { NUMBER_WORDS } from "../vocabulary/openers.js";
 import { QUALIFICATION_WORD } from "../vocabulary/statements.js";
 import { findPhraseLists } from "./phraseLists.js";
 
@@ -19,6 +21,11 @@ export const Cue = {
   LINE: "line",
 };
 
+const DIRECT_CUES = new Set([Cue.KNOWLEDGE, Cue.TRAILING]);
+const FILLER_WORDS = createWordSet(
+  "advantage advantageous asset big considered huge nice on points",
+);
+
 const KNOWLEDGE_CUES = `
   experience with, experience in, experience using, experience of, experience on,
   experienced with, experienced in, knowledge of, knowledge in, knowledge on, knowledgeable in,
@@ -30,7 +37,8 @@ const KNOWLEDGE_CUES = `
   experience working with, experience working on, foundation in, use of, depth in, years in,
   adept at, adept in, adept with, skilled at, experienced at, comfortable using,
   experience utilizing, experience across, exp in, exp with, abilities in, user of, focus on,
-  emphasis on, emphasis in, comfortable with, comfort with, success in, strength in`;
+  emphasis on, emphasis in, comfortable with, comfort with, success in, strength in,
+  proficien* at`;
 export const KNOWLEDGE_CUE = compilePhrases(KNOWLEDGE_CUES);
 const CUE_BEFORE = compileSuffixes(KNOWLEDGE_CUES);
 const CUE_AFTER = compilePrefixes(
@@ -51,8 +59,19 @@ const SETTING_NOUNS = createWordSet(`
   organization sector startup university`);
 const OBJECT_LINK = /^ (?:of|using|with) (?:the )?$/i;
 const EXAMPLE_CUE_AFTER = /^,? \(?(?:such as|like|e\.?g)\b|^ \([^,()]+,/i;
+const MAX_SOLE_SUBJECT_COUNT = 2;
 const CUE_LENGTH = 40;
 const MAX_PUNCTUATION_LENGTH = 2;
+
+/** False for the "3+" and "prior" of "3+ years of prior experience". */
+function hasContent({ phrases }) {
+  const isFiller = ({ lower }) =>
+    VAGUE_WORDS.has(lower) ||
+    FILLER_WORDS.has(lower) ||
+    NUMBER_WORDS.includes(lower) ||
+    /^\d/.test(lower);
+  return phrases.some(({ words }) => !words.every(isFiller));
+}
 
 function hasTrailingCue(text, list) {
   const after = getTextAfter(text, list, CUE_LENGTH).slice(1);
@@ -93,17 +112,24 @@ function findCue(list, previousList, { text, leadIn, isBetweenSkills }) {
  * null, and with those of `knownTerms` that stand in the same list as `siblings`.
  * `hasExamples` marks a category that its members follow: "bidding software such as HeavyBid".
  * `isSetting` marks a member of a list of workplaces, industries or events.
+ * `isSoleSubject` marks a `list` that is all the statement asks for: "Experience with X or Y".
  */
 export function findAskedPhrases(statement, tokens, knownTerms) {
   let previousList;
-  return findPhraseLists(statement.text, tokens).flatMap((list) => {
+  const lists = findPhraseLists(statement.text, tokens);
+  const contentLists = lists.filter(hasContent);
+  return lists.flatMap((list) => {
     const siblings = knownTerms.filter((term) => isOverlapping(term, list));
     const cue = findCue({ ...list, siblings }, previousList, statement);
     const isSetting = listsSettings(list, previousList, cue);
+    const isSoleSubject =
+      DIRECT_CUES.has(cue) &&
+      list.phrases.length <= MAX_SOLE_SUBJECT_COUNT &&
+      contentLists.every((other) => other === list);
     previousList = { ...list, cue };
     return list.phrases.map((phrase) => {
       const hasExamples = EXAMPLE_CUE_AFTER.test(getTextAfter(statement.text, phrase, CUE_LENGTH));
-      return { ...phrase, cue, siblings, hasExamples, isSetting };
+      return { ...phrase, list, cue, siblings, hasExamples, isSetting, isSoleSubject };
     });
   });
 }

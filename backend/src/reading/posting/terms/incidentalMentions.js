@@ -29,7 +29,10 @@ export function isIncidentalMention(term, statement, employer) {
   if (/^leadership$/i.test(words) && !isQualification(statement)) return PEOPLE_BEFORE.test(before);
   if (namesCollaborator(text, term) || COMPANY_POSSESSIVE.test(words.slice(-2) + after))
     return true;
-  return !isQualification(statement) && precedesGroupNoun(text, term);
+  if (isQualification(statement)) return false;
+  // "Tableau Catering" calls itself "Tableau".
+  const isShortEmployerName = term.skill?.type === "tool" && employer?.startsWith(`${words} `);
+  return isShortEmployerName || precedesGroupNoun(text, term);
 }
 
 function isInEmployerName({ start, end }, text, employer) {

@@ -13,7 +13,7 @@ import {
   isSpecificName,
 } from "../../skills/termShapes.js";
 import { Casing, tokenizeText } from "../../skills/tokens.js";
-import { isEverydayWord, isFunctionWord } from "../../skills/vocabulary.js";
+import { isCommonWord, isEverydayWord, isFunctionWord } from "../../skills/vocabulary.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { countWords } from "../../phrasePatterns.js";
 import { isDutyVerb } from "../vocabulary/openers.js";
@@ -82,8 +82,12 @@ function isOrdinaryWord(phrase) {
   const { words, siblings } = phrase;
   const head = words.at(-1);
   if (!isSingleWord(words) || isListedProduct(phrase) || words.some(isCoinedName)) return false;
-  const isListedEquipment = siblings.length > 1 && isPlural(head) && isUncommonWord(head);
-  return !isListedEquipment && !TECHNICAL_ENDING.test(head.lower) && !/\d/.test(phrase.name);
+  const isListedJargon =
+    siblings.length > 1 && isUncommonWord(head) && (isPlural(head) || !isCommonWord(head.lower));
+  const standsAlone = phrase.isSoleSubject && phrase.list.phrases.length === 1;
+  return (
+    !standsAlone && !isListedJargon && !TECHNICAL_ENDING.test(head.lower) && !/\d/.test(phrase.name)
+  );
 }
 
 /** "experience working with Dana Okafor" */
@@ -147,6 +151,7 @@ function scoreSubject(phrase, { tokens, profile }) {
   const hasUncommonWord = specificWords.some(isUncommonWord);
   return sumSignals([
     [cue !== null, CUE_WEIGHTS[cue]],
+    [phrase.isSoleSubject, siblings.length === 0 ? 2 : 1],
     [siblings.length > 0, 0.5],
     [siblings.length > 1, 0.5],
     [hasCoinedName, 1.5],

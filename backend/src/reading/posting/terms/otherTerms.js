@@ -1,5 +1,5 @@
 import { MAX_SKILL_NAME_LENGTH } from "@stepwell/rules/limits.js";
-import { normalizeSkillName } from "../../skills/names.js";
+import { capitalizeName, normalizeSkillName } from "../../skills/names.js";
 import { findUnknownTerms } from "../../skills/unknownTerms.js";
 import { compilePhrases } from "../../phrasePatterns.js";
 import { findRanges, overlapsAny } from "../../ranges.js";
@@ -89,7 +89,7 @@ function isDenied(text, { end }) {
 function buildUnknownTerm({ name, start, end }) {
   return {
     key: `name:${normalizeSkillName(name)}`,
-    name: name.replace(/^\p{Ll}(?!\p{L}*\p{Lu})/u, (letter) => letter.toUpperCase()),
+    name: capitalizeName(name),
     skill: null,
     start,
     end,

@@ -8,6 +8,7 @@ import { DETERMINERS } from "../../skills/vocabulary.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { compilePhrases, compileSuffixes } from "../../phrasePatterns.js";
 import { getTextBefore } from "../../ranges.js";
+import { findShortenedSkill } from "./shortenedSkills.js";
 
 export const EVERYDAY_FIELDS = new Set(["general", "management"]);
 const ROLE_CUE_BEFORE = compileSuffixes(`
@@ -34,7 +35,8 @@ export function findPhraseSkill(phrase, text, profile) {
   return (
     findSettledSkill(phrase, profile) ??
     findExperienceSkill(phrase, profile.taxonomy) ??
-    findRoleSkill(phrase, text, profile.taxonomy)
+    findRoleSkill(phrase, text, profile.taxonomy) ??
+    findShortenedSkill(phrase, profile.taxonomy)
   );
 }
 

@@ -1,9 +1,10 @@
 // Text pasted from some apps loses its line breaks outright: "communication skillsAbility to".
-import { isCommonWord, isFunctionWord } from "../../skills/vocabulary.js";
+import { isCommonWord, isDictionaryWord, isFunctionWord } from "../../skills/vocabulary.js";
 import { classifyHeading } from "../headings.js";
 import { startsListItem } from "../vocabulary/openers.js";
 
 const MIN_LONG_WORD_LENGTH = 7;
+const MIN_GLUED_WORD_LENGTH = 6;
 const MIN_SECTION_NAME_LENGTH = 6;
 
 const INLINE_BULLET_PATTERNS = [
@@ -26,7 +27,7 @@ const NUMBER_BOUNDARY =
 const ITEM_NUMBER = /(?<!\d)(\d{1,2})[.)] (?=\p{Lu})/gu;
 const MIXED_CASE_WORD = /\b[A-Za-z\d][a-z\d]{0,40}[A-Z][A-Za-z\d]{0,80}/g;
 const CASE_BOUNDARY =
-  /(?<=[\p{Ll}\d])(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2}|(?:At|We|As|In)$)/u;
+  /(?<=[\p{Ll}\d])(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2}|(?:At|We|As|In)$)|(?<=^\p{Lu})(?=\p{Lu}\p{Ll}{6})/u;
 
 /**
  * Splits `line` where line breaks were dropped.
@@ -78,8 +79,18 @@ function isCertainBoundary(left, right, followsName) {
 
 function isLikelyBoundary(left, right, followsName) {
   if (/^\p{Ll}{3}/u.test(left) || left.length >= MIN_LONG_WORD_LENGTH || followsName) return true;
+  if (isWordAfterCapitals(left, right)) return true;
   if (left.length < 2) return false;
   return startsListItem(right) || isSectionName(right) || isFunctionWord(right.toLowerCase());
+}
+
+/** "5 PMForklift", as opposed to "ESPHome" */
+function isWordAfterCapitals(left, right) {
+  return (
+    /^\p{Lu}+$/u.test(left) &&
+    right.length >= MIN_GLUED_WORD_LENGTH &&
+    isDictionaryWord(right.toLowerCase())
+  );
 }
 
 function isSectionName(word) {

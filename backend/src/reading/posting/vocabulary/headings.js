@@ -51,7 +51,7 @@ const SECTION_PHRASES = [
       would be a plus, will be a plus, would be great, what gives you an edge,
       what will give you an edge, ideal qualifications (but not`,
     keywords: `
-      preferred, preferable, preferences, desired, desirable, bonus, bonuses, plus, pluses,
+      preferred, preferable, preferences, desired, desirable, bonus, bonuses, plus, pluses, plusses,
       nice to have*, optional, advantageous, assets, not required, additional considerations`,
   },
   {

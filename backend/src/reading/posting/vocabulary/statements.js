@@ -45,7 +45,7 @@ export const REQUIREMENT_CUE = compilePhrases(`
   is necessary, is mandatory, is preferred, are preferred, experience required,
   experience preferred, degree required, license required, a plus, an asset, role requires,
   position requires, job requires, that requires, will possess, also possess,
-  we require, ideal candidate*, successful candidate*,
+  we require, be proficient, be fluent, be familiar, ideal candidate*, successful candidate*,
   right candidate, qualified candidate*, ideal applicant, you have, you bring, you'll bring,
   you will bring, you'll need, you will need, you need, you must, you should, you know,
   you possess, you are experienced, you're experienced, do you have, someone with, someone who,
