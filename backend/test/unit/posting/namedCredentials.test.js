@@ -48,6 +48,7 @@ describe("industries that no word list holds", () => {
     ["Cruise industry experience is a plus", "Cruise industry"],
     ["Experience in a correctional setting", "Correctional setting"],
     ["Experience on airport projects", "Airport projects"],
+    ["Prior pawnshop experience is a plus", "Pawnshop experience"],
     ["Background in fintech or tourism", "Fintech | Tourism"],
     ["Experience in the tabletop gaming industry", "Tabletop gaming"],
   ])("names %j", (text, name) => {
@@ -58,6 +59,7 @@ describe("industries that no word list holds", () => {
     "Experience in a fast-paced environment",
     "Ability to work in a refrigerated environment",
     "Experience in a related industry",
+    "You deliver a great customer experience",
     "Experience in upkeep or a related field",
   ])("finds none in %j", (text) => {
     expect(listCredentialNames(text)).toEqual([]);

@@ -1,7 +1,7 @@
 import { buildAlternation, compilePhrases } from "../../phrasePatterns.js";
 import { findRanges, getTextAfter, isOverlapping, overlapsAny, sortRanges } from "../../ranges.js";
 import { INDUSTRIES } from "../vocabulary/industries.js";
-import { findNamedIndustries } from "./namedIndustries.js";
+import { findExperienceKinds, findNamedIndustries } from "./namedIndustries.js";
 
 const BACKGROUND_CUE = compilePhrases("experience*, background, years, worked, work at, exposure");
 const SECTOR_NOUN = buildAlternation(`industry, industries, sector*, space, domain*, company,
@@ -13,10 +13,16 @@ const SECTOR_NOUN_AFTER = new RegExp(
 );
 const ITEM_END = /^(?:[,.;)/]|$| (?:or|and|is|experience|background|preferred|required)\b| \()/i;
 
-/** The industry backgrounds that a statement, with `phrases` from `findAskedPhrases`, asks for. */
-export function findIndustryTerms({ text, leadIn }, skillTerms, phrases) {
+/**
+ * The industry backgrounds that a statement asks for.
+ *
+ * @param terms the statement's skills, including those that the taxonomy lacks
+ * @param phrases its phrases, from `findAskedPhrases`
+ */
+export function findIndustryTerms({ text, leadIn }, terms, phrases) {
   const asksForBackground = BACKGROUND_CUE.test(text) || /industr|sector/i.test(leadIn?.text ?? "");
   if (!asksForBackground && !SECTOR_WORD.test(text)) return [];
+  const skillTerms = terms.filter(({ skill }) => skill);
   const knownIndustries = findKnownIndustries(text, skillTerms);
   const namedIndustries = findNamedIndustries(text, phrases, {
     asksForBackground,
@@ -25,8 +31,11 @@ export function findIndustryTerms({ text, leadIn }, skillTerms, phrases) {
   const askedIndustries = knownIndustries.filter(
     (range) => asksForBackground || overlapsAny(range, namedIndustries),
   );
+  const experienceKinds = findExperienceKinds(
+    phrases.filter((phrase) => !overlapsAny(phrase, terms)),
+  );
   // Of two that overlap the earlier is kept, so "mobile gaming" outranks the "gaming" in it.
-  return sortRanges([...askedIndustries, ...namedIndustries])
+  return sortRanges([...askedIndustries, ...namedIndustries, ...experienceKinds])
     .filter((range, index, ranges) => !overlapsAny(range, ranges.slice(0, index)))
     .map(({ name, start, end }) => ({
       kind: "industry",

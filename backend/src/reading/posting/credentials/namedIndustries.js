@@ -15,6 +15,8 @@ import { isSingleWord } from "../../skills/termShapes.js";
 import { Separator } from "../../skills/tokens.js";
 import { createWordSet } from "../../skills/wordSet.js";
 import { Cue } from "../terms/askedPhrases.js";
+import { isDutyVerb } from "../vocabulary/openers.js";
+import { hasRoleNoun } from "../vocabulary/titles.js";
 
 const MAX_NAME_WORDS = 3;
 const MIN_NAME_LENGTH = 3;
@@ -22,14 +24,15 @@ const MAX_WORKPLACE_COUNT = 3;
 const MAX_INDUSTRY_COUNT = 5;
 const SECTOR_NOUNS = createWordSet("industry sector space vertical domain");
 /** Nouns that name a background only straight after `EXPERIENCE_CUE_BEFORE`. */
-const WORKPLACE_NOUNS = createWordSet(
-  "company environment facility field firm market project setting",
-);
+const WORKPLACE_NOUNS = createWordSet(`
+  company environment facility field firm manufacturer market project setting`);
+const BACKGROUND_NOUNS = new Set([...SECTOR_NOUNS, ...WORKPLACE_NOUNS]);
+const EXPERIENCE_NOUNS = createWordSet("experience background");
 const EXPERIENCE_CUE_BEFORE = compileSuffixes(`
   experience in, experience within, experience at, experience on, experience with,
   experience working in, experience working within, experience working at, experience working on,
-  background in, years in, worked in, worked at, preferably in, ideally in, preferably within,
-  ideally within, preferably at, ideally at`);
+  experience working for, background in, years in, worked in, worked at, preferably in, ideally in,
+  preferably within, ideally within, preferably at, ideally at`);
 const KNOWLEDGE_CUE_BEFORE = compileSuffixes("knowledge of, understanding of, familiar* with");
 const PREPOSITION_BEFORE = compileSuffixes("in, within, from, exposure to");
 const ARTICLE_BEFORE = / (?:the|an?) $/i;
@@ -59,12 +62,34 @@ export function findNamedIndustries(text, phrases, context) {
       : isAmongIndustries(phrase, context);
     if (!isAsked || phrase.verb) return [];
     const words = phrase.words.filter((word) => word !== noun);
-    if (words.length === 0 || words.length > MAX_NAME_WORDS) return [];
+    if (!namesSector(words)) return [];
     const range = { start: words[0].start, end: words.at(-1).end };
     const name = text.slice(range.start, range.end);
-    if (!words.every(isSectorWord) || isPlaceName(name) || findRegion(name)) return [];
     return { name: capitalizeName(appendNoun(name, words, noun)), ...range };
   });
+}
+
+/**
+ * The backgrounds in a line that asks for nothing else: "Prior auction experience is a plus".
+ *
+ * @param phrases those of `findAskedPhrases` that name no skill
+ */
+export function findExperienceKinds(phrases) {
+  return phrases
+    .filter(isExperienceKind)
+    .map(({ name, start, end }) => ({ name: capitalizeName(`${name} experience`), start, end }));
+}
+
+function isExperienceKind({ name, words, list, isSoleSubject }) {
+  return (
+    isSoleSubject &&
+    EXPERIENCE_NOUNS.has(list.phrases.at(-1).nextWord) &&
+    !isDutyVerb(list.phrases[0].verb ?? list.phrases[0].words[0].lower) &&
+    !BACKGROUND_NOUNS.has(words.at(-1).key) &&
+    !words.every(isGenericWord) &&
+    !hasRoleNoun(name) &&
+    namesSector(words)
+  );
 }
 
 /** The "industries" that ends "toy or giftware industries", for either member of the list. */
@@ -105,6 +130,12 @@ function isAmongIndustries(
     siblings.every((sibling) => overlapsAny(sibling, knownIndustries)) &&
     !words.every(isGenericWord)
   );
+}
+
+function namesSector(words) {
+  if (words.length === 0 || words.length > MAX_NAME_WORDS) return false;
+  const name = words.map(({ text }) => text).join(" ");
+  return words.every(isSectorWord) && !isPlaceName(name) && !findRegion(name);
 }
 
 function isSectorWord({ key, lower }) {

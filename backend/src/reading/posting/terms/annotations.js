@@ -73,8 +73,7 @@ function findTerms(statement, mentionTerms, { employer, profile }) {
   const allTerms = isQualification(statement)
     ? findQualificationTerms(statement, mentionTerms, { syntax, profile })
     : mentionTerms;
-  const knownTerms = allTerms.filter((term) => term.skill);
-  const credentialTerms = findCredentialTerms(statement, knownTerms, { syntax, profile });
+  const credentialTerms = findCredentialTerms(statement, allTerms, { syntax, profile });
   const terms = allTerms.filter(
     (term) =>
       !statement.isCredentialOnly &&
@@ -115,11 +114,12 @@ function repeatsOtherMention(term, mentionTerms) {
   );
 }
 
-function findCredentialTerms(statement, mentionTerms, { syntax, profile }) {
-  const certifications = findCertificationTerms(statement, mentionTerms, { syntax, profile });
+function findCredentialTerms(statement, skillTerms, { syntax, profile }) {
+  const knownTerms = skillTerms.filter((term) => term.skill);
+  const certifications = findCertificationTerms(statement, knownTerms, { syntax, profile });
   if (!isQualification(statement)) return certifications;
   const formalTerms = [...certifications, ...findDegreeTerms(statement.text, certifications)];
-  const industries = findIndustryTerms(statement, mentionTerms, syntax.phrases);
+  const industries = findIndustryTerms(statement, skillTerms, syntax.phrases);
   return sortRanges([
     ...formalTerms,
     ...industries.filter((term) => !overlapsAny(term, formalTerms)),

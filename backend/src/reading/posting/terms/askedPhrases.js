@@ -42,7 +42,7 @@ const KNOWLEDGE_CUES = `
 export const KNOWLEDGE_CUE = compilePhrases(KNOWLEDGE_CUES);
 const CUE_BEFORE = compileSuffixes(KNOWLEDGE_CUES);
 const CUE_AFTER = compilePrefixes(
-  "experience, knowledge, expertise, background, proficiency, skills",
+  "experience, exp, knowledge, expertise, background, proficiency, skills",
 );
 const PREPOSITION = compilePrefixes("with, in, of, using, as, on, at, to, for");
 const DETAIL_CUE_BEFORE = compileSuffixes(`

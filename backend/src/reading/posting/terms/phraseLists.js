@@ -13,7 +13,7 @@ const FRAMING_WORDS = createWordSet(`
   able exposure competency competence competent fluency fluent comfortable year years required
   preferred preferably ideally desired desirable helpful beneficial essential necessary
   mandatory plus especially particularly specifically highly strongly include includes etc eg ie
-  ex possess possesses demonstrate demonstrates`);
+  ex exp possess possesses demonstrate demonstrates`);
 const MANNER_ADVERB = /(?:ively|ently|ately|fully|ously)$/;
 
 function isLatinAbbreviation(tokens, index) {
