@@ -55,5 +55,5 @@ export function checkIndustry(option, { profile }) {
   );
   return matchingRole
     ? { status: "met", reason: `Your work as ${matchingRole.title}` }
-    : { status: "check", reason: "Your resume doesn't name this industry" };
+    : { status: "check", reason: "Your resume doesn't show this background" };
 }

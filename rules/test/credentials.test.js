@@ -47,6 +47,13 @@ describe("a licence", () => {
   });
 });
 
+test("a certification asked for by subject is worth checking against one in that subject", () => {
+  const option = { kind: "certification", name: "Salesforce certification" };
+  const certifications = [{ name: "Salesforce Certified Administrator" }];
+
+  expect(getStatus(option, { certifications })).toBe("check");
+});
+
 describe("years of experience", () => {
   const threeYears = { kind: "experience", years: 3 };
   const buildRole = (start, end, skillIds = ["patient-care"]) => ({ start, end, skillIds });
