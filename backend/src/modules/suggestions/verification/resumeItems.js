@@ -49,11 +49,13 @@ export function createResumeVerifier({ text }, taxonomy, now) {
   const sections = splitIntoSections(readTextLines(text));
   const roles = findRoles(sections, taxonomy);
   const passages = removeInstructions(
-    listPassages(sections, { roles, education: findEducation(sections, now) }, taxonomy).map((passage) => ({
-      ...passage,
-      text: passage.line.text,
-      maskedText: passage.text,
-    })),
+    listPassages(sections, { roles, education: findEducation(sections, now) }, taxonomy).map(
+      (passage) => ({
+        ...passage,
+        text: passage.line.text,
+        maskedText: passage.text,
+      }),
+    ),
   );
 
   function verifyItem(item) {
